@@ -34,7 +34,7 @@ function importRule(allowed, { exceptions = [], plainNode }) {
   ];
   if (plainNode) {
     patterns.push({
-      group: ['react', 'react-native*', '@react-native*', 'expo*'],
+      group: ['react', 'react-native*', '@react-native*', 'expo', 'expo-*'],
       message: 'This folder also runs in plain Node: pass device parts in.',
     });
   }

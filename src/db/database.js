@@ -1,0 +1,79 @@
+import { AppError } from '../rules/AppError.js';
+import { readMeta, writeMeta } from './meta.js';
+import { MIGRATIONS } from './migrations/index.js';
+
+async function inTransaction(tx, work) {
+  try {
+    await tx.exec('BEGIN IMMEDIATE');
+    const result = await work(tx);
+    await tx.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and refuses to do it again.
+    await tx.exec('ROLLBACK').catch(() => {});
+    if (error instanceof AppError) {
+      throw error;
+    }
+    const code = /disk is full/.test(error.message)
+      ? 'diskFull'
+      : 'writeFailed';
+    throw new AppError(code, {}, { cause: error });
+  }
+}
+
+async function migrate(tx) {
+  const [{ user_version: version }] = await tx.all('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new AppError('databaseNewer');
+  }
+  if (version === MIGRATIONS.length) {
+    return;
+  }
+  await inTransaction(tx, async () => {
+    for (const migration of MIGRATIONS.slice(version)) {
+      await tx.exec(migration);
+    }
+    if (version === 0) {
+      await writeMeta(tx, 'deviceId', tx.newId().slice(-12));
+    }
+    await tx.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}
+
+/**
+ * Migrates the driver's database and puts one queue in front of it. Reads wait in that queue too:
+ * on a single connection they would otherwise see changes that are not committed yet.
+ * The work gets a `tx`: the driver's calls, the clock and `newId`.
+ */
+export async function openDatabase(driver, { newId, now = Date.now }) {
+  const clock = { deviceId: null, offset: 0, now: () => now() + clock.offset };
+  const tx = {
+    exec: driver.exec,
+    run: driver.run,
+    all: driver.all,
+    clock,
+    newId,
+  };
+  try {
+    await migrate(tx);
+    clock.deviceId = await readMeta(tx, 'deviceId');
+    clock.offset = (await readMeta(tx, 'clockOffset')) ?? 0;
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+
+  let last = Promise.resolve();
+  const enqueue = work => {
+    const result = last.then(work);
+    last = result.catch(() => {});
+    return result;
+  };
+  return {
+    clock,
+    read: work => enqueue(() => work(tx)),
+    /** Resolves only once the work is committed; if it throws, nothing is kept. */
+    write: work => enqueue(() => inTransaction(tx, work)),
+    close: () => enqueue(() => driver.close()),
+  };
+}

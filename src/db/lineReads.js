@@ -1,0 +1,56 @@
+import { nameOrder } from './nameOrder.js';
+
+// A row of the count screen: an item, with a null quantity when it is not counted.
+// Its name is null when sync has brought the line but not the item yet.
+const ROW = `name, sku, barcode, price, items.deletedAt IS NOT NULL AS itemDeleted,
+  quantity, unitPriceSnapshot, repriced, rivalQuantity`;
+const LINE_OF_ITEM =
+  'itemId = items.id AND inventoryId = ? AND line.deletedAt IS NULL';
+
+function latestLines(tx, inventoryId, { after, limit }) {
+  return tx.all(
+    `SELECT itemId AS id, ${ROW}, countedAt FROM countLines line
+     LEFT JOIN items ON items.id = itemId
+     WHERE inventoryId = ? AND line.deletedAt IS NULL AND (countedAt, itemId) < (?, ?)
+     ORDER BY countedAt DESC, itemId DESC LIMIT ?`,
+    [
+      inventoryId,
+      after?.countedAt ?? Number.MAX_SAFE_INTEGER,
+      after?.id ?? '',
+      limit,
+    ],
+  );
+}
+
+function rowsByName(tx, inventoryId, { join, where, page }) {
+  const { sql, params } = nameOrder(page);
+  return tx.all(
+    `SELECT items.id, ${ROW}, searchText FROM items INDEXED BY itemsByName
+     ${join} countLines line ON ${LINE_OF_ITEM} WHERE ${where} AND ${sql}`,
+    [inventoryId, ...params],
+  );
+}
+
+/** A page of counted items: the latest first or, when searching, by name. */
+export function listCounted(tx, inventoryId, page) {
+  return page.query?.trim()
+    ? rowsByName(tx, inventoryId, { join: 'CROSS JOIN', where: 'true', page })
+    : latestLines(tx, inventoryId, page);
+}
+
+export function listNotCounted(tx, inventoryId, page) {
+  const where = 'items.deletedAt IS NULL AND itemId IS NULL';
+  return rowsByName(tx, inventoryId, { join: 'LEFT JOIN', where, page });
+}
+
+/** The current rows for these items, in the same order. */
+export function getCountRows(tx, inventoryId, itemIds) {
+  return tx.all(
+    `SELECT wanted.value AS id, ${ROW} FROM json_each(?) wanted
+     LEFT JOIN items ON items.id = wanted.value
+     LEFT JOIN countLines line
+       ON itemId = wanted.value AND inventoryId = ? AND line.deletedAt IS NULL
+     ORDER BY wanted.key`,
+    [JSON.stringify(itemIds), inventoryId],
+  );
+}

@@ -1,0 +1,4 @@
+import initial from './001-initial.js';
+
+/** A database's `user_version` is the number of these that it has run. */
+export const MIGRATIONS = [initial];

@@ -1,0 +1,45 @@
+import { AppError } from './AppError.js';
+import { cleanCode } from './codes.js';
+import { MAX_LENGTH } from './limits.js';
+import { parsePrice } from './money.js';
+import { cleanText } from './text.js';
+
+// Each reader turns what was typed into what is stored, or throws the reason why it cannot.
+
+const optionalText = max => typed => {
+  const text = cleanText(typed);
+  if (text?.length > max) {
+    throw new AppError('textTooLong', { length: text.length, max });
+  }
+  return text;
+};
+
+const requiredName = max => typed => {
+  const name = optionalText(max)(typed);
+  if (name === null) {
+    throw new AppError('nameRequired');
+  }
+  return name;
+};
+
+export const ITEM_FIELDS = {
+  name: requiredName(MAX_LENGTH.itemName),
+  price: (typed, { decimals }) => parsePrice(typed, decimals),
+  barcode: typed => cleanCode(typed),
+  sku: typed => cleanCode(typed, MAX_LENGTH.sku),
+  notes: optionalText(MAX_LENGTH.notes),
+};
+
+export const INVENTORY_FIELDS = {
+  name: requiredName(MAX_LENGTH.inventoryName),
+  location: optionalText(MAX_LENGTH.location),
+};
+
+export const CURRENCY_FIELDS = {
+  currencyCode: typed => {
+    if (!/^[a-z]{3}$/i.test(typed.trim())) {
+      throw new AppError('currencyCode');
+    }
+    return typed.trim().toUpperCase();
+  },
+};

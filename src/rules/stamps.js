@@ -1,0 +1,12 @@
+// A stamp says when and on which device a field was written: `001799218748000.3f9a1c0b77de`.
+// The time is padded, so the later of two stamps is the larger string.
+const TIME_DIGITS = 15;
+
+export const stampTime = stamp => Number(stamp.slice(0, TIME_DIGITS));
+export const stampDevice = stamp => stamp.slice(TIME_DIGITS + 1);
+
+/** Always after the stamp that it replaces, so an edit wins even on a device with a slow clock. */
+export function nextStamp(previous, clock) {
+  const time = Math.max(clock.now(), previous ? stampTime(previous) + 1 : 0);
+  return `${String(time).padStart(TIME_DIGITS, '0')}.${clock.deviceId}`;
+}
