@@ -1,0 +1,71 @@
+import { coverBox, toFrame } from '../camera/frames.js';
+import { decodePicture } from './decoder.web.js';
+
+const CONSTRAINTS = {
+  video: { facingMode: 'environment', width: 1280, height: 720 },
+};
+
+async function readFrame(video) {
+  const picture = { width: video.videoWidth, height: video.videoHeight };
+  const view = { width: video.clientWidth, height: video.clientHeight };
+  const reads = await decodePicture(video);
+  return toFrame(
+    reads.map(read => ({ ...read, box: coverBox(read.box, picture, view) })),
+    view,
+  );
+}
+
+/** Shows the camera in the video and decodes its pictures. Returns the function that stops it. */
+export function runCamera(video, { onStarted, onFrame, onError }) {
+  let stream = null;
+  let isStopped = false;
+  let isDecoding = false;
+
+  function stop() {
+    isStopped = true;
+    stream?.getTracks().forEach(track => track.stop());
+  }
+
+  function fail(error) {
+    if (!isStopped) {
+      stop();
+      onError(error);
+    }
+  }
+
+  // Called once for each new picture, so no read is ever repeated.
+  function onPicture() {
+    if (isStopped) {
+      return;
+    }
+    video.requestVideoFrameCallback(onPicture);
+    if (!isDecoding) {
+      isDecoding = true;
+      readFrame(video).then(frame => {
+        isDecoding = false;
+        if (!isStopped) {
+          onFrame(frame);
+        }
+      }, fail);
+    }
+  }
+
+  async function start() {
+    stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+    if (isStopped) {
+      stop();
+      return;
+    }
+    const [track] = stream.getVideoTracks();
+    track.onended = () => fail(new Error('The camera was taken away'));
+    video.srcObject = stream;
+    await video.play();
+    if (!isStopped) {
+      onStarted(track);
+      video.requestVideoFrameCallback(onPicture);
+    }
+  }
+
+  start().catch(fail);
+  return stop;
+}

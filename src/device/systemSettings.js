@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+
+export async function openSystemSettings() {
+  await Linking.openSettings();
+  return true;
+}
