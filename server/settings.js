@@ -1,0 +1,22 @@
+import { resolve } from 'node:path';
+
+function wholeNumber(env, name, fallback, max) {
+  const text = env[name];
+  if (!text) {
+    return fallback;
+  }
+  if (!/^\d+$/.test(text) || Number(text) > max) {
+    throw new Error(
+      `${name} must be a whole number from 0 to ${max}, not "${text}".`,
+    );
+  }
+  return Number(text);
+}
+
+/** The server's settings, from environment variables. docs/server.md describes each. */
+export function readSettings(env) {
+  return {
+    host: env.HOST || '127.0.0.1',
+    port: wholeNumber(env, 'PORT', 8080, 65535),
+  };
+}
