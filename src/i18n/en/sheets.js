@@ -1,1 +1,64 @@
-export default { errors: {} };
+export default {
+  columns: {
+    item: 'Item',
+    sku: 'SKU',
+    barcode: 'Barcode',
+    price: 'Price',
+    quantity: 'Quantity',
+    total: 'Total',
+    notes: 'Notes',
+  },
+  sheet: {
+    catalogue: 'Catalogue',
+    inventory: 'Inventory',
+    archive: 'Stock Count',
+    unsyncedItem: '(item not synced yet)',
+    unnamedColumn: 'Column {{letter}}',
+    totals: 'Totals',
+    name: 'Name',
+    location: 'Location',
+    date: 'Date',
+    currency: 'Currency',
+    products: 'Products counted',
+    units: 'Units',
+    value: 'Value',
+    unpriced: 'Lines without a price',
+  },
+  errors: {
+    noColumns: 'Choose at least one column.',
+    fileTooLarge:
+      'This file is over {{max}} MB. Split it into smaller files and import each.',
+    fileUnpacksTooLarge:
+      'This workbook unpacks to over {{max}} MB. Copy the items into a new one, or save them as CSV.',
+    tooManyRows:
+      'This file has over {{max, number}} rows. Split it into smaller files and import each.',
+    fileEmpty: 'This file is empty: it has no rows to import.',
+    fileProtected:
+      'This workbook is protected by a password. Save a copy without one and pick that.',
+    fileDamaged:
+      'This file is damaged or incomplete. Save or download it again.',
+    fileOldExcel:
+      'This is an old Excel file (.xls) or another Office file. Save it as .xlsx or .csv.',
+    fileKind: 'This is not an .xlsx or .csv file. Save it as one of those.',
+    strayQuote:
+      'Row {{row}} has a quotation mark (") that opens a cell and does not close it. Remove it and pick the file again.',
+    nameColumnMissing: 'Choose the column that holds the item’s name.',
+    importCancelled: 'The import was cancelled. Nothing was changed.',
+    rowsSwallowed:
+      'A quotation mark (") joins {{lines}} lines into this row, and none of them was imported. Remove it.',
+    extraCell:
+      '“{{value}}” is beyond the last column. Put quotation marks around any text that holds the separator.',
+    totalsRow: 'This row looks like a total, not an item.',
+    cellError: 'A cell holds the formula error {{value}}.',
+    cellNotCalculated:
+      'A formula has no saved result. Open the file in a spreadsheet program and save it again.',
+    cellIsDate:
+      'The spreadsheet turned a price or code into the date {{value}}. Type it again.',
+    codeScientific:
+      'The code {{value}} is in scientific notation and may have lost digits. Format its column as text and type it again.',
+    priceAmbiguous:
+      'The price “{{value}}” could be thousands or decimals, because row {{otherRow}} has “{{other}}”. Write all prices the same way.',
+    codeShared:
+      '{{items}} items have the code {{value}}, and nothing in this row tells which one it is.',
+  },
+};
