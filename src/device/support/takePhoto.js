@@ -15,6 +15,7 @@ const PICKER_OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 const ANDROID_10 = 29;
+const IOS_DISMISSAL_MS = 500;
 
 // Up to Android 10 the cropper insists on the storage permission, which the app does without.
 const hasCropper = () =>
@@ -42,6 +43,10 @@ async function pickOriginal(source) {
   }
   if (!assets?.[0]?.uri) {
     throw deviceError('photoNotRead', errorMessage);
+  }
+  if (Platform.OS === 'ios' && !isCamera) {
+    // The gallery answers while it is still closing, when the cropper could fail to appear.
+    await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
   }
   return assets[0].uri;
 }

@@ -1,0 +1,6 @@
+import currencyOfRegion from 'country-to-currency';
+import { readLocale } from './support/readLocale.js';
+
+// Browsers report a region but no currency.
+export const deviceLocale = () =>
+  readLocale(locale => currencyOfRegion[locale.regionCode]);
