@@ -2,6 +2,8 @@ import { AppError } from '../rules/AppError.js';
 import { getInventory } from './inventoryReads.js';
 
 const ALL = -1;
+/** Past this, walking the catalogue in name order finds the first rows sooner than a sort. */
+const MOST_LINES_TO_SORT = 2000;
 const ITEM = 'name AS item, sku, barcode, notes';
 const BY_NAME = 'ORDER BY searchText, items.id LIMIT ?';
 const lineColumns = decimals => `quantity,
@@ -17,16 +19,18 @@ async function readCatalogue(tx, limit) {
   return { inventory: null, rows, rowCount: items };
 }
 
-function namedRows(tx, { inventoryId, includeNotCounted, decimals }, limit) {
-  // Sorting a count's own lines is quicker than walking the catalogue, unless all of it is wanted.
-  const source = includeNotCounted
+function namedRows(tx, choice, { lines }, limit) {
+  const { inventoryId, includeNotCounted, decimals } = choice;
+  const walksCatalogue = includeNotCounted || lines > MOST_LINES_TO_SORT;
+  const source = walksCatalogue
     ? 'items INDEXED BY itemsByName LEFT JOIN countLines line'
     : 'countLines line CROSS JOIN items';
+  const notCounted = includeNotCounted ? 'OR items.deletedAt IS NULL' : '';
   return tx.all(
     `SELECT ${ITEM}, ${lineColumns(decimals)},
        CASE WHEN itemId IS NULL THEN price ELSE unitPriceSnapshot END AS price
      FROM ${source} ON itemId = items.id AND inventoryId = ? AND line.deletedAt IS NULL
-     WHERE itemId IS NOT NULL OR items.deletedAt IS NULL ${BY_NAME}`,
+     WHERE +itemId IS NOT NULL ${notCounted} ${BY_NAME}`,
     [inventoryId, limit],
   );
 }
@@ -57,7 +61,7 @@ export async function readExport(tx, choice, limit = ALL) {
   const rowCount =
     inventory.lines + (choice.includeNotCounted ? inventory.notCounted : 0);
   const wanted = limit === ALL ? rowCount : Math.min(limit, rowCount);
-  const named = await namedRows(tx, choice, limit);
+  const named = await namedRows(tx, choice, inventory, limit);
   const nameless =
     named.length < wanted
       ? await namelessRows(tx, choice, wanted - named.length)

@@ -48,6 +48,8 @@ export default {
       'A quotation mark (") joins {{lines}} lines into this row, and none of them was imported. Remove it.',
     extraCell:
       '“{{value}}” is beyond the last column. Put quotation marks around any text that holds the separator.',
+    splitCell:
+      'This row has more cells than the others, so a comma may have split one. Put quotation marks around any value that holds a comma.',
     totalsRow: 'This row looks like a total, not an item.',
     cellError: 'A cell holds the formula error {{value}}.',
     cellNotCalculated:

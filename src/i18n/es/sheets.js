@@ -49,6 +49,8 @@ export default {
       'Unas comillas (") unen {{lines}} líneas en esta fila y no se importó ninguna. Quítalas.',
     extraCell:
       '«{{value}}» queda después de la última columna. Pon entre comillas los textos que contengan el separador.',
+    splitCell:
+      'Esta fila tiene más celdas que las demás: una coma pudo partir una en dos. Pon entre comillas los valores que contengan comas.',
     totalsRow: 'Esta fila parece un total, no un artículo.',
     cellError: 'Una celda tiene el error de fórmula {{value}}.',
     cellNotCalculated:

@@ -1,0 +1,24 @@
+import { utils } from 'xlsx';
+import { cellText, isFilled } from './cells.js';
+
+const LONGEST_SAMPLE = 80;
+
+const shortText = cell => cellText(cell).trim().slice(0, LONGEST_SAMPLE);
+
+/** The columns to choose from: those with a header or a value in the preview. */
+export function listColumns({ headerCells, previewRows }, t) {
+  const rows = previewRows.filter(row => !row.fault).map(row => row.cells);
+  const width = Math.max(headerCells.length, ...rows.map(row => row.length));
+  return Array.from({ length: width }, (_, index) => ({
+    index,
+    header: shortText(headerCells[index]),
+    sample: shortText(rows.map(cells => cells[index]).find(isFilled)),
+  }))
+    .filter(({ header, sample }) => header || sample)
+    .map(column => ({
+      ...column,
+      header:
+        column.header ||
+        t('sheet.unnamedColumn', { letter: utils.encode_col(column.index) }),
+    }));
+}

@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import { AppError } from '../../rules/AppError.js';
+import { isFilled } from './cells.js';
+import { markFaults } from './csvFaults.js';
+import { byLikelihood, findHeader } from './headerRow.js';
+import { FIRST_ROWS, HEADER_SEARCH_ROWS, checkRowCount } from './limits.js';
+
+const SEPARATORS = [';', ',', '\t', '|'];
+const SAMPLE_LENGTH = 20000;
+/** Tells Excel the separator. Excel does not show it as a row. */
+const SEPARATOR_HINT = /^"?sep=."?\n/i;
+
+const parseSample = (sample, options) =>
+  Papa.parse(sample, {
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+    ...options,
+  });
+
+/** The one that yields the best header: titles and decimal commas mislead a count of cells. */
+function guessSeparator(text) {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const [best] = SEPARATORS.map(delimiter => {
+    const { data } = parseSample(sample, { delimiter });
+    const rows = data.slice(0, FIRST_ROWS).map(cells => ({ cells }));
+    return { delimiter, ...findHeader(rows) };
+  }).sort(byLikelihood);
+  return best.known
+    ? best.delimiter
+    : parseSample(sample, { delimitersToGuess: SEPARATORS }).meta.delimiter;
+}
+
+function parseRows(text, delimiter) {
+  const rows = [];
+  let row = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    // The fast mode splits the whole text first, however far past the limit it goes.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      row += 1;
+      // From here on there is no telling where a row ends.
+      if (errors.length) {
+        throw new AppError('strayQuote', { row });
+      }
+      if (cells.some(isFilled)) {
+        rows.push({ row, cells });
+        checkRowCount(rows.length - HEADER_SEARCH_ROWS);
+      }
+    },
+  });
+  return rows;
+}
+
+/** A CSV file's text as a sheet. It is parsed whole, which is the only way to count its rows. */
+export function csvSheet(content) {
+  const text = content.replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '');
+  const separator = guessSeparator(text);
+  const rows = parseRows(text, separator);
+  const header = findHeader(rows);
+  markFaults(rows.slice(header.start), header.cells, separator);
+  return {
+    header,
+    filledRows: rows.length,
+    firstRows: rows.slice(0, FIRST_ROWS),
+    readRows: () => rows,
+  };
+}

@@ -1,0 +1,89 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { toHex } from '@exodus/bytes/hex.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { AppError } from '../../rules/AppError.js';
+import { cellText } from './cells.js';
+import { csvSheet } from './csvSheet.js';
+import { PREVIEW_ROWS, checkFileSize, checkRowCount } from './limits.js';
+import { workbookSheet } from './workbookSheet.js';
+
+const ZIP = '504b0304';
+const OFFICE_CONTAINER = 'd0cf11e0';
+// Control characters, or the start of a PDF, RTF, JSON, XML or HTML file.
+// eslint-disable-next-line no-control-regex
+const NOT_CSV = /[\x00-\x03]|^\s*(?:%PDF|\{|\[\s*[[{]|<[?!a-z])/i;
+
+function isUtf8(bytes) {
+  try {
+    utf8toString(bytes);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A workbook with a password is wrapped in the same container as an old .xls. */
+function containerRefusal(bytes) {
+  const marker = [...'EncryptedPackage'].join('\0');
+  const isProtected = legacyHookDecode(bytes, 'windows-1252').includes(marker);
+  return new AppError(isProtected ? 'fileProtected' : 'fileOldExcel');
+}
+
+/** Goes by the content, since a file's name and type are often wrong. */
+function sheetOf(bytes, name) {
+  const signature = toHex(bytes.subarray(0, 4));
+  if (signature === ZIP) {
+    return workbookSheet(bytes);
+  }
+  if (signature === OFFICE_CONTAINER) {
+    throw containerRefusal(bytes);
+  }
+  const text = legacyHookDecode(
+    bytes,
+    isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+  );
+  if (NOT_CSV.test(text.slice(0, 1000))) {
+    throw new AppError(/\.xlsx$/i.test(name) ? 'fileDamaged' : 'fileKind');
+  }
+  return csvSheet(text);
+}
+
+/** Drops the header where a printed report repeats it on each page. */
+function rowsUnder(header, rows) {
+  const first = header.cells.findIndex(cell => cell);
+  const repeatsHeader = ({ cells }) =>
+    first >= 0 &&
+    cells[first] === header.cells[first] &&
+    header.cells.every(
+      (cell, index) => cellText(cell) === cellText(cells[index]),
+    );
+  return rows.slice(header.start).filter(row => !repeatsHeader(row));
+}
+
+/**
+ * Opens `{ name, size, read }` as a table: its `headerCells`, its `previewRows` and `allRows()`.
+ * A row is `{ row, cells, fault }`, numbered as a spreadsheet shows it. Throws each refusal.
+ */
+export async function openTable(file) {
+  checkFileSize(file.size);
+  const bytes = await file.read();
+  checkFileSize(bytes.length);
+  const sheet = await sheetOf(bytes, file.name);
+  const firstRows = sheet ? rowsUnder(sheet.header, sheet.firstRows) : [];
+  if (!firstRows.length) {
+    throw new AppError('fileEmpty');
+  }
+  const { header, filledRows, readRows } = sheet;
+  const rowCount = filledRows - header.start;
+  checkRowCount(rowCount);
+  let rows;
+  return {
+    headerCells: header.cells,
+    previewRows: firstRows.slice(0, PREVIEW_ROWS),
+    allRows: () => (rows ??= rowsUnder(header, readRows())),
+    rowCount,
+    sheetName: sheet.sheetName ?? null,
+    otherSheets: sheet.otherSheets ?? [],
+    isOwnExport: sheet.isOwnExport ?? false,
+  };
+}

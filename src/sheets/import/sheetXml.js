@@ -1,0 +1,56 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { NOT_CALCULATED_TEXT } from './cells.js';
+
+// What is done to a workbook's XML before SheetJS reads it. Each character here is one byte.
+
+const CHARACTER_REFERENCE = /&#(x[\da-f]{1,6}|\d{1,7});/gi;
+const ESCAPE = /_x([\da-f]{4})_/gi;
+const FORMULA_WITHOUT_RESULT =
+  /<c ([^<>]*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+function asUtf8(reference, digits) {
+  const point = Number(`0${digits}`);
+  return point < 0x80
+    ? reference
+    : isomorphicDecode(utf8fromStringLoose(String.fromCodePoint(point)));
+}
+
+// SheetJS folds CR LF into LF, which would change a QR code. A NUL between the two stops that,
+// and is dropped with every other NUL when the value is stored.
+const keepReturn = (escape, code) =>
+  code.toUpperCase() === '000D' ? `${escape}_x0000_` : escape;
+
+function markNotCalculated(cell, attributes) {
+  return /\bt="str"/.test(attributes)
+    ? cell
+    : `<c ${attributes.replace(/\bt="\w+"/, '')} t="e"><v>${NOT_CALCULATED_TEXT}</v></c>`;
+}
+
+/** Rewrites what SheetJS would misread in silence: `&#128512;`, CR LF, a formula with no result. */
+export const repairXml = xml =>
+  xml
+    .replace(CHARACTER_REFERENCE, asUtf8)
+    .replace(ESCAPE, keepReturn)
+    .replace(FORMULA_WITHOUT_RESULT, markNotCalculated);
+
+/** Counts a sheet's filled rows without parsing it, and cuts it off after the first `keep`. */
+export function surveySheet(xml, keep) {
+  const value = /[^>]<\/(?:\w+:)?[vt]>/g;
+  const rowEnd = /<\/(?:\w+:)?row>/g;
+  let filledRows = 0;
+  let cut = 0;
+  while (value.test(xml)) {
+    rowEnd.lastIndex = value.lastIndex;
+    if (!rowEnd.test(xml)) {
+      break;
+    }
+    value.lastIndex = rowEnd.lastIndex;
+    filledRows += 1;
+    cut = filledRows <= keep ? rowEnd.lastIndex : cut;
+  }
+  const dataEnd = xml.search(/<\/(?:\w+:)?sheetData>/);
+  const start =
+    filledRows > keep ? xml.slice(0, cut) + xml.slice(dataEnd) : xml;
+  return { filledRows, start };
+}

@@ -1,0 +1,120 @@
+import {
+  isomorphicDecode,
+  isomorphicEncode,
+} from '@exodus/bytes/encoding-lite.js';
+import { CFB, parse_zip as parseParts } from 'xlsx';
+import { AppError } from '../../rules/AppError.js';
+import { AUTHOR } from '../author.js';
+import { isDate, isFilled } from './cells.js';
+import { findHeader } from './headerRow.js';
+import { FIRST_ROWS } from './limits.js';
+import { repairXml, surveySheet } from './sheetXml.js';
+import { unzipWorkbook } from './unzip.js';
+
+const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+const DAYS_FROM_1900_TO_1904 = 1462;
+const READ_OPTIONS = {
+  dense: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+};
+
+function parse(parts, options) {
+  const zip = CFB.utils.cfb_new();
+  for (const [path, xml] of parts) {
+    CFB.utils.cfb_add(zip, path, isomorphicEncode(xml), { unsafe: true });
+  }
+  return parseParts(zip, { ...READ_OPTIONS, ...options });
+}
+
+/** A sheet's filled rows. SheetJS leaves out, without a word, a sheet that it could not read. */
+function rowsOf(workbook, name) {
+  const sheet = workbook.Sheets[name];
+  if (!sheet) {
+    throw new AppError('fileDamaged');
+  }
+  const { date1904 } = workbook.Workbook.WBProps;
+  const toCell = cell => {
+    if (cell.t === 's') {
+      return cell.v;
+    }
+    return date1904 && isDate(cell)
+      ? { ...cell, v: cell.v + DAYS_FROM_1900_TO_1904 }
+      : cell;
+  };
+  return (sheet['!data'] ?? [])
+    .map((cells, index) => ({ row: index + 1, cells: cells.map(toCell) }))
+    .filter(({ cells }) => cells.some(isFilled));
+}
+
+/** The path of the sheet with this relationship id. */
+function pathOf(parts, id) {
+  const paths = [...parts.keys()];
+  const file = parts
+    .get(paths.find(path => /workbook\d*\.xml\.rels$/i.test(path)))
+    .match(/<[^<>]+>/g)
+    .find(tag => tag.match(/\bId=["']([^"']*)/)?.[1] === id)
+    .match(/\bTarget=["'](?:[^"']*\/)?([^"']*)/)[1];
+  return paths.find(path => SHEET_PART.test(path) && path.endsWith(`/${file}`));
+}
+
+function asDamaged(read) {
+  try {
+    return read();
+  } catch (cause) {
+    throw new AppError('fileDamaged', {}, { cause });
+  }
+}
+
+function chooseSheet(packed) {
+  const parts = new Map();
+  const starts = new Map();
+  const filledRows = new Map();
+  for (const [path, bytes] of packed) {
+    const xml = repairXml(isomorphicDecode(bytes));
+    const survey = SHEET_PART.test(path) ? surveySheet(xml, FIRST_ROWS) : null;
+    parts.set(path, xml);
+    starts.set(path, survey?.start ?? xml);
+    filledRows.set(path, survey?.filledRows);
+  }
+  const workbook = parse(starts);
+  const sheets = workbook.Workbook.Sheets.flatMap((sheet, index) => {
+    const path = pathOf(parts, sheet.id);
+    const firstRows = path && !sheet.Hidden ? rowsOf(workbook, sheet.name) : [];
+    const header = findHeader(firstRows);
+    const hasItems = firstRows.length > header.start;
+    return hasItems
+      ? [{ name: sheet.name, index, path, firstRows, header }]
+      : [];
+  });
+  // A cover or instructions can come before the items, and can mention a header or two.
+  const [best] = [...sheets].sort(
+    (a, b) => Math.min(b.header.known, 2) - Math.min(a.header.known, 2),
+  );
+  if (!best) {
+    return null;
+  }
+  const { name, index, path, firstRows, header } = best;
+  const { Application, Author } = workbook.Props;
+  return {
+    header,
+    firstRows,
+    filledRows: filledRows.get(path),
+    readRows: () =>
+      asDamaged(() => rowsOf(parse(parts, { sheets: index }), name)),
+    sheetName: name,
+    otherSheets: sheets
+      .filter(sheet => sheet !== best)
+      .map(sheet => sheet.name),
+    // A spreadsheet program that saves the file names itself as the application.
+    isOwnExport: Application === 'SheetJS' && Author === AUTHOR,
+  };
+}
+
+/** The workbook's sheet of items, or null. Only its first rows are parsed until all are asked for. */
+export async function workbookSheet(bytes) {
+  const packed = await unzipWorkbook(bytes);
+  return asDamaged(() => chooseSheet(packed));
+}
