@@ -96,6 +96,16 @@ Linking.openSettings = async () => {
   phone.settingsOpened += 1;
 };
 
+// The modal, dropdown and drag libraries raise these, each with a page of stack trace.
+const LIBRARY_NOTICES =
+  /^(InteractionManager|SafeAreaView) has been deprecated|outdated JSX transform/;
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!LIBRARY_NOTICES.test(message)) {
+    warn(message, ...rest);
+  }
+};
+
 // Modules may read the locale as they load, before the first test.
 resetState();
 

@@ -43,6 +43,13 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <!-- The development server opens the app by this scheme. -->
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="app.stockcount" />
+      </intent-filter>
     </activity>
 
     <!-- ML Kit uploads usage metrics through these, and has no switch for it. -->
