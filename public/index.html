@@ -9,7 +9,11 @@
     <meta name="theme-color" content="#233E55" />
     <meta name="color-scheme" content="only light" />
     <title>Stock Count</title>
-    <link rel="icon" type="image/svg+xml" href="/icon.svg" />
+    <!-- src/assets/icon.svg, inline because browsers fetch an icon again while offline. -->
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='20 20 68 68'%3E%3Crect x='20' y='20' width='68' height='68' rx='14' fill='%23233E55'/%3E%3Cpath d='M32,44v-5a4,4 0,0 1,4 -4h6M66,35h6a4,4 0,0 1,4 4v5M76,64v5a4,4 0,0 1,-4 4h-6M42,73h-6a4,4 0,0 1,-4 -4v-5' fill='none' stroke='%23FFFFFF' stroke-width='3' stroke-linecap='round'/%3E%3Cpath d='M39,44h3.5v20h-3.5zM44.5,44h1.5v20h-1.5zM48,44h4.5v20h-4.5zM55,44h1.5v20h-1.5zM58.5,44h1.5v20h-1.5zM62,44h3.5v20h-3.5zM67.5,44h1.5v20h-1.5z' fill='%23FFFFFF'/%3E%3C/svg%3E"
+    />
     <style>
       html,
       body,
