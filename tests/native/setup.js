@@ -96,15 +96,22 @@ Linking.openSettings = async () => {
   phone.settingsOpened += 1;
 };
 
-// The modal, dropdown and drag libraries raise these, each with a page of stack trace.
-const LIBRARY_NOTICES =
-  /^(InteractionManager|SafeAreaView) has been deprecated|outdated JSX transform/;
-const { warn } = console;
-console.warn = (message, ...rest) => {
-  if (!LIBRARY_NOTICES.test(message)) {
-    warn(message, ...rest);
-  }
-};
+// Libraries raise these about their own code, each with a page of stack trace.
+const LIBRARY_NOTICES = [
+  'InteractionManager has been deprecated',
+  'SafeAreaView has been deprecated',
+  'outdated JSX transform',
+  // Jest loads the swipeable row's compiled build, in which Babel misses some worklets.
+  'Some of the callbacks in the gesture are worklets',
+];
+for (const level of ['warn', 'error']) {
+  const print = console[level];
+  console[level] = (message, ...rest) => {
+    if (!LIBRARY_NOTICES.some(notice => String(message).includes(notice))) {
+      print(message, ...rest);
+    }
+  };
+}
 
 // Modules may read the locale as they load, before the first test.
 resetState();
