@@ -4,16 +4,12 @@ import { codeKey } from './codes.js';
 const MOST_TO_COMPARE = 100;
 const NONE = new Set();
 
-/** Keeps the candidates that pass each test in turn, unless none does. */
+/** Prefers the exact barcode, then the exact SKU, then the same name. A blank tells nothing. */
 function narrow(candidates, values) {
-  const tests = [
-    ({ item }) => item.barcode === values.barcode,
-    ({ item }) => item.sku === values.sku,
-    ({ item }) => item.name === values.name,
-  ];
-  return tests.reduce((left, test) => {
-    const passing = left.filter(test);
-    return passing.length ? passing : left;
+  const fields = ['barcode', 'sku', 'name'].filter(field => values[field]);
+  return fields.reduce((left, field) => {
+    const same = left.filter(({ item }) => item[field] === values[field]);
+    return same.length ? same : left;
   }, candidates);
 }
 

@@ -8,7 +8,22 @@ import { totalsSheet } from './totalsSheet.js';
 /** Deflating is slow in JavaScript, and a smaller file is easy to send as it is. */
 const DEFLATE_OVER_BYTES = 5000000;
 
-function writeCells({ title, rows, columns, money, totalsOf }, t) {
+/**
+ * The parts of the file before SheetJS zips them. It has no option for that, so its zip writer is
+ * stood in for during the call: zipping twice would checksum and copy every byte twice.
+ */
+function writeParts(workbook) {
+  const { write } = CFB;
+  CFB.write = parts => parts;
+  try {
+    // iPhone previews are reported to show only text that is in the shared string table.
+    return writeXLSX(workbook, { type: 'buffer', bookSST: true });
+  } finally {
+    CFB.write = write;
+  }
+}
+
+function buildWorkbook({ title, rows, columns, money, totalsOf }, t) {
   const workbook = utils.book_new();
   const unique = numberRepeats();
   const name = unique(sheetName(title, t('sheet.inventory')));
@@ -23,8 +38,7 @@ function writeCells({ title, rows, columns, money, totalsOf }, t) {
   workbook.Workbook = {
     Names: [{ Name: '_xlnm.Print_Titles', Sheet: 0, Ref: `'${name}'!$1:$1` }],
   };
-  // iPhone previews are reported to show only text that is in the shared string table.
-  return writeXLSX(workbook, { type: 'buffer', bookSST: true });
+  return workbook;
 }
 
 /**
@@ -32,9 +46,9 @@ function writeCells({ title, rows, columns, money, totalsOf }, t) {
  * `totalsOf` is the inventory for a second sheet, if one is wanted. `t` translates.
  */
 export function writeWorkbook(content, t, { alwaysDeflate = false } = {}) {
-  const plain = writeCells(content, t);
-  const compression = alwaysDeflate || plain.length > DEFLATE_OVER_BYTES;
-  const zip = CFB.read(plain, { type: 'buffer' });
+  const zip = writeParts(buildWorkbook(content, t));
+  const size = zip.FileIndex.reduce((sum, part) => sum + (part.size ?? 0), 0);
+  const compression = alwaysDeflate || size > DEFLATE_OVER_BYTES;
   addLayout(zip, {
     alignsRight: content.columns.map(holdsAmounts),
     hasTotals: Boolean(content.totalsOf),

@@ -6,7 +6,8 @@ import { AppError } from '../../rules/AppError.js';
 /** SheetJS's number for the error that stands in for a formula with no saved result. */
 const NOT_CALCULATED = 0x2b;
 export const NOT_CALCULATED_TEXT = '#GETTING_DATA';
-const ERROR_TEXT = /^#(?:N\/[AD]|[¡¿]?[A-Z]+(?:\/0)?[!?])$/;
+const ERROR_TEXT =
+  /^#(?:N\/[AD]|[¡¿]?(?:DIV\/0|VALUE|VALOR|REF|NAME|NOMBRE|NUM|NULL|NULO|SPILL|ERROR)[!?])$/;
 
 export const isFilled = cell =>
   typeof cell === 'string' ? cell.trim() !== '' : cell !== undefined;

@@ -1,5 +1,6 @@
 import { SSF } from 'xlsx';
 import { AppError } from '../../rules/AppError.js';
+import { codeKey } from '../../rules/codes.js';
 import { cellText, checkNoDate } from './cells.js';
 
 /** A spreadsheet keeps 15 digits of a number and turns the rest into zeros. */
@@ -44,7 +45,19 @@ export function codeText(cell) {
   return PLACEHOLDER.test(code) ? '' : code;
 }
 
+/** The digits under a retail barcode are printed in groups, and some people type them so. */
+function withoutGrouping(code) {
+  const digits = code.replace(/\s/g, '');
+  const isRetail = /^\d{12,13}$/.test(digits) && codeKey(digits) !== digits;
+  return isRetail ? digits : code;
+}
+
 export function barcodeText(cell) {
   const code = codeText(cell);
-  return code.match(SAVED_AS_AMOUNT)?.[1].replace(/\D/g, '') ?? code;
+  if (!/\D/.test(code)) {
+    return code;
+  }
+  return (
+    code.match(SAVED_AS_AMOUNT)?.[1].replace(/\D/g, '') ?? withoutGrouping(code)
+  );
 }

@@ -1,5 +1,6 @@
 import { utils } from 'xlsx';
 import { cellText, isFilled } from './cells.js';
+import { MOST_COLUMNS } from './limits.js';
 
 const LONGEST_SAMPLE = 80;
 
@@ -9,7 +10,7 @@ const shortText = cell => cellText(cell).trim().slice(0, LONGEST_SAMPLE);
 export function listColumns({ headerCells, previewRows }, t) {
   const rows = previewRows.filter(row => !row.fault).map(row => row.cells);
   const width = Math.max(headerCells.length, ...rows.map(row => row.length));
-  return Array.from({ length: width }, (_, index) => ({
+  return Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, index) => ({
     index,
     header: shortText(headerCells[index]),
     sample: shortText(rows.map(cells => cells[index]).find(isFilled)),

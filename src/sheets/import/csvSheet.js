@@ -17,17 +17,28 @@ const parseSample = (sample, options) =>
     ...options,
   });
 
-/** The one that yields the best header: titles and decimal commas mislead a count of cells. */
-function guessSeparator(text) {
+/**
+ * The separator that yields the best header, since titles and decimal commas mislead a count of
+ * cells, and whether that header has a space after each one.
+ */
+function guessDialect(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const [best] = SEPARATORS.map(delimiter => {
     const { data } = parseSample(sample, { delimiter });
-    const rows = data.slice(0, FIRST_ROWS).map(cells => ({ cells }));
+    const rows = data.slice(0, HEADER_SEARCH_ROWS).map(cells => ({ cells }));
     return { delimiter, ...findHeader(rows) };
   }).sort(byLikelihood);
-  return best.known
-    ? best.delimiter
-    : parseSample(sample, { delimitersToGuess: SEPARATORS }).meta.delimiter;
+  if (!best.known) {
+    const { meta } = parseSample(sample, { delimitersToGuess: SEPARATORS });
+    return { separator: meta.delimiter, spaced: false };
+  }
+  return { separator: best.delimiter, spaced: /^ /.test(best.cells[1] ?? '') };
+}
+
+/** papaparse takes a quote for text when a space comes before it, as in `4.79, "Mug, blue"`. */
+function closeUpQuotes(text, separator) {
+  const opening = `[${separator}] +(?="[^"]|"" *(?:[${separator}\\n]|$))`;
+  return text.replace(new RegExp(opening, 'g'), separator);
 }
 
 function parseRows(text, delimiter) {
@@ -56,8 +67,11 @@ function parseRows(text, delimiter) {
 /** A CSV file's text as a sheet. It is parsed whole, which is the only way to count its rows. */
 export function csvSheet(content) {
   const text = content.replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '');
-  const separator = guessSeparator(text);
-  const rows = parseRows(text, separator);
+  const { separator, spaced } = guessDialect(text);
+  const rows = parseRows(
+    spaced ? closeUpQuotes(text, separator) : text,
+    separator,
+  );
   const header = findHeader(rows);
   markFaults(rows.slice(header.start), header.cells, separator);
   return {

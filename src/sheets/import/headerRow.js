@@ -1,26 +1,20 @@
-import { isFilled } from './cells.js';
-import { HEADER_SEARCH_ROWS } from './limits.js';
+import { cellText, isFilled } from './cells.js';
+import { HEADER_SEARCH_ROWS, MOST_COLUMNS } from './limits.js';
 import { countKnownHeaders } from './mapping.js';
 
-/** Spares a file that is one endless line from being searched to its end. */
-const WIDEST_SEARCH = 1000;
+const AMOUNT = /^\W{0,3}\d[\d.,]{0,20}\W{0,3}$/;
 
-const holdsNumber = cell =>
-  typeof cell === 'string'
-    ? /^\W*\d[\d.,\s]*\W?$/.test(cell.slice(0, 40))
-    : isFilled(cell);
-
-function describe({ cells: all }, position) {
-  const cells = all.slice(0, WIDEST_SEARCH);
-  const hasNumbers = cells.some(holdsNumber);
+function describe(row, position) {
+  const cells = row.cells.slice(0, MOST_COLUMNS);
+  const texts = cells.filter(isFilled).map(cellText);
   const known = countKnownHeaders(cells);
   return {
     position,
     cells,
-    hasNumbers,
-    // An item can be called "Producto 1", but then it stands beside its price or code.
-    known: hasNumbers && known < 2 ? 0 : known,
-    filled: cells.filter(isFilled).length,
+    hasDigits: texts.some(text => /\d/.test(text)),
+    // An item can be called "Producto", but then it stands beside its price or code.
+    known: known < 2 && texts.some(text => AMOUNT.test(text)) ? 0 : known,
+    filled: texts.length,
   };
 }
 
@@ -34,18 +28,12 @@ export const byLikelihood = (a, b) => b.known - a.known || b.filled - a.filled;
 export function findHeader(rows) {
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map(describe);
   const [best] = [...candidates].sort(byLikelihood);
-  if (!best) {
-    return { cells: [], known: 0, filled: 0, start: 0 };
+  if (best?.known) {
+    return { ...best, start: best.position + 1 };
   }
-  // With no word to go by, only a lone cell without a number is taken for a title.
-  const first = best.known
-    ? best
-    : (candidates.find(row => row.filled > 1 || row.hasNumbers) ?? null);
-  const isHeader = first && (first.known > 0 || !first.hasNumbers);
-  return {
-    cells: isHeader ? first.cells : [],
-    known: best.known,
-    filled: best.filled,
-    start: (first?.position ?? 0) + (isHeader ? 1 : 0),
-  };
+  // With no word to go by, a row that could be an item is kept as one.
+  const [first] = candidates;
+  return first?.filled > 1 && !first.hasDigits
+    ? { ...first, start: 1 }
+    : { cells: [], known: 0, filled: 0, start: 0 };
 }

@@ -22,7 +22,7 @@ export const HEADERS = {
   ],
   barcode: [
     'barcode, barcodes, variant barcode, item barcode, product barcode, codigo barras, codigo barra, codigos barras, cod barras, cod barra',
-    'ean, upc, gtin, isbn, codigo ean, codigo upc, ean code, upc code',
+    'ean, ean 13, upc, upc a, gtin, isbn, codigo ean, codigo upc, ean code, upc code',
     'qr, qr code, codigo qr',
     'codigo, code, cod',
   ],

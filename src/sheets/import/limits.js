@@ -6,6 +6,8 @@ const MOST_UNPACKED_MB = 200;
 
 /** Filled rows under the header. */
 export const MOST_ROWS = 50000;
+/** Columns past this are not offered. */
+export const MOST_COLUMNS = 1000;
 export const PREVIEW_ROWS = 20;
 /** The header is looked for in this many filled rows. */
 export const HEADER_SEARCH_ROWS = 30;

@@ -72,5 +72,9 @@ export function detectMapping(cells) {
   return mapping;
 }
 
-/** How many of a row's cells are known headers. */
-export const countKnownHeaders = cells => cells.filter(recognise).length;
+/** How many of a row's cells are known headers. `Item 1` and `SKU-1` are likelier to be values. */
+export const countKnownHeaders = cells =>
+  cells.filter(cell => {
+    const known = recognise(cell);
+    return known && !(known.suffixed && /\d\s*$/.test(cell));
+  }).length;

@@ -9,9 +9,11 @@ import { workbookSheet } from './workbookSheet.js';
 
 const ZIP = '504b0304';
 const OFFICE_CONTAINER = 'd0cf11e0';
-// Control characters, or the start of a PDF, RTF, JSON, XML or HTML file.
-// eslint-disable-next-line no-control-regex
-const NOT_CSV = /[\x00-\x03]|^\s*(?:%PDF|\{|\[\s*[[{]|<[?!a-z])/i;
+// Several control characters, or the start of a PDF, RTF, JSON, XML or HTML file.
+const NOT_CSV =
+  // eslint-disable-next-line no-control-regex
+  /(?:[\x00-\x03][^\x00-\x03]*){3}|^\s*(?:%PDF|\{|\[\s*[[{]|<[?!a-z])/i;
+const ONLY_PUNCTUATION = /^[\s\p{P}\p{Cc}$=+|~`]*$/u;
 
 function isUtf8(bytes) {
   try {
@@ -48,16 +50,21 @@ function sheetOf(bytes, name) {
   return csvSheet(text);
 }
 
-/** Drops the header where a printed report repeats it on each page. */
-function rowsUnder(header, rows) {
-  const first = header.cells.findIndex(cell => cell);
-  const repeatsHeader = ({ cells }) =>
-    first >= 0 &&
-    cells[first] === header.cells[first] &&
-    header.cells.every(
-      (cell, index) => cellText(cell) === cellText(cells[index]),
+/** Leaves out what a printed report adds: ruled lines, and the header again on each page. */
+function itemRowsOf({ header, isOwnExport }, rows) {
+  const under = rows.slice(header.start);
+  if (isOwnExport) {
+    return under;
+  }
+  const titles = header.cells.map(cellText);
+  const repeatsHeader = cells =>
+    header.known > 0 &&
+    titles.every((title, index) => title === cellText(cells[index]));
+  const isRule = cells =>
+    cells.every(
+      cell => typeof cell === 'string' && ONLY_PUNCTUATION.test(cell),
     );
-  return rows.slice(header.start).filter(row => !repeatsHeader(row));
+  return under.filter(({ cells }) => !repeatsHeader(cells) && !isRule(cells));
 }
 
 /**
@@ -69,7 +76,7 @@ export async function openTable(file) {
   const bytes = await file.read();
   checkFileSize(bytes.length);
   const sheet = await sheetOf(bytes, file.name);
-  const firstRows = sheet ? rowsUnder(sheet.header, sheet.firstRows) : [];
+  const firstRows = sheet ? itemRowsOf(sheet, sheet.firstRows) : [];
   if (!firstRows.length) {
     throw new AppError('fileEmpty');
   }
@@ -80,7 +87,7 @@ export async function openTable(file) {
   return {
     headerCells: header.cells,
     previewRows: firstRows.slice(0, PREVIEW_ROWS),
-    allRows: () => (rows ??= rowsUnder(header, readRows())),
+    allRows: () => (rows ??= itemRowsOf(sheet, readRows())),
     rowCount,
     sheetName: sheet.sheetName ?? null,
     otherSheets: sheet.otherSheets ?? [],

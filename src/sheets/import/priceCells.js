@@ -23,6 +23,7 @@ function bareNumber(cell) {
     return cell;
   }
   return cell
+    .normalize('NFKC')
     .trim()
     .replace(/^'/, '')
     .replace(ISO_CODE, code =>

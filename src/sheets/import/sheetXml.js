@@ -8,6 +8,7 @@ const CHARACTER_REFERENCE = /&#(x[\da-f]{1,6}|\d{1,7});/gi;
 const ESCAPE = /_x([\da-f]{4})_/gi;
 const FORMULA_WITHOUT_RESULT =
   /<c ([^<>]*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+const SHARED_STRING_CELL = /\bt=["']s["'][^<>]*>\s*<[^<>]*>\s*(\d+)/g;
 
 function asUtf8(reference, digits) {
   const point = Number(`0${digits}`);
@@ -17,7 +18,7 @@ function asUtf8(reference, digits) {
 }
 
 // SheetJS folds CR LF into LF, which would change a QR code. A NUL between the two stops that,
-// and is dropped with every other NUL when the value is stored.
+// and is dropped with every other NUL as the cell is read.
 const keepReturn = (escape, code) =>
   code.toUpperCase() === '000D' ? `${escape}_x0000_` : escape;
 
@@ -53,4 +54,21 @@ export function surveySheet(xml, keep) {
   const start =
     filledRows > keep ? xml.slice(0, cut) + xml.slice(dataEnd) : xml;
   return { filledRows, start };
+}
+
+/** The shared strings, cut off after the last one that these sheets use. */
+export function stringsUsedBy(sheets, xml) {
+  let last = 0;
+  for (const sheet of sheets) {
+    for (const [, index] of sheet.matchAll(SHARED_STRING_CELL)) {
+      last = Math.max(last, Number(index));
+    }
+  }
+  const stringEnd = /<\/(?:\w+:)?si>/g;
+  for (let index = 0; index <= last; index++) {
+    if (!stringEnd.test(xml)) {
+      return xml;
+    }
+  }
+  return xml.slice(0, stringEnd.lastIndex) + xml.slice(xml.lastIndexOf('</'));
 }

@@ -4,14 +4,16 @@ import {
 } from '@exodus/bytes/encoding-lite.js';
 import { CFB, parse_zip as parseParts } from 'xlsx';
 import { AppError } from '../../rules/AppError.js';
+import { storable } from '../../rules/text.js';
 import { AUTHOR } from '../author.js';
 import { isDate, isFilled } from './cells.js';
 import { findHeader } from './headerRow.js';
 import { FIRST_ROWS } from './limits.js';
-import { repairXml, surveySheet } from './sheetXml.js';
+import { repairXml, stringsUsedBy, surveySheet } from './sheetXml.js';
 import { unzipWorkbook } from './unzip.js';
 
 const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+const STRINGS_PART = /sharedStrings\.xml$/i;
 const DAYS_FROM_1900_TO_1904 = 1462;
 const READ_OPTIONS = {
   dense: true,
@@ -38,7 +40,7 @@ function rowsOf(workbook, name) {
   const { date1904 } = workbook.Workbook.WBProps;
   const toCell = cell => {
     if (cell.t === 's') {
-      return cell.v;
+      return storable(cell.v);
     }
     return date1904 && isDate(cell)
       ? { ...cell, v: cell.v + DAYS_FROM_1900_TO_1904 }
@@ -68,17 +70,26 @@ function asDamaged(read) {
   }
 }
 
-function chooseSheet(packed) {
-  const parts = new Map();
-  const starts = new Map();
+/** The parts cut down to each sheet's first rows, and how many filled rows each sheet has. */
+function survey(parts) {
+  const starts = new Map(parts);
   const filledRows = new Map();
-  for (const [path, bytes] of packed) {
-    const xml = repairXml(isomorphicDecode(bytes));
-    const survey = SHEET_PART.test(path) ? surveySheet(xml, FIRST_ROWS) : null;
-    parts.set(path, xml);
-    starts.set(path, survey?.start ?? xml);
-    filledRows.set(path, survey?.filledRows);
+  const paths = [...parts.keys()];
+  const sheetPaths = paths.filter(path => SHEET_PART.test(path));
+  for (const path of sheetPaths) {
+    const sheet = surveySheet(parts.get(path), FIRST_ROWS);
+    starts.set(path, sheet.start);
+    filledRows.set(path, sheet.filledRows);
   }
+  const sheets = sheetPaths.map(path => starts.get(path));
+  for (const path of paths.filter(other => STRINGS_PART.test(other))) {
+    starts.set(path, stringsUsedBy(sheets, parts.get(path)));
+  }
+  return { starts, filledRows };
+}
+
+function chooseSheet(parts) {
+  const { starts, filledRows } = survey(parts);
   const workbook = parse(starts);
   const sheets = workbook.Workbook.Sheets.flatMap((sheet, index) => {
     const path = pathOf(parts, sheet.id);
@@ -115,6 +126,11 @@ function chooseSheet(packed) {
 
 /** The workbook's sheet of items, or null. Only its first rows are parsed until all are asked for. */
 export async function workbookSheet(bytes) {
-  const packed = await unzipWorkbook(bytes);
-  return asDamaged(() => chooseSheet(packed));
+  const parts = await unzipWorkbook(bytes);
+  return asDamaged(() => {
+    parts.forEach((part, path) =>
+      parts.set(path, repairXml(isomorphicDecode(part))),
+    );
+    return chooseSheet(parts);
+  });
 }

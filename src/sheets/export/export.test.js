@@ -1,0 +1,344 @@
+import JSZip from 'jszip';
+import {
+  loadWorkbook,
+  readWorkbook,
+} from '../../../tests/support/readWorkbook.js';
+import { shopItems, stockShop } from '../../../tests/support/shopData.js';
+import { openShop } from '../../../tests/support/testShop.js';
+import { removeLine, setCount } from '../../db/countWrites.js';
+import { getInventory } from '../../db/inventoryReads.js';
+import {
+  closeInventory,
+  createInventory,
+  deleteInventory,
+} from '../../db/inventoryWrites.js';
+import { deleteItem, updateItem } from '../../db/itemWrites.js';
+import { setLocale } from '../../i18n/index.js';
+import {
+  EXPORT_COLUMNS,
+  FIRST_EXPORT_PRESET,
+} from '../../rules/exportPreset.js';
+import {
+  buildArchive,
+  buildExport,
+  previewExport,
+} from '../../store/exportFiles.js';
+
+const ITEMS = [
+  { name: 'Martillo', price: 899000, barcode: '0036000291452', sku: '1E5' },
+  { name: 'Ácido', price: 129000, notes: 'Por litro' },
+  { name: 'brocha' },
+  { name: 'Zinc', price: 50000 },
+];
+
+const presetOf = (order, switches) => ({
+  ...FIRST_EXPORT_PRESET,
+  order,
+  off: [],
+  ...switches,
+});
+
+/** Three hammers, 0.35 litres of acid and two brushes with no price. The zinc is not counted. */
+async function countedShop(options) {
+  const shop = await openShop(options);
+  const { inventoryId, itemIds } = await stockShop(shop.db, ITEMS);
+  for (const [index, quantity] of [3000, 350, 2000].entries()) {
+    await shop.db.write(tx =>
+      setCount(tx, inventoryId, itemIds[index], quantity),
+    );
+  }
+  const build = (order, switches) =>
+    buildExport(shop, { inventoryId, preset: presetOf(order, switches) });
+  const rows = async (...choice) =>
+    (await readWorkbook((await build(...choice)).bytes))[0].rows;
+  return { ...shop, inventoryId, itemIds, build, rows };
+}
+
+afterEach(() => setLocale({ languageTag: 'en', languageCodes: ['en'] }));
+
+describe('an inventory’s rows', () => {
+  test('have exactly the chosen columns in the chosen order, sorted by name', async () => {
+    const { rows } = await countedShop();
+    expect(
+      await rows(['quantity', 'sku', 'item', 'total'], { off: ['sku'] }),
+    ).toEqual([
+      ['Quantity', 'Item', 'Total'],
+      [0.35, 'Ácido', 451.5],
+      [2, 'brocha', null],
+      [3, 'Martillo', 26970],
+    ]);
+  });
+
+  test('have their header in the app’s language', async () => {
+    setLocale({ languageTag: 'es-CL', languageCodes: ['es'] });
+    const [header] = await (await countedShop()).rows(['item', 'barcode']);
+    expect(header).toEqual(['Artículo', 'Código de barras']);
+  });
+
+  test('have totals rounded as on screen', async () => {
+    const { rows } = await countedShop({ decimals: 0 });
+    expect((await rows(['total']))[1]).toEqual([452]);
+  });
+
+  test('have the snapshot price, counted zeros and deleted items, but no removed lines', async () => {
+    const { db, inventoryId, itemIds, rows } = await countedShop();
+    await db.write(async tx => {
+      await updateItem(tx, itemIds[0], { price: 1 });
+      await deleteItem(tx, itemIds[1]);
+      await removeLine(tx, inventoryId, itemIds[2]);
+      await setCount(tx, inventoryId, itemIds[3], 0);
+      await closeInventory(tx, inventoryId);
+    });
+    expect((await rows(['item', 'price', 'quantity'])).slice(1)).toEqual([
+      ['Ácido', 1290, 0.35],
+      ['Martillo', 8990, 3],
+      ['Zinc', 500, 0],
+    ]);
+  });
+
+  test('include items not counted when asked, with quantity and total blank', async () => {
+    const { rows } = await countedShop();
+    const all = await rows(['item', 'price', 'quantity', 'total'], {
+      includeNotCounted: true,
+    });
+    expect(all).toHaveLength(5);
+    expect(all[4]).toEqual(['Zinc', 500, null, null]);
+  });
+
+  test('end with the lines whose item has not synced, so that the column adds up', async () => {
+    const { db, itemIds, rows } = await countedShop();
+    await db.write(tx =>
+      tx.run('DELETE FROM items WHERE id = ?', [itemIds[1]]),
+    );
+    expect((await rows(['item', 'total'])).at(-1)).toEqual([
+      '(item not synced yet)',
+      451.5,
+    ]);
+  });
+
+  test('come from the same moment as the totals sheet, even if a write lands meanwhile', async () => {
+    const { db, inventoryId, itemIds, build } = await countedShop();
+    const file = build(['total'], { totalsSheet: true });
+    await db.write(tx => setCount(tx, inventoryId, itemIds[0], 9000));
+    const [table, totals] = await readWorkbook((await file).bytes);
+    expect(table.rows.at(-1)).toEqual([26970]);
+    expect(totals.rows).toContainEqual(['Value', 27421.5]);
+  });
+
+  test.each([0, 1, 2])(
+    'add up to the inventory’s value with %i decimals',
+    async decimals => {
+      const shop = await openShop({ decimals });
+      const items = shopItems(2500).map((item, index) => ({
+        ...item,
+        price: item.price && item.price + index,
+      }));
+      const { inventoryId } = await stockShop(shop.db, items, {
+        counted: 2100,
+      });
+      const { bytes } = await buildExport(shop, {
+        inventoryId,
+        preset: presetOf(['total', 'item']),
+      });
+      const [{ rows }] = await readWorkbook(bytes);
+      const sum = rows
+        .slice(1)
+        .reduce((all, [total]) => all + Math.round(total * 100), 0);
+      const inventory = await shop.db.read(tx => getInventory(tx, inventoryId));
+      expect([rows.length, sum]).toEqual([2101, inventory[`value${decimals}`]]);
+    },
+  );
+});
+
+describe('the workbook', () => {
+  const firstSheet = async file =>
+    (await loadWorkbook((await file).bytes)).worksheets[0];
+
+  test('has a bold, frozen header, a filter and fitted columns', async () => {
+    const sheet = await firstSheet(
+      (await countedShop()).build(['barcode', 'total']),
+    );
+    expect(
+      ['A1', 'B1', 'A2'].map(at => Boolean(sheet.getCell(at).font?.bold)),
+    ).toEqual([true, true, false]);
+    expect(sheet.views[0]).toMatchObject({ state: 'frozen', ySplit: 1 });
+    expect(sheet.autoFilter).toBe('A1:B4');
+    expect(sheet.getColumn(1).width).toBeGreaterThan('0036000291452'.length);
+    expect(sheet.getColumn(2).width).toBeGreaterThan('26,970.00'.length);
+    expect(sheet.pageSetup).toMatchObject({
+      fitToPage: true,
+      fitToHeight: 0,
+      printTitlesRow: '1:1',
+    });
+  });
+
+  test('formats codes as text and amounts as numbers', async () => {
+    const { build } = await countedShop({ decimals: 0 });
+    const sheet = await firstSheet(
+      build(['sku', 'barcode', 'price', 'quantity']),
+    );
+    const cells = ['A4', 'B4', 'C4', 'D4'].map(at => sheet.getCell(at));
+    expect(cells.map(({ value, numFmt }) => [value, numFmt])).toEqual([
+      ['1E5', '@'],
+      ['0036000291452', '@'],
+      [8990, '#,##0'],
+      [3, '#,##0.00'],
+    ]);
+  });
+
+  test('never hides decimals that a stored price has', async () => {
+    const shop = await openShop({ decimals: 0 });
+    await stockShop(shop.db, [{ name: 'Clavo', price: 479 }]);
+    const sheet = await firstSheet(
+      buildExport(shop, { inventoryId: null, preset: presetOf(['price']) }),
+    );
+    expect(sheet.getCell('A2').numFmt).toBe('#,##0.00');
+  });
+
+  test('keeps all its text in the shared string table', async () => {
+    const { bytes } = await (await countedShop()).build(EXPORT_COLUMNS);
+    const xml = await (
+      await JSZip.loadAsync(bytes)
+    )
+      .file('xl/worksheets/sheet1.xml')
+      .async('string');
+    expect(new Set(xml.match(/ t="\w+"/g))).toEqual(new Set([' t="s"']));
+  });
+
+  test('has a totals sheet only when asked', async () => {
+    const { build } = await countedShop();
+    expect(await readWorkbook((await build(['item'])).bytes)).toHaveLength(1);
+    const { name, bytes } = await build(['item'], { totalsSheet: true });
+    const [, totals] = await readWorkbook(bytes);
+    expect(totals.rows).toEqual([
+      ['Name', 'Bodega enero'],
+      ['Location', null],
+      ['Date', new Date(name.match(/\d{4}-\d\d-\d\d/)[0])],
+      ['Currency', 'CLP'],
+      ['Products counted', 3],
+      ['Units', 5.35],
+      ['Value', 27421.5],
+      ['Lines without a price', 1],
+    ]);
+  });
+
+  test.each([
+    'totals',
+    'History',
+    "'A'",
+    "Ana's <&> $1",
+    '#2?',
+    'x'.repeat(60),
+  ])('opens for an empty inventory named %s', async name => {
+    const shop = await openShop();
+    const { inventoryId } = await stockShop(shop.db, [], { name });
+    const preset = presetOf(['item'], { totalsSheet: true });
+    const [table, totals] = await readWorkbook(
+      (await buildExport(shop, { inventoryId, preset })).bytes,
+    );
+    expect(table.rows).toEqual([['Item']]);
+    expect(totals.rows[0]).toEqual(['Name', name]);
+  });
+
+  test('is deflated when it would pass 5 MB', async () => {
+    const shop = await openShop();
+    const items = shopItems(1300).map(item => ({
+      ...item,
+      barcode: item.barcode.repeat(300),
+    }));
+    await stockShop(shop.db, items);
+    const { bytes } = await buildExport(shop, {
+      inventoryId: null,
+      preset: presetOf(['barcode']),
+    });
+    expect(bytes.length).toBeLessThan(1000000);
+    const [{ rows }] = await readWorkbook(bytes);
+    expect(rows.slice(1).flat().sort()).toEqual(
+      items.map(item => item.barcode),
+    );
+  });
+
+  test('is refused with no columns, or for a deleted inventory', async () => {
+    const { db, inventoryId, build } = await countedShop();
+    await expect(build([])).rejects.toMatchObject({ code: 'noColumns' });
+    await db.write(tx => deleteInventory(tx, inventoryId));
+    await expect(build(['item'])).rejects.toMatchObject({
+      code: 'inventoryGone',
+    });
+  });
+});
+
+test('the catalogue has no deleted items, quantities, totals or totals sheet', async () => {
+  const shop = await countedShop();
+  await shop.db.write(tx => deleteItem(tx, shop.itemIds[2]));
+  const preset = presetOf(['item', 'quantity', 'total'], { totalsSheet: true });
+  const { name, bytes } = await buildExport(shop, {
+    inventoryId: null,
+    preset,
+  });
+  expect(name).toMatch(/^Catalogue \d{4}-\d\d-\d\d\.xlsx$/);
+  const rows = ['Ácido', 'Martillo', 'Zinc'].map(item => [item, null, null]);
+  expect(await readWorkbook(bytes)).toEqual([
+    { name: 'Catalogue', rows: [['Item', 'Quantity', 'Total'], ...rows] },
+  ]);
+});
+
+test('the preview has the file’s first rows, row count and name', async () => {
+  const shop = await countedShop();
+  const choice = { inventoryId: shop.inventoryId, includeNotCounted: true };
+  expect(await previewExport(shop, choice, 1)).toEqual({
+    rows: [
+      {
+        item: 'Ácido',
+        sku: null,
+        barcode: null,
+        price: 129000,
+        quantity: 350,
+        total: 45150,
+        notes: 'Por litro',
+      },
+    ],
+    rowCount: 4,
+    fileName: (await shop.build(['item'])).name,
+  });
+});
+
+describe('the zip of all data', () => {
+  test('has the catalogue and a file for each inventory, even two with one name', async () => {
+    const shop = await countedShop();
+    await shop.db.write(tx => createInventory(tx, { name: 'Bodega enero' }));
+    const progress = [];
+    const { bytes } = await buildArchive(shop, fraction =>
+      progress.push(fraction),
+    );
+    const files = (await JSZip.loadAsync(bytes, { checkCRC32: true })).file(
+      /./,
+    );
+    expect(
+      files.map(({ name }) => name.replace(/\d{4}-\d\d-\d\d/, 'DATE')),
+    ).toEqual([
+      'Catalogue DATE.xlsx',
+      'Bodega enero DATE.xlsx',
+      'Bodega enero DATE (2).xlsx',
+    ]);
+    const sizes = [];
+    for (const file of files) {
+      const [{ rows }] = await readWorkbook(await file.async('uint8array'));
+      expect(rows[0]).toHaveLength(EXPORT_COLUMNS.length);
+      sizes.push(rows.length - 1);
+    }
+    expect(sizes.sort()).toEqual([0, 3, 4]);
+    expect(progress).toEqual([...progress].sort((a, b) => a - b));
+    expect([progress[0], progress.at(-1)]).toEqual([0, 1]);
+  });
+
+  test('leaves out an inventory that is deleted while it is built', async () => {
+    const shop = await countedShop();
+    const { bytes } = await buildArchive(shop, fraction => {
+      if (fraction === 0) {
+        shop.db.write(tx => deleteInventory(tx, shop.inventoryId));
+      }
+    });
+    expect((await JSZip.loadAsync(bytes)).file(/./)).toHaveLength(1);
+  });
+});
