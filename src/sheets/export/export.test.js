@@ -205,6 +205,27 @@ describe('the workbook', () => {
     expect(new Set(xml.match(/ t="\w+"/g))).toEqual(new Set([' t="s"']));
   });
 
+  test.each(['2027', 'B1', 'Bodega 1'])(
+    'quotes the sheet name %s in the filter’s range',
+    async name => {
+      const shop = await openShop();
+      const { inventoryId } = await stockShop(shop.db, [], { name });
+      const { bytes } = await buildExport(shop, {
+        inventoryId,
+        preset: presetOf(['item']),
+      });
+      const xml = await (
+        await JSZip.loadAsync(bytes)
+      )
+        .file('xl/workbook.xml')
+        .async('string');
+      const [, range] = xml.match(/_FilterDatabase[^>]*>([^<]*)/);
+      expect(range.replaceAll('&apos;', "'")).toMatch(
+        new RegExp(`^'${name}'!`),
+      );
+    },
+  );
+
   test('has a totals sheet only when asked', async () => {
     const { build } = await countedShop();
     expect(await readWorkbook((await build(['item'])).bytes)).toHaveLength(1);

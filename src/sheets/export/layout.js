@@ -15,7 +15,9 @@ const BOLD_FONT =
 const FROZEN_HEADER =
   '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/><selection pane="bottomLeft"/>';
 const FIT_TO_PAGE = '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>';
-const ONE_PAGE_WIDE = '<pageSetup fitToHeight="0"/>';
+const RULED_ONE_PAGE_WIDE =
+  '<printOptions gridLines="1"/><pageSetup fitToHeight="0"/>';
+const WINDOW = '<bookViews><workbookView/></bookViews>';
 
 const boldStyle = alignment =>
   `<xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1" applyAlignment="1"><alignment ${alignment}/></xf>`;
@@ -66,7 +68,7 @@ function layOutTable(zip, styles, alignsRight) {
       .replace(/<c r="[A-Z]1"/g, tag => `${tag} s="${headerStyle()}"`),
   );
   edit(zip, path, [-EDGE], xml =>
-    xml.replace('<ignoredErrors', `${ONE_PAGE_WIDE}$&`),
+    xml.replace('<ignoredErrors', `${RULED_ONE_PAGE_WIDE}$&`),
   );
 }
 
@@ -78,9 +80,21 @@ function layOutTotals(zip, styles) {
   );
 }
 
+/** Adds the window that the frozen pane belongs to, and makes the filter's range a valid one. */
+function completeWorkbook(zip) {
+  edit(zip, '/xl/workbook.xml', [0], xml =>
+    xml
+      .replace('<sheets>', `${WINDOW}$&`)
+      // SheetJS leaves a one-word sheet name unquoted, even `2027` or `B1`.
+      .replace(/(_FilterDatabase"[^>]*>)(?!&apos;)([^<]*)!/, "$1'$2'!")
+      .replace('_FilterDatabase"', '$& hidden="1"'),
+  );
+}
+
 /** `alignsRight` says for each column whether its header stands over numbers. */
 export function addLayout(zip, { alignsRight, hasTotals }) {
   const styles = addStyles(zip);
+  completeWorkbook(zip);
   layOutTable(zip, styles, alignsRight);
   if (hasTotals) {
     layOutTotals(zip, styles);

@@ -36,7 +36,7 @@ export function sheetName(title, fallback) {
     .slice(0, LONGEST_SHEET_NAME)
     .replace(/[\ud800-\udbff]$/, '')
     .replace(/[' ]+$/, '')
-    // SheetJS does not escape an apostrophe in the filter's reference to its sheet.
+    // A straight apostrophe would need escaping in each reference to the sheet.
     .replaceAll("'", '’');
   return /^history$/i.test(name) ? `${name}_` : name || fallback;
 }
