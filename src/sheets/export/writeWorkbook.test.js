@@ -1,0 +1,150 @@
+import JSZip from 'jszip';
+import { countedShop, presetOf } from '../../../tests/support/countedShop.js';
+import {
+  loadWorkbook,
+  readWorkbook,
+} from '../../../tests/support/readWorkbook.js';
+import { shopItems, stockShop } from '../../../tests/support/shopData.js';
+import { openShop } from '../../../tests/support/testShop.js';
+import { deleteInventory } from '../../db/inventoryWrites.js';
+import { EXPORT_COLUMNS } from '../../rules/exportPreset.js';
+import { buildExport } from '../../store/exportFiles.js';
+
+describe('the workbook', () => {
+  const firstSheet = async file =>
+    (await loadWorkbook((await file).bytes)).worksheets[0];
+
+  test('has a bold, frozen header, a filter and fitted columns', async () => {
+    const sheet = await firstSheet(
+      (await countedShop()).build(['barcode', 'total']),
+    );
+    expect(
+      ['A1', 'B1', 'A2'].map(at => Boolean(sheet.getCell(at).font?.bold)),
+    ).toEqual([true, true, false]);
+    expect(sheet.views[0]).toMatchObject({ state: 'frozen', ySplit: 1 });
+    expect(sheet.autoFilter).toBe('A1:B4');
+    expect(sheet.getColumn(1).width).toBeGreaterThan('0036000291452'.length);
+    expect(sheet.getColumn(2).width).toBeGreaterThan('26,970.00'.length);
+    expect(sheet.pageSetup).toMatchObject({
+      fitToPage: true,
+      fitToHeight: 0,
+      printTitlesRow: '1:1',
+    });
+  });
+
+  test('formats codes as text and amounts as numbers', async () => {
+    const { build } = await countedShop({ decimals: 0 });
+    const sheet = await firstSheet(
+      build(['sku', 'barcode', 'price', 'quantity']),
+    );
+    const cells = ['A4', 'B4', 'C4', 'D4'].map(at => sheet.getCell(at));
+    expect(cells.map(({ value, numFmt }) => [value, numFmt])).toEqual([
+      ['1E5', '@'],
+      ['0036000291452', '@'],
+      [8990, '#,##0'],
+      [3, '#,##0.00'],
+    ]);
+  });
+
+  test('never hides decimals that a stored price has', async () => {
+    const shop = await openShop({ decimals: 0 });
+    await stockShop(shop.db, [{ name: 'Clavo', price: 479 }]);
+    const sheet = await firstSheet(
+      buildExport(shop, { inventoryId: null, preset: presetOf(['price']) }),
+    );
+    expect(sheet.getCell('A2').numFmt).toBe('#,##0.00');
+  });
+
+  test('keeps all its text in the shared string table', async () => {
+    const { bytes } = await (await countedShop()).build(EXPORT_COLUMNS);
+    const xml = await (
+      await JSZip.loadAsync(bytes)
+    )
+      .file('xl/worksheets/sheet1.xml')
+      .async('string');
+    expect(new Set(xml.match(/ t="\w+"/g))).toEqual(new Set([' t="s"']));
+  });
+
+  test.each(['2027', 'B1', 'Bodega 1'])(
+    'quotes the sheet name %s in the filter’s range',
+    async name => {
+      const shop = await openShop();
+      const { inventoryId } = await stockShop(shop.db, [], { name });
+      const { bytes } = await buildExport(shop, {
+        inventoryId,
+        preset: presetOf(['item']),
+      });
+      const xml = await (
+        await JSZip.loadAsync(bytes)
+      )
+        .file('xl/workbook.xml')
+        .async('string');
+      const [, range] = xml.match(/_FilterDatabase[^>]*>([^<]*)/);
+      expect(range.replaceAll('&apos;', "'")).toMatch(
+        new RegExp(`^'${name}'!`),
+      );
+    },
+  );
+
+  test('has a totals sheet only when asked', async () => {
+    const { build } = await countedShop();
+    expect(await readWorkbook((await build(['item'])).bytes)).toHaveLength(1);
+    const { name, bytes } = await build(['item'], { totalsSheet: true });
+    const [, totals] = await readWorkbook(bytes);
+    expect(totals.rows).toEqual([
+      ['Name', 'Bodega enero'],
+      ['Location', null],
+      ['Date', new Date(name.match(/\d{4}-\d\d-\d\d/)[0])],
+      ['Currency', 'CLP'],
+      ['Products counted', 3],
+      ['Units', 5.35],
+      ['Value', 27421.5],
+      ['Lines without a price', 1],
+    ]);
+  });
+
+  test.each([
+    'totals',
+    'History',
+    "'A'",
+    "Ana's <&> $1",
+    '#2?',
+    'x'.repeat(60),
+  ])('opens for an empty inventory named %s', async name => {
+    const shop = await openShop();
+    const { inventoryId } = await stockShop(shop.db, [], { name });
+    const preset = presetOf(['item'], { totalsSheet: true });
+    const [table, totals] = await readWorkbook(
+      (await buildExport(shop, { inventoryId, preset })).bytes,
+    );
+    expect(table.rows).toEqual([['Item']]);
+    expect(totals.rows[0]).toEqual(['Name', name]);
+  });
+
+  test('is deflated when it would pass 5 MB', async () => {
+    const shop = await openShop();
+    const items = shopItems(1300).map(item => ({
+      ...item,
+      barcode: item.barcode.repeat(300),
+    }));
+    await stockShop(shop.db, items);
+    const { bytes } = await buildExport(shop, {
+      inventoryId: null,
+      preset: presetOf(['barcode']),
+    });
+    expect(bytes.length).toBeLessThan(1000000);
+    const [{ rows }] = await readWorkbook(bytes);
+    expect(rows.slice(1).flat().sort()).toEqual(
+      items.map(item => item.barcode),
+    );
+  });
+
+  test('is refused with no columns, or for a deleted inventory', async () => {
+    const { db, inventoryId, build } = await countedShop();
+    await expect(build([])).rejects.toMatchObject({ code: 'noColumns' });
+    await db.write(tx => deleteInventory(tx, inventoryId));
+    await expect(build(['item'])).rejects.toMatchObject({
+      code: 'inventoryGone',
+    });
+  });
+});
