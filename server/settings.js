@@ -18,5 +18,9 @@ export function readSettings(env) {
   return {
     host: env.HOST || '127.0.0.1',
     port: wholeNumber(env, 'PORT', 8080, 65535),
+    databaseUrl: env.DATABASE_URL || null,
+    dataDir: resolve(env.DATA_DIR || 'data'),
+    trustProxy: env.TRUST_PROXY || 'loopback',
+    signInsPerMinute: wholeNumber(env, 'SIGN_INS_PER_MINUTE', 20, 1_000_000),
   };
 }

@@ -32,15 +32,38 @@ function rowsByName(tx, inventoryId, { join, where, page }) {
 }
 
 /** A page of counted items: the latest first or, when searching, by name. */
-export function listCounted(tx, inventoryId, page) {
+function listCounted(tx, inventoryId, page) {
   return page.query?.trim()
     ? rowsByName(tx, inventoryId, { join: 'CROSS JOIN', where: 'true', page })
     : latestLines(tx, inventoryId, page);
 }
 
-export function listNotCounted(tx, inventoryId, page) {
+function listNotCounted(tx, inventoryId, page) {
   const where = 'items.deletedAt IS NULL AND itemId IS NULL';
   return rowsByName(tx, inventoryId, { join: 'LEFT JOIN', where, page });
+}
+
+/**
+ * A page of the 'counted' or 'notCounted' view. A search goes on into the other view, with those
+ * rows marked `elsewhere`, so an item is found whichever view is showing.
+ */
+export async function listCountView(tx, inventoryId, view, page) {
+  const [own, other] =
+    view === 'counted'
+      ? [listCounted, listNotCounted]
+      : [listNotCounted, listCounted];
+  const inOther = page.after?.elsewhere;
+  const rows = inOther ? [] : await own(tx, inventoryId, page);
+  if (rows.length === page.limit || !page.query?.trim()) {
+    return rows;
+  }
+  const rest = {
+    query: page.query,
+    after: inOther ? page.after : null,
+    limit: page.limit - rows.length,
+  };
+  const more = await other(tx, inventoryId, rest);
+  return rows.concat(more.map(row => ({ ...row, elsewhere: true })));
 }
 
 /** The current rows for these items, in the same order. */

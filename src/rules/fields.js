@@ -35,11 +35,9 @@ export const INVENTORY_FIELDS = {
   location: optionalText(MAX_LENGTH.location),
 };
 
-export const CURRENCY_FIELDS = {
-  currencyCode: typed => {
-    if (!/^[a-z]{3}$/i.test(typed.trim())) {
-      throw new AppError('currencyCode');
-    }
-    return typed.trim().toUpperCase();
-  },
-};
+export function readCurrencyCode(typed) {
+  if (!/^[a-z]{3}$/i.test(typed.trim())) {
+    throw new AppError('currencyCode');
+  }
+  return typed.trim().toUpperCase();
+}

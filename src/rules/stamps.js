@@ -1,7 +1,9 @@
 // A stamp says when and on which device a field was written: `001799218748000.3f9a1c0b77de`.
 // The time is padded, so the later of two stamps is the larger string.
 const TIME_DIGITS = 15;
+const STAMP = new RegExp(`^\\d{${TIME_DIGITS}}\\.[\\da-z-]{1,32}$`);
 
+export const isStamp = value => typeof value === 'string' && STAMP.test(value);
 export const stampTime = stamp => Number(stamp.slice(0, TIME_DIGITS));
 export const stampDevice = stamp => stamp.slice(TIME_DIGITS + 1);
 
@@ -10,3 +12,6 @@ export function nextStamp(previous, clock) {
   const time = Math.max(clock.now(), previous ? stampTime(previous) + 1 : 0);
   return `${String(time).padStart(TIME_DIGITS, '0')}.${clock.deviceId}`;
 }
+
+/** A missing stamp is earlier than any other. */
+export const isLater = (stamp, other) => (stamp ?? '') > (other ?? '');

@@ -49,6 +49,10 @@ CREATE INDEX itemsByName ON items (searchText, id, deletedAt);
 CREATE INDEX itemsByBarcode ON items (barcodeKey) WHERE barcodeKey IS NOT NULL;
 CREATE INDEX itemsBySku ON items (skuKey) WHERE skuKey IS NOT NULL;
 CREATE INDEX dirtyItems ON items (dirty) WHERE dirty = 1;
+CREATE INDEX photosToUpload ON items (id)
+WHERE photoLocalPath IS NOT NULL AND photoRemoteUrl IS NULL;
+CREATE INDEX photosToDownload ON items (id)
+WHERE photoLocalPath IS NULL AND photoRemoteUrl IS NOT NULL AND deletedAt IS NULL;
 
 CREATE TABLE inventories (
   id TEXT PRIMARY KEY NOT NULL,
@@ -146,4 +150,19 @@ CREATE TABLE codePicks (
   itemId TEXT NOT NULL,
   PRIMARY KEY (inventoryId, codeKey)
 ) WITHOUT ROWID;
+
+-- \`event\` names what happened, so that hearing of it twice logs it once.
+CREATE TABLE syncLog (
+  id INTEGER PRIMARY KEY,
+  event TEXT NOT NULL UNIQUE,
+  at INTEGER NOT NULL,
+  kind TEXT NOT NULL CHECK (kind IN ('lostQuantity', 'lateCount', 'rejected')),
+  itemId TEXT,
+  inventoryId TEXT,
+  lostQuantity INTEGER,
+  keptQuantity INTEGER,
+  keptStamp TEXT,
+  reason TEXT
+);
+CREATE INDEX conflictsByLine ON syncLog (itemId, inventoryId) WHERE kind = 'lostQuantity';
 `;

@@ -25,6 +25,8 @@ export default {
   writeFailed: 'Not saved: the change could not be written. Try again.',
   databaseNewer:
     'This data was saved by a newer Stock Count. Update the app to open it.',
+  databaseUnreadable:
+    'The database could not be opened. Free some storage, restart the device and try again.',
   databaseInUse:
     'Stock Count is open in another tab. Close that tab and try again.',
   fileNotWritten:

@@ -28,6 +28,8 @@ export default {
     'No se guardó: no se pudo escribir el cambio. Inténtalo de nuevo.',
   databaseNewer:
     'Estos datos los guardó una versión más nueva de Stock Count. Actualiza la app para abrirlos.',
+  databaseUnreadable:
+    'No se pudo abrir la base de datos. Libera espacio, reinicia el dispositivo e inténtalo de nuevo.',
   databaseInUse:
     'Stock Count está abierto en otra pestaña. Ciérrala e inténtalo de nuevo.',
   fileNotWritten:

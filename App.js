@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Overlays } from './src/components/Overlays.js';
+import { Toasts } from './src/components/toasts.js';
+import Navigation from './src/navigation/Navigation.js';
+import StartScreen from './src/screens/StartScreen.js';
+import { createAppStore } from './src/store/createAppStore.js';
+import { closeApp, openApp, useIsOpen } from './src/store/workspace.js';
+
+function Content() {
+  return useIsOpen() ? (
+    <>
+      <Overlays>
+        <Navigation />
+      </Overlays>
+      <Toasts />
+    </>
+  ) : (
+    <StartScreen />
+  );
+}
+
+export default function App() {
+  const [store] = useState(createAppStore);
+  useEffect(() => {
+    store.dispatch(openApp());
+    return () => {
+      store.dispatch(closeApp());
+    };
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <Provider store={store}>
+          <Content />
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,26 @@
+// Builds the browser app into dist/, unless it is newer than everything that it is made from.
+import { execSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { modifiedAt } from './modifiedAt.js';
+
+const filesIn = folder =>
+  readdirSync(folder, { recursive: true }).map(name => `${folder}/${name}`);
+const sources = [
+  'App.js',
+  'app.json',
+  'index.js',
+  'package-lock.json',
+  ...filesIn('src'),
+];
+
+const built = modifiedAt('dist/index.html');
+if (
+  !process.env.SKIP_WEB_BUILD &&
+  sources.some(path => modifiedAt(path) > built)
+) {
+  execSync('npx expo export --platform web', {
+    // Progress goes to stderr, so that commands whose output is data can build first.
+    stdio: ['ignore', 2, 2],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}

@@ -1,0 +1,113 @@
+import { AppError } from '../src/rules/AppError.js';
+import { mergeLine, mergeRecord, mergeSettings } from '../src/rules/merge.js';
+import {
+  RECORD_KINDS,
+  readPushedRow,
+  readPushedSettings,
+} from '../src/rules/syncProtocol.js';
+import { writeToAccount } from './store/accounts.js';
+import { settlePhotos } from './store/photos.js';
+import { keyOf, readRecords, writeRecords } from './store/records.js';
+import { assertIssued } from './store/syncTimes.js';
+
+const SETTINGS_KEY = keyOf('settings', 'money');
+
+/** Sorts the pushed rows into those to merge and those rejected, each with its reason. */
+function readBody(body) {
+  const accepted = [];
+  const rejected = [];
+  const take = (kind, row, read) => {
+    try {
+      const record = read(row);
+      const key = kind === 'settings' ? SETTINGS_KEY : keyOf(kind, record.id);
+      accepted.push({ kind, key, record });
+    } catch (error) {
+      if (!(error instanceof AppError)) {
+        throw error;
+      }
+      const reason = { code: error.code, params: error.params };
+      rejected.push({ kind, id: row?.id ?? null, reason });
+    }
+  };
+  for (const kind of RECORD_KINDS) {
+    for (const row of body[kind]) {
+      take(kind, row, () => readPushedRow(kind, row));
+    }
+  }
+  if (body.settings) {
+    take('settings', body.settings, readPushedSettings);
+  }
+  return { accepted, rejected };
+}
+
+const inventoryKeyOf = line => keyOf('inventories', line.inventoryId);
+
+function keysToRead(accepted) {
+  const keys = accepted.flatMap(({ kind, key, record }) =>
+    kind === 'countLines' ? [key, inventoryKeyOf(record)] : [key],
+  );
+  return [...new Set(keys)];
+}
+
+/** Every pushed row is written again, even one that lost, so that the next pull returns it. */
+function mergeAll(accepted, stored) {
+  const changed = new Map();
+  const events = { lostQuantities: [], lateCounts: [] };
+  const current = key => changed.get(key) ?? stored.get(key);
+  const log = (kind, event) => {
+    if (event) {
+      const dated = { ...event, at: Date.now() };
+      events[kind].push(dated);
+      changed.set(keyOf(kind, event.id), dated);
+    }
+  };
+  for (const { kind, key, record } of accepted) {
+    if (kind === 'settings') {
+      changed.set(key, mergeSettings(current(key), record));
+    } else if (kind === 'countLines') {
+      const inventory = current(inventoryKeyOf(record));
+      const merged = mergeLine(current(key), record, inventory);
+      changed.set(key, merged.line);
+      log('lostQuantities', merged.lostQuantity);
+      log('lateCounts', merged.lateCount);
+    } else {
+      changed.set(key, mergeRecord(kind, current(key), record));
+    }
+  }
+  return { changed, events };
+}
+
+/** The photos that the pushed items now show, and those that were replaced, removed or outvoted. */
+function sortPhotos(accepted, stored, changed) {
+  const items = accepted.filter(({ kind }) => kind === 'items');
+  const used = new Set(
+    items
+      .map(({ key }) => changed.get(key))
+      .filter(item => item.photoRemoteUrl && item.deletedAt === null)
+      .map(item => item.photoRemoteUrl),
+  );
+  const dropped = items
+    .flatMap(({ key, record }) => [record, stored.get(key)])
+    .map(item => item?.photoRemoteUrl)
+    .filter(url => url && !used.has(url));
+  return { used: [...used], dropped };
+}
+
+/** Merges one page of a device's changes, in one transaction. */
+export function push(db, accountId, body) {
+  const { accepted, rejected } = readBody(body);
+  return writeToAccount(db, accountId, async tx => {
+    await assertIssued(tx, accountId, body.seen);
+    const stored = await readRecords(tx, accountId, keysToRead(accepted));
+    const { changed, events } = mergeAll(accepted, stored);
+    const photos = sortPhotos(accepted, stored, changed);
+    return {
+      rejected,
+      ...events,
+      missingPhotos: await settlePhotos(tx, accountId, photos),
+      seen: changed.size
+        ? await writeRecords(tx, accountId, changed)
+        : body.seen,
+    };
+  });
+}

@@ -1,0 +1,42 @@
+import multipart from '@fastify/multipart';
+import { AppError } from '../../src/rules/AppError.js';
+import { isPhotoUrl, photoUrlOf } from '../../src/rules/syncProtocol.js';
+import { readPhoto, savePhoto } from '../store/photos.js';
+
+const MAX_MEGABYTES = 5;
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+async function readUpload(request) {
+  try {
+    const part = await request.file();
+    return part?.fieldname === 'file' ? await part.toBuffer() : null;
+  } catch (error) {
+    throw error.code === 'FST_REQ_FILE_TOO_LARGE'
+      ? new AppError('photoTooLarge', { max: MAX_MEGABYTES })
+      : new AppError('requestInvalid', { detail: error.message });
+  }
+}
+
+export async function mediaRoutes(app, { db }) {
+  await app.register(multipart, {
+    limits: { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 0 },
+  });
+
+  app.post('/media', async request => {
+    const bytes = await readUpload(request);
+    if (!bytes?.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+      throw new AppError('photoNotJpeg');
+    }
+    return { url: await savePhoto(db, request.session.accountId, bytes) };
+  });
+
+  app.get(photoUrlOf(':id'), async (request, reply) => {
+    const url = photoUrlOf(request.params.id);
+    const bytes =
+      isPhotoUrl(url) && (await readPhoto(db, request.session.accountId, url));
+    if (!bytes) {
+      throw new AppError('photoNotFound');
+    }
+    return reply.type('image/jpeg').send(bytes);
+  });
+}

@@ -1,0 +1,48 @@
+import {
+  PAGE_CHARACTERS,
+  PAGE_ROWS,
+  RECORD_KINDS,
+} from '../../src/rules/syncProtocol.js';
+import { pull } from '../pull.js';
+import { push } from '../push.js';
+
+const syncTime = {
+  type: 'integer',
+  minimum: 0,
+  maximum: Number.MAX_SAFE_INTEGER,
+  default: 0,
+};
+// Rows are checked one by one later, so that a bad one is rejected alone.
+const rows = { type: 'array', maxItems: PAGE_ROWS, default: [] };
+
+const pushOptions = {
+  // A character is at most three bytes; the rest is room for the envelope.
+  bodyLimit: 4 * PAGE_CHARACTERS,
+  schema: {
+    body: {
+      type: 'object',
+      properties: {
+        seen: syncTime,
+        ...Object.fromEntries(RECORD_KINDS.map(kind => [kind, rows])),
+      },
+    },
+  },
+};
+
+const pullOptions = {
+  schema: {
+    querystring: {
+      type: 'object',
+      properties: { since: syncTime, seen: syncTime },
+    },
+  },
+};
+
+export async function syncRoutes(app, { db }) {
+  app.post('/sync/push', pushOptions, request =>
+    push(db, request.session.accountId, request.body),
+  );
+  app.get('/sync/pull', pullOptions, request =>
+    pull(db, request.session.accountId, request.query),
+  );
+}

@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { t } from '../i18n/index.js';
+import { colors, GUTTER, layout, TARGET } from '../theme/index.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import { XIcon } from './icons.js';
+
+/** The inside of a sheet or dialog: a tinted title band over content that scrolls. */
+export default function Panel({ title, onClose, scrolls = true, children }) {
+  return (
+    <>
+      <View style={[layout.row, styles.band]}>
+        <AppText
+          kind="title"
+          role="heading"
+          inBar
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <IconButton
+          icon={XIcon}
+          label={t('common.close')}
+          onPress={() => onClose()}
+        />
+      </View>
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { padding: 4, backgroundColor: colors.band },
+  title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
+  body: { padding: 16, gap: GUTTER },
+});

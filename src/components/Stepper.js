@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n/index.js';
+import { ONE } from '../rules/quantity.js';
+import { colors, layout } from '../theme/index.js';
+import { formatQuantity } from '../utils/format.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import { MinusIcon, PlusIcon } from './icons.js';
+import Tap from './Tap.js';
+
+/** Outlined at zero and filled above it. A null quantity is not counted, and shows a dash. */
+export default function Stepper({ name, quantity, onAdd, onEdit, locked }) {
+  const filled = quantity > 0;
+  const tone = filled ? 'onDark' : 'slate';
+  const shown = quantity === null ? '—' : formatQuantity(quantity);
+  const spoken = quantity === null ? t('count.notCountedShort') : shown;
+  return (
+    <View style={[layout.row, styles.stepper, filled && styles.filled]}>
+      {!locked && (
+        <IconButton
+          icon={MinusIcon}
+          size={18}
+          tone={tone}
+          label={t('count.oneLess', { name })}
+          onPress={() => onAdd(-ONE)}
+        />
+      )}
+      <Tap
+        label={t('count.quantityOf', { name, quantity: spoken })}
+        onPress={onEdit}
+        style={locked && styles.alone}
+      >
+        <AppText
+          kind="title"
+          tone={tone}
+          aria-live="polite"
+          style={layout.centredText}
+        >
+          {shown}
+        </AppText>
+      </Tap>
+      {!locked && (
+        <IconButton
+          icon={PlusIcon}
+          size={18}
+          tone={tone}
+          label={t('count.oneMore', { name })}
+          onPress={() => onAdd(ONE)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    marginLeft: 'auto',
+  },
+  filled: { backgroundColor: colors.slate, borderColor: colors.slate },
+  alone: { paddingHorizontal: 14 },
+});

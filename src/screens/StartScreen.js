@@ -1,0 +1,55 @@
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../components/AppText.js';
+import EmptyState from '../components/EmptyState.js';
+import { DatabaseZapIcon } from '../components/icons.js';
+import Pill from '../components/Pill.js';
+import useTask from '../components/useTask.js';
+import { t } from '../i18n/index.js';
+import { openApp, useOpenFailure } from '../store/workspace.js';
+import { colors, layout, surfaces } from '../theme/index.js';
+
+/** Shows while the database opens, and explains why if it cannot. */
+export default function StartScreen() {
+  const dispatch = useDispatch();
+  const failure = useOpenFailure();
+  const task = useTask();
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      {failure ? (
+        <View style={surfaces.recordCard}>
+          <EmptyState
+            icon={DatabaseZapIcon}
+            title={t('start.failedTitle')}
+            text={t([`errors.${failure.code}`, 'errors.databaseUnreadable'])}
+          >
+            <AppText kind="note" style={layout.centredText}>
+              {t('start.untouched')}
+            </AppText>
+            <Pill
+              title={t('common.retry')}
+              busy={task.busy}
+              onPress={() => task.run(() => dispatch(openApp()))}
+            />
+          </EmptyState>
+        </View>
+      ) : (
+        <ActivityIndicator
+          size="large"
+          color={colors.onDark}
+          aria-label={t('common.loading')}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.navy },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 64,
+  },
+});

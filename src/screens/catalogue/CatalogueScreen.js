@@ -1,0 +1,88 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import EmptyState from '../../components/EmptyState.js';
+import {
+  FileDownIcon,
+  PackageIcon,
+  ShareIcon,
+} from '../../components/icons.js';
+import PagedList from '../../components/PagedList.js';
+import Pill from '../../components/Pill.js';
+import RoundButton, {
+  ROUND_BUTTON_SPACE,
+} from '../../components/RoundButton.js';
+import SearchField from '../../components/SearchField.js';
+import { t } from '../../i18n/index.js';
+import { useCatalogue } from '../../store/catalogue.js';
+import { layout } from '../../theme/index.js';
+import ItemRow from '../shared/ItemRow.js';
+import NoMatches from '../shared/NoMatches.js';
+import Page from '../shared/Page.js';
+import useTypedCode from '../shared/useTypedCode.js';
+import useCatalogueScan from './useCatalogueScan.js';
+
+export default function CatalogueScreen({ navigation }) {
+  const [query, setQuery] = useState('');
+  const list = useCatalogue(query);
+  const typedCode = useTypedCode(useCatalogueScan(navigation.navigate));
+  const isBlank = !query && list.rows.length === 0;
+
+  const addItem = () => navigation.navigate('ItemForm', {});
+  const importFile = () => navigation.navigate('Import');
+  const openItem = useCallback(
+    item => navigation.navigate('ItemDetail', { itemId: item.id }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <ItemRow item={item} onChoose={openItem} />,
+    [openItem],
+  );
+
+  const actions = [
+    { icon: FileDownIcon, label: t('import.title'), onPress: importFile },
+    {
+      icon: ShareIcon,
+      label: t('catalogue.export'),
+      onPress: () =>
+        navigation.navigate('Export', {
+          inventoryId: null,
+          name: t('tabs.catalogue'),
+        }),
+    },
+  ];
+  const firstSteps = (
+    <EmptyState
+      icon={PackageIcon}
+      title={t('catalogue.emptyTitle')}
+      text={t('catalogue.emptyText')}
+    >
+      <Pill title={t('catalogue.addItem')} onPress={addItem} />
+      <Pill
+        look="outlined"
+        title={t('catalogue.importFile')}
+        onPress={importFile}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Page isTab title={t('tabs.catalogue')} actions={actions}>
+      <SearchField
+        {...typedCode}
+        onSearch={setQuery}
+        onScan={() => navigation.navigate('CatalogueScanner')}
+      />
+      <View style={layout.fill}>
+        <PagedList
+          list={list}
+          renderRow={renderRow}
+          empty={query ? <NoMatches /> : firstSteps}
+          bottomSpace={ROUND_BUTTON_SPACE}
+        />
+        {!isBlank && (
+          <RoundButton label={t('catalogue.addItem')} onPress={addItem} />
+        )}
+      </View>
+    </Page>
+  );
+}

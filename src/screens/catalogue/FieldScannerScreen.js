@@ -1,0 +1,20 @@
+import { t } from '../../i18n/index.js';
+import { ITEM_FIELDS } from '../../rules/fields.js';
+import { signalScan } from '../../store/phone.js';
+import Scanner from '../scanner/Scanner.js';
+import useAttempt from '../shared/useAttempt.js';
+
+/** Scans one code into the item form's barcode or SKU. */
+export default function FieldScannerScreen({ navigation, route }) {
+  const { field } = route.params;
+  const attempt = useAttempt();
+
+  const take = raw =>
+    attempt(dispatch => {
+      const scanned = { field, code: ITEM_FIELDS[field](raw) };
+      dispatch(signalScan('counted'));
+      navigation.popTo('ItemForm', { scanned }, { merge: true });
+    });
+
+  return <Scanner title={t(`item.scan.${field}`)} once onCode={take} />;
+}

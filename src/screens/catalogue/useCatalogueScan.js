@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText.js';
+import CodeText from '../../components/CodeText.js';
+import { useOverlay } from '../../components/Overlays.js';
+import Panel from '../../components/Panel.js';
+import Pill from '../../components/Pill.js';
+import { t } from '../../i18n/index.js';
+import { cleanCode } from '../../rules/codes.js';
+import { findItems } from '../../store/catalogue.js';
+import { signalScan } from '../../store/phone.js';
+import { layout } from '../../theme/index.js';
+import PickItemPanel from '../shared/PickItemPanel.js';
+import useAttempt from '../shared/useAttempt.js';
+
+function UnknownCodePanel({ code, close }) {
+  return (
+    <Panel title={t('scanner.unknownTitle')} onClose={close}>
+      <AppText style={layout.centredText}>{t('scanner.unknownText')}</AppText>
+      <CodeText code={code} kind="strong" style={layout.centredText} />
+      <Pill title={t('scanner.createWithCode')} onPress={() => close(true)} />
+    </Panel>
+  );
+}
+
+/** Handles a scan in the catalogue: `go(screen, params)` opens its item, or a form for a new one. */
+export default function useCatalogueScan(go) {
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const open = useOverlay();
+
+  async function follow(code) {
+    const items = await dispatch(findItems(code));
+    dispatch(signalScan(items.length ? 'counted' : 'unknown'));
+    if (items.length === 0) {
+      if (await open(close => <UnknownCodePanel code={code} close={close} />)) {
+        go('ItemForm', { barcode: code });
+      }
+      return;
+    }
+    const item =
+      items.length === 1
+        ? items[0]
+        : await open(close => (
+            <PickItemPanel
+              items={items}
+              note={t('scanner.pickText')}
+              close={close}
+            />
+          ));
+    if (item) {
+      go('ItemDetail', { itemId: item.id });
+    }
+  }
+
+  return raw => attempt(() => follow(cleanCode(raw)));
+}

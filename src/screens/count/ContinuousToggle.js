@@ -1,0 +1,14 @@
+import Toggle from '../../components/Toggle.js';
+import { saveSettings, useSettings } from '../../store/workspace.js';
+import useAttempt from '../shared/useAttempt.js';
+
+export default function ContinuousToggle(props) {
+  const attempt = useAttempt();
+  return (
+    <Toggle
+      value={useSettings().continuousScan}
+      onChange={continuousScan => attempt(saveSettings({ continuousScan }))}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import { LockIcon, TagIcon } from '../../components/icons.js';
+import Notice from '../../components/Notice.js';
+import RadioRow from '../../components/RadioRow.js';
+import { t } from '../../i18n/index.js';
+import { keepPrices, updatePrices } from '../../store/counting.js';
+import { colors, GUTTER, layout } from '../../theme/index.js';
+import { counting } from '../../utils/describe.js';
+import { formatNumber } from '../../utils/format.js';
+
+export function ColumnBand({ title }) {
+  return (
+    <View style={[layout.row, styles.band]}>
+      <AppText kind="note" tone="text" role="heading" style={layout.fill}>
+        {title}
+      </AppText>
+      <AppText kind="note" tone="text" aria-hidden>
+        {t('count.quantity')}
+      </AppText>
+    </View>
+  );
+}
+
+/** The notices and the view switch above a count's rows. */
+export default function CountListHeader({
+  inventory,
+  view,
+  onView,
+  hasRows,
+  perform,
+}) {
+  const { id, status, lines, notCounted, repriced } = inventory;
+  const views = [
+    { value: 'counted', title: `${t('count.counted')} ${formatNumber(lines)}` },
+    {
+      value: 'notCounted',
+      title: `${t('count.notCounted')} ${formatNumber(notCounted)}`,
+    },
+  ];
+  const answers = [
+    { title: t('count.updateAll'), onPress: () => perform(updatePrices(id)) },
+    { title: t('count.keepAll'), onPress: () => perform(keepPrices(id)) },
+  ];
+  return (
+    <View style={styles.header}>
+      {status === 'closed' && (
+        <Notice icon={LockIcon} text={t('count.closedNotice')} />
+      )}
+      {status === 'open' && repriced > 0 && (
+        <Notice
+          icon={TagIcon}
+          text={counting('count.repriced', repriced)}
+          actions={answers}
+        />
+      )}
+      <RadioRow
+        label={t('count.views')}
+        options={views}
+        value={view}
+        onChange={onView}
+      />
+      {hasRows && <ColumnBand title={t('item.title')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 6, gap: 2 },
+  band: {
+    marginBottom: 8,
+    paddingVertical: 5,
+    paddingHorizontal: GUTTER,
+    borderRadius: 8,
+    backgroundColor: colors.band,
+  },
+});

@@ -1,0 +1,102 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Details from '../../components/Details.js';
+import {
+  PencilIcon,
+  TrashIcon,
+  TriangleAlertIcon,
+} from '../../components/icons.js';
+import Notice from '../../components/Notice.js';
+import Stepper from '../../components/Stepper.js';
+import SwipeRow from '../../components/SwipeRow.js';
+import Tap from '../../components/Tap.js';
+import { t } from '../../i18n/index.js';
+import { colors, layout, surfaces } from '../../theme/index.js';
+import { nameOf } from '../../utils/describe.js';
+import { formatMoney } from '../../utils/format.js';
+import {
+  describeLineTotal,
+  priceNotice,
+  rivalNotice,
+  unitPriceOf,
+} from './lineFacts.js';
+
+function Warning({ text }) {
+  return (
+    <View style={[layout.row, styles.warning]}>
+      <TriangleAlertIcon size={13} color={colors.warning} />
+      <AppText kind="caption" tone="warning" style={layout.fill}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** `actions` is a `useRowActions`. A tap on the stepper never changes the row's place or height above it. */
+function CountRow({ inventoryId, row, money, locked, actions }) {
+  const name = nameOf(row);
+  const price = unitPriceOf(row);
+  const edit = {
+    title: t('common.edit'),
+    icon: PencilIcon,
+    tone: 'navy',
+    onPress: () => actions.edit(row),
+  };
+  const remove = {
+    title: t('count.remove'),
+    icon: TrashIcon,
+    tone: 'danger',
+    onPress: () => actions.remove(row),
+  };
+
+  return (
+    <SwipeRow
+      id={row.id}
+      actions={locked || row.quantity === null ? [] : [edit, remove]}
+    >
+      <View style={styles.card}>
+        <View style={[layout.row, styles.main]}>
+          <Tap onPress={edit.onPress} style={styles.words}>
+            <AppText kind="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <Details
+              parts={[
+                row.sku ?? row.barcode,
+                price !== null && formatMoney(price, money),
+                describeLineTotal(row, money),
+              ]}
+            />
+            {price === null && <Warning text={t('count.noPrice')} />}
+            {Boolean(row.itemDeleted) && (
+              <Warning text={t('count.itemDeleted')} />
+            )}
+          </Tap>
+          <Stepper
+            name={name}
+            quantity={row.quantity}
+            locked={locked}
+            onAdd={difference => actions.add(row, difference)}
+            onEdit={edit.onPress}
+          />
+        </View>
+        {Boolean(row.repriced) && !locked && (
+          <Notice {...priceNotice(inventoryId, row, money, actions.perform)} />
+        )}
+        {row.rivalQuantity !== null && (
+          <Notice {...rivalNotice(inventoryId, row, actions.perform)} />
+        )}
+      </View>
+    </SwipeRow>
+  );
+}
+
+export default memo(CountRow);
+
+const styles = StyleSheet.create({
+  card: { ...surfaces.lineCard, padding: 8, gap: 6 },
+  main: { flexWrap: 'wrap', gap: 6 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 3, paddingLeft: 4 },
+  warning: { gap: 4 },
+});

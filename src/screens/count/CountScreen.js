@@ -1,0 +1,199 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
+import EmptyState from '../../components/EmptyState.js';
+import Footer from '../../components/Footer.js';
+import {
+  MenuIcon,
+  ScanBarcodeIcon,
+  ShareIcon,
+  UndoIcon,
+} from '../../components/icons.js';
+import PagedList from '../../components/PagedList.js';
+import Pill from '../../components/Pill.js';
+import SearchField from '../../components/SearchField.js';
+import { withdrawUndo } from '../../components/toasts.js';
+import TotalsHeader from '../../components/TotalsHeader.js';
+import useKeyboardOpen from '../../components/useKeyboardOpen.js';
+import useTightSpace from '../../components/useTightSpace.js';
+import { t } from '../../i18n/index.js';
+import { useCountList, useLastChange } from '../../store/countLists.js';
+import { useInventory } from '../../store/inventories.js';
+import { useKeepAwake } from '../../store/phone.js';
+import { useMoney } from '../../store/workspace.js';
+import { layout } from '../../theme/index.js';
+import AbsentPage from '../shared/AbsentPage.js';
+import NoMatches from '../shared/NoMatches.js';
+import Page from '../shared/Page.js';
+import useTypedCode from '../shared/useTypedCode.js';
+import CountListHeader, { ColumnBand } from './CountListHeader.js';
+import CountRow from './CountRow.js';
+import useCountScan from './useCountScan.js';
+import useInventoryActions from './useInventoryActions.js';
+import useOfferReopen from './useOfferReopen.js';
+import useRowActions from './useRowActions.js';
+import useUndo from './useUndo.js';
+
+const OTHER_VIEW = { counted: 'notCounted', notCounted: 'counted' };
+
+function Count({ inventory, navigation }) {
+  const { id: inventoryId } = inventory;
+  const locked = inventory.status === 'closed';
+  const money = useMoney();
+  const [view, setView] = useState('counted');
+  const [query, setQuery] = useState('');
+  const list = useCountList(inventoryId, view, query);
+  const { holdOrder, reorder } = list;
+  const whole = useInventoryActions(inventory);
+  const offerReopen = useOfferReopen(inventoryId);
+  const undo = useUndo(inventoryId);
+  const canUndo = Boolean(useLastChange(inventoryId)) && !locked;
+  const scan = useCountScan(inventoryId);
+  const tight = useTightSpace();
+  const typing = useKeyboardOpen();
+  useKeepAwake();
+
+  // The latest line is on top of Counted; in Not counted the user keeps their place.
+  const showLatest = useCallback(
+    () => reorder({ fromTop: view === 'counted' }),
+    [reorder, view],
+  );
+
+  const search = useTypedCode(async code => {
+    if (!locked || (await offerReopen())) {
+      await scan(code);
+      showLatest();
+      search.ref.current?.focus();
+    }
+  });
+
+  const searchField = search.ref;
+  const onCounted = useCallback(
+    () => (query ? searchField.current?.clear() : showLatest()),
+    [query, searchField, showLatest],
+  );
+  const actions = useRowActions({
+    inventoryId,
+    locked,
+    holdOrder,
+    reorder,
+    onCounted,
+  });
+
+  const scanned = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (scanned.current) {
+        scanned.current = false;
+        showLatest();
+      }
+      return withdrawUndo;
+    }, [showLatest]),
+  );
+
+  async function openScanner() {
+    if (!locked || (await offerReopen())) {
+      scanned.current = true;
+      navigation.navigate('CountScanner', { inventoryId });
+    }
+  }
+
+  const renderRow = ({ item: row, index }) => (
+    <>
+      {row.elsewhere && !list.rows[index - 1]?.elsewhere && (
+        <ColumnBand title={t(`count.${OTHER_VIEW[view]}`)} />
+      )}
+      <CountRow
+        inventoryId={inventoryId}
+        row={row}
+        money={money}
+        locked={locked}
+        actions={actions}
+      />
+    </>
+  );
+  const hasOwnRows = list.rows.length > 0 && !list.rows[0].elsewhere;
+  const emptyReason =
+    view === 'notCounted' && inventory.listed === 0 ? 'catalogue' : view;
+
+  return (
+    <Page
+      title={inventory.name}
+      actions={[
+        {
+          icon: UndoIcon,
+          label: t('count.undo'),
+          disabled: !canUndo,
+          onPress: undo,
+        },
+        { icon: ShareIcon, label: t('export.title'), onPress: whole.export },
+        { icon: MenuIcon, label: t('count.menu'), onPress: whole.showMenu },
+      ]}
+    >
+      <TotalsHeader inventory={inventory} money={money} slim={tight} />
+      <SearchField {...search} onSearch={setQuery} onScan={openScanner} />
+      <View style={layout.fill}>
+        <PagedList
+          list={list}
+          renderRow={renderRow}
+          header={
+            <CountListHeader
+              inventory={inventory}
+              view={view}
+              onView={setView}
+              hasRows={hasOwnRows}
+              perform={actions.perform}
+            />
+          }
+          empty={
+            query ? (
+              <NoMatches />
+            ) : (
+              <EmptyState
+                title={t(`count.empty.${emptyReason}Title`)}
+                text={t(`count.empty.${emptyReason}Text`)}
+              />
+            )
+          }
+        />
+      </View>
+      {!typing && locked && (
+        <Footer>
+          <Pill
+            look="outlined"
+            title={t('count.reopen')}
+            onPress={whole.reopen}
+          />
+          <Pill
+            icon={ShareIcon}
+            title={t('export.title')}
+            onPress={whole.export}
+          />
+        </Footer>
+      )}
+      {!typing && !locked && (
+        <Footer>
+          <Pill
+            look="outlined"
+            title={t('count.close')}
+            onPress={whole.close}
+          />
+          <Pill
+            icon={ScanBarcodeIcon}
+            title={t('count.scan')}
+            onPress={openScanner}
+          />
+        </Footer>
+      )}
+    </Page>
+  );
+}
+
+export default function CountScreen({ navigation, route }) {
+  const query = useInventory(route.params.inventoryId);
+  return query.data ? (
+    <Count inventory={query.data} navigation={navigation} />
+  ) : (
+    <AbsentPage title="" query={query} gone={t('errors.inventoryGone')} />
+  );
+}

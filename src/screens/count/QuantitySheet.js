@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText.js';
+import CodeText from '../../components/CodeText.js';
+import { TrashIcon } from '../../components/icons.js';
+import Message from '../../components/Message.js';
+import Notice from '../../components/Notice.js';
+import Panel from '../../components/Panel.js';
+import Pill from '../../components/Pill.js';
+import PillRow from '../../components/PillRow.js';
+import TextButton from '../../components/TextButton.js';
+import { withdrawUndo } from '../../components/toasts.js';
+import useKeyboardOpen from '../../components/useKeyboardOpen.js';
+import useTask from '../../components/useTask.js';
+import Waiting from '../../components/Waiting.js';
+import { errorText, t } from '../../i18n/index.js';
+import { ONE } from '../../rules/quantity.js';
+import {
+  addQuantity,
+  removeFromCount,
+  setQuantity,
+} from '../../store/counting.js';
+import { useCountRow } from '../../store/countLists.js';
+import { signalScan } from '../../store/phone.js';
+import { useMoney } from '../../store/workspace.js';
+import { layout } from '../../theme/index.js';
+import { describePrice, nameOf } from '../../utils/describe.js';
+import { formatDifference, formatQuantity } from '../../utils/format.js';
+import {
+  describeLineTotal,
+  priceNotice,
+  rivalNotice,
+  unitPriceOf,
+} from './lineFacts.js';
+import QuantityEntry from './QuantityEntry.js';
+
+const STEPS = [-ONE, ONE, 10 * ONE];
+
+export default function QuantitySheet({ inventoryId, itemId, onSaved, close }) {
+  const dispatch = useDispatch();
+  const query = useCountRow(inventoryId, itemId);
+  const money = useMoney();
+  const typing = useKeyboardOpen();
+  const closing = useTask();
+  // Shown in the sheet: on a phone a toast would be behind it.
+  const [failure, setFailure] = useState(null);
+
+  async function perform(thunk) {
+    withdrawUndo();
+    try {
+      await dispatch(thunk);
+      setFailure(null);
+      onSaved?.();
+      return true;
+    } catch (error) {
+      dispatch(signalScan('failed'));
+      setFailure(errorText(error));
+      return false;
+    }
+  }
+  const saveAndClose = thunk =>
+    closing.run(async () => (await perform(thunk)) && close());
+
+  const row = query.data;
+  if (!row) {
+    return (
+      <Panel title="" onClose={close}>
+        <Waiting {...query} />
+      </Panel>
+    );
+  }
+  const counted = row.quantity !== null;
+  const code = row.sku ?? row.barcode;
+  const priceDiffers =
+    counted &&
+    row.name !== null &&
+    !row.itemDeleted &&
+    row.price !== row.unitPriceSnapshot;
+
+  return (
+    <Panel title={nameOf(row)} onClose={close}>
+      {counted && row.rivalQuantity !== null && (
+        <Notice {...rivalNotice(inventoryId, row, perform)} />
+      )}
+      {priceDiffers && (
+        <Notice {...priceNotice(inventoryId, row, money, perform)} />
+      )}
+      {!typing && (
+        <>
+          <View style={styles.figure}>
+            {code !== null && (
+              <CodeText code={code} kind="note" style={layout.centredText} />
+            )}
+            <AppText
+              kind="display"
+              tone={!counted && 'muted'}
+              inBar
+              role="status"
+              aria-live="polite"
+              testID="sheet-quantity"
+            >
+              {formatQuantity(row.quantity ?? 0)}
+            </AppText>
+            <AppText kind="note" numberOfLines={1}>
+              {[
+                describePrice(unitPriceOf(row), money),
+                counted
+                  ? describeLineTotal(row, money)
+                  : t('count.notCountedShort'),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+          </View>
+          <PillRow>
+            {STEPS.map(step => (
+              <Pill
+                key={step}
+                look={step === ONE ? 'filled' : 'outlined'}
+                title={formatDifference(step)}
+                style={step === ONE && styles.wide}
+                onPress={() => perform(addQuantity(inventoryId, itemId, step))}
+              />
+            ))}
+          </PillRow>
+        </>
+      )}
+      <Message text={failure} />
+      <QuantityEntry
+        current={row.quantity}
+        busy={closing.busy}
+        onSet={quantity =>
+          saveAndClose(setQuantity(inventoryId, itemId, quantity))
+        }
+        onAdd={quantity =>
+          saveAndClose(addQuantity(inventoryId, itemId, quantity))
+        }
+      />
+      {/* Always there, so that the first +1 does not move the buttons. */}
+      {!typing && (
+        <TextButton
+          icon={TrashIcon}
+          tone={counted ? 'danger' : 'muted'}
+          disabled={!counted}
+          title={t('count.removeLine')}
+          onPress={() => saveAndClose(removeFromCount(inventoryId, itemId))}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'center' },
+  wide: { flexGrow: 2 },
+});

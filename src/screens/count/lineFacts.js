@@ -1,0 +1,59 @@
+import { FlagIcon, TagIcon } from '../../components/icons.js';
+import { t } from '../../i18n/index.js';
+import { lineTotal } from '../../rules/money.js';
+import {
+  dismissOtherCount,
+  keepPrices,
+  updatePrices,
+} from '../../store/counting.js';
+import { formatMoney, formatQuantity } from '../../utils/format.js';
+
+// What a row of the count and its quantity sheet both say.
+
+/** The snapshot, or for an item that is not counted yet the price that it would be counted at. */
+export const unitPriceOf = row =>
+  row.quantity === null ? row.price : row.unitPriceSnapshot;
+
+export function describeLineTotal(row, money) {
+  return row.quantity === null || row.unitPriceSnapshot === null
+    ? null
+    : formatMoney(
+        lineTotal(row.quantity, row.unitPriceSnapshot, money.decimals),
+        money,
+      );
+}
+
+/** The props of a Notice. `perform` dispatches the answer. */
+export function priceNotice(inventoryId, row, money, perform) {
+  const update = {
+    title: t('count.updatePrice'),
+    onPress: () => perform(updatePrices(inventoryId, row.id)),
+  };
+  const keep = {
+    title: t('count.keepPrice'),
+    onPress: () => perform(keepPrices(inventoryId, row.id)),
+  };
+  return {
+    icon: TagIcon,
+    text:
+      row.price === null
+        ? t('count.priceGone')
+        : t('count.priceNow', { price: formatMoney(row.price, money) }),
+    actions: row.repriced ? [update, keep] : [update],
+  };
+}
+
+export function rivalNotice(inventoryId, row, perform) {
+  return {
+    icon: FlagIcon,
+    text: t('count.otherDevice', {
+      quantity: formatQuantity(row.rivalQuantity),
+    }),
+    actions: [
+      {
+        title: t('count.dismiss'),
+        onPress: () => perform(dismissOtherCount(inventoryId, row.id)),
+      },
+    ],
+  };
+}

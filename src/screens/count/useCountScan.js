@@ -1,0 +1,81 @@
+import { useRef } from 'react';
+import { useDispatch } from 'react-redux';
+import { useOverlay } from '../../components/Overlays.js';
+import { t } from '../../i18n/index.js';
+import { cleanCode } from '../../rules/codes.js';
+import { pickItem, scanIntoCount } from '../../store/counting.js';
+import { signalScan } from '../../store/phone.js';
+import PickItemPanel from '../shared/PickItemPanel.js';
+import useAttempt from '../shared/useAttempt.js';
+import QuantitySheet from './QuantitySheet.js';
+import QuickCreatePanel from './QuickCreatePanel.js';
+
+/**
+ * Handles each scan in a count, from the camera or typed. It resolves once the scan is counted or
+ * its question is answered. Questions wait their turn, and known codes are counted meanwhile.
+ */
+export default function useCountScan(inventoryId) {
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const open = useOverlay();
+  const questions = useRef(Promise.resolve());
+
+  /** Resolves to true if the answer gave the code a meaning, so that it can be scanned again. */
+  async function ask(code, items) {
+    if (items.length === 1) {
+      await open(close => (
+        <QuantitySheet
+          inventoryId={inventoryId}
+          itemId={items[0].id}
+          close={close}
+        />
+      ));
+      return false;
+    }
+    if (items.length > 1) {
+      const item = await open(close => (
+        <PickItemPanel items={items} note={t('count.pickText')} close={close} />
+      ));
+      if (item) {
+        await dispatch(pickItem(inventoryId, code, item.id));
+      }
+      return Boolean(item);
+    }
+    const answer = await open(
+      close => (
+        <QuickCreatePanel inventoryId={inventoryId} code={code} close={close} />
+      ),
+      { holdsText: true },
+    );
+    if (answer?.created) {
+      dispatch(signalScan('counted'));
+    }
+    return Boolean(answer?.linked);
+  }
+
+  /** Looks the code up afresh, since an earlier answer may have settled it. */
+  async function settle(code) {
+    const { change, items } = await dispatch(scanIntoCount(inventoryId, code));
+    if (change) {
+      dispatch(signalScan('counted'));
+    } else if (await ask(code, items)) {
+      await settle(code);
+    }
+  }
+
+  return raw =>
+    attempt(async () => {
+      const code = cleanCode(raw);
+      const { change, items } = await dispatch(
+        scanIntoCount(inventoryId, code),
+      );
+      dispatch(
+        signalScan(change || items.length === 1 ? 'counted' : 'unknown'),
+      );
+      if (!change) {
+        const answered = questions.current.then(() => settle(code));
+        questions.current = answered.catch(() => {});
+        await answered;
+      }
+    });
+}

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useOverlay } from '../../components/Overlays.js';
+import { showToast } from '../../components/toasts.js';
+import { t } from '../../i18n/index.js';
+import { addQuantity, removeFromCount } from '../../store/counting.js';
+import { nameOf } from '../../utils/describe.js';
+import useAttempt from '../shared/useAttempt.js';
+import QuantitySheet from './QuantitySheet.js';
+import useOfferReopen from './useOfferReopen.js';
+import useUndo from './useUndo.js';
+
+/** What a row of the count can do. `onCounted` runs after its sheet has saved a change. */
+export default function useRowActions({
+  inventoryId,
+  locked,
+  holdOrder,
+  reorder,
+  onCounted,
+}) {
+  const attempt = useAttempt();
+  const open = useOverlay();
+  const offerReopen = useOfferReopen(inventoryId);
+  const undo = useUndo(inventoryId);
+
+  return useMemo(() => {
+    const perform = thunk => {
+      holdOrder();
+      return attempt(thunk);
+    };
+    return {
+      perform,
+      add: (row, difference) =>
+        perform(addQuantity(inventoryId, row.id, difference)),
+      async edit(row) {
+        if (locked && !(await offerReopen())) {
+          return;
+        }
+        let saved = false;
+        const onSaved = () => {
+          saved = true;
+        };
+        await open(close => (
+          <QuantitySheet
+            inventoryId={inventoryId}
+            itemId={row.id}
+            onSaved={onSaved}
+            close={close}
+          />
+        ));
+        if (saved) {
+          onCounted();
+        }
+      },
+      async remove(row) {
+        if (await attempt(removeFromCount(inventoryId, row.id))) {
+          reorder();
+          showToast({
+            title: nameOf(row),
+            detail: t('count.removed'),
+            onUndo: undo,
+          });
+        }
+      },
+    };
+  }, [
+    attempt,
+    holdOrder,
+    inventoryId,
+    locked,
+    offerReopen,
+    onCounted,
+    open,
+    reorder,
+    undo,
+  ]);
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton.js';
+import { GripVerticalIcon } from '../../components/icons.js';
+import Toggle from '../../components/Toggle.js';
+import { t } from '../../i18n/index.js';
+import { colors, GUTTER, layout, surfaces } from '../../theme/index.js';
+
+const MOVES = { moveUp: -1, moveDown: 1, ArrowUp: -1, ArrowDown: 1 };
+
+/** One column: dragged by its handle, or moved by a screen reader's actions or the arrow keys. */
+export default function ColumnRow({
+  column,
+  place,
+  isLast,
+  chosen,
+  dragging,
+  onDrag,
+  onMove,
+  onToggle,
+}) {
+  const name = t(`columns.${column}`);
+  const move = command => MOVES[command] && onMove(place + MOVES[command]);
+  const screenReader = {
+    accessibilityActions: [place > 0 && 'moveUp', !isLast && 'moveDown']
+      .filter(Boolean)
+      .map(action => ({ name: action, label: t(`export.${action}`) })),
+    onAccessibilityAction: event => move(event.nativeEvent.actionName),
+  };
+  return (
+    <View
+      style={[
+        layout.row,
+        styles.row,
+        place === 0 && styles.first,
+        isLast && styles.last,
+        dragging && surfaces.raised,
+      ]}
+    >
+      <IconButton
+        icon={GripVerticalIcon}
+        tone="muted"
+        size={20}
+        label={t('export.move', { name, place: place + 1 })}
+        onPressIn={onDrag}
+        onKeyDown={event => move(event.key)}
+        delayPressIn={0}
+        {...screenReader}
+      />
+      <Toggle
+        label={name}
+        kind={chosen ? 'strong' : 'body'}
+        value={chosen}
+        onChange={onToggle}
+        style={layout.fill}
+        {...screenReader}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingRight: GUTTER,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: 12,
+    borderTopRightRadius: 12,
+  },
+  last: { borderBottomLeftRadius: 12, borderBottomRightRadius: 12 },
+});

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { useDispatch } from 'react-redux';
+import Card from '../../components/Card.js';
+import Footer from '../../components/Footer.js';
+import Pill from '../../components/Pill.js';
+import { showToast } from '../../components/toasts.js';
+import Toggle from '../../components/Toggle.js';
+import useTask from '../../components/useTask.js';
+import { t } from '../../i18n/index.js';
+import {
+  chosenColumns,
+  moveColumn,
+  toggleColumn,
+} from '../../rules/exportPreset.js';
+import { exportSpreadsheet } from '../../store/spreadsheets.js';
+import { saveSettings, useSettings } from '../../store/workspace.js';
+import { GUTTER, layout } from '../../theme/index.js';
+import Page from '../shared/Page.js';
+import useAttempt from '../shared/useAttempt.js';
+import ColumnRow from './ColumnRow.js';
+import ExportPreview from './ExportPreview.js';
+
+const SWITCHES = ['includeNotCounted', 'totalsSheet'];
+
+export default function ExportScreen({ route }) {
+  const { inventoryId, name } = route.params;
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const task = useTask();
+  const [delivery, setDelivery] = useState(null);
+  // Held here as well as saved, so that a dropped row stays where it was dropped.
+  const [preset, setPreset] = useState(useSettings().exportPreset);
+  const columns = chosenColumns(preset);
+
+  function choose(exportPreset) {
+    setPreset(exportPreset);
+    attempt(saveSettings({ exportPreset }));
+  }
+
+  const deliver = how => ({
+    disabled: columns.length === 0 || (task.busy && delivery !== how),
+    busy: task.busy && delivery === how,
+    onPress: () =>
+      task.run(async () => {
+        setDelivery(how);
+        if (
+          (await dispatch(exportSpreadsheet({ inventoryId, preset }, how))) &&
+          how === 'save'
+        ) {
+          showToast({ title: t('export.saved') });
+        }
+      }),
+  });
+
+  const renderColumn = ({ item: column, drag, isActive }) => {
+    const place = preset.order.indexOf(column);
+    return (
+      <ColumnRow
+        column={column}
+        place={place}
+        isLast={place === preset.order.length - 1}
+        chosen={columns.includes(column)}
+        dragging={isActive}
+        onDrag={drag}
+        onMove={to => choose(moveColumn(preset, place, to))}
+        onToggle={() => choose(toggleColumn(preset, column))}
+      />
+    );
+  };
+
+  const below = (
+    <View style={styles.below}>
+      <ExportPreview
+        inventoryId={inventoryId}
+        columns={columns}
+        includeNotCounted={preset.includeNotCounted}
+      />
+      {inventoryId !== null && (
+        <Card>
+          {SWITCHES.map(key => (
+            <Toggle
+              key={key}
+              label={t(`export.${key}`)}
+              value={preset[key]}
+              onChange={on => choose({ ...preset, [key]: on })}
+            />
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+
+  return (
+    <Page title={`${t('export.title')} · ${name}`}>
+      <DraggableFlatList
+        data={preset.order}
+        keyExtractor={column => column}
+        renderItem={renderColumn}
+        onDragEnd={({ data: order }) => choose({ ...preset, order })}
+        activationDistance={8}
+        ListFooterComponent={below}
+        containerStyle={layout.fill}
+        style={layout.fill}
+        contentContainerStyle={styles.content}
+      />
+      <Footer error={task.error}>
+        <Pill look="outlined" title={t('export.saveTo')} {...deliver('save')} />
+        <Pill title={t('export.generate')} {...deliver('share')} />
+      </Footer>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER },
+  below: { paddingTop: GUTTER, gap: GUTTER },
+});

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import EmptyState from '../../components/EmptyState.js';
+import { ClipboardListIcon } from '../../components/icons.js';
+import InventoryCard from '../../components/InventoryCard.js';
+import { useOverlay } from '../../components/Overlays.js';
+import PagedList from '../../components/PagedList.js';
+import Pill from '../../components/Pill.js';
+import RoundButton, {
+  ROUND_BUTTON_SPACE,
+} from '../../components/RoundButton.js';
+import { t } from '../../i18n/index.js';
+import { useInventories } from '../../store/inventories.js';
+import { useMoney } from '../../store/workspace.js';
+import { layout } from '../../theme/index.js';
+import Page from '../shared/Page.js';
+import InventoryFormPanel from './InventoryFormPanel.js';
+
+export default function InventoriesScreen({ navigation }) {
+  const { data, error, retry } = useInventories();
+  const money = useMoney();
+  const open = useOverlay();
+  const openCount = inventoryId =>
+    navigation.navigate('Count', { inventoryId });
+
+  async function startInventory() {
+    const id = await open(close => <InventoryFormPanel close={close} />, {
+      holdsText: true,
+    });
+    if (id) {
+      openCount(id);
+    }
+  }
+
+  return (
+    <Page isTab title={t('tabs.inventories')}>
+      <View style={layout.fill}>
+        <PagedList
+          list={{ rows: data ?? [], loading: !data, error, restart: retry }}
+          renderRow={({ item }) => (
+            <InventoryCard
+              inventory={item}
+              money={money}
+              onPress={() => openCount(item.id)}
+            />
+          )}
+          bottomSpace={ROUND_BUTTON_SPACE}
+          empty={
+            <EmptyState
+              icon={ClipboardListIcon}
+              title={t('inventories.emptyTitle')}
+              text={t('inventories.emptyText')}
+            >
+              <Pill title={t('inventories.new')} onPress={startInventory} />
+            </EmptyState>
+          }
+        />
+        {data?.length > 0 && (
+          <RoundButton label={t('inventories.new')} onPress={startInventory} />
+        )}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardIcon, ZapIcon, ZapOffIcon } from '../../components/icons.js';
+import { useOverlayShowing } from '../../components/Overlays.js';
+import TextButton from '../../components/TextButton.js';
+import useKeyboardOpen from '../../components/useKeyboardOpen.js';
+import CameraView from '../../device/CameraView';
+import { t } from '../../i18n/index.js';
+import { createScanGate } from '../../rules/scanGate.js';
+import { GUTTER, layout } from '../../theme/index.js';
+import Page from '../shared/Page.js';
+import AimingFrame from './AimingFrame.js';
+import NoCamera from './NoCamera.js';
+import TypedCodeField from './TypedCodeField.js';
+
+/**
+ * The one scanner. It gives `onCode` each raw string, read or typed. With `once` it reads nothing
+ * more until that call has finished. `banner`, `card` and `control` are drawn around the camera.
+ */
+export default function Scanner({
+  title,
+  onCode,
+  once,
+  banner,
+  card,
+  control,
+}) {
+  const [gate] = useState(createScanGate);
+  const [camera, setCamera] = useState({ state: 'starting', hasTorch: false });
+  const [torch, setTorch] = useState(false);
+  const [typing, setTyping] = useState(false);
+  const handling = useRef(false);
+  const focused = useIsFocused();
+  const covered = useOverlayShowing();
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = 8 + (useKeyboardOpen() ? 0 : bottom);
+  const running = camera.state === 'running';
+  const missing = camera.state === 'denied' || camera.state === 'unavailable';
+
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => gate.cameraRestarted(), [gate, running]);
+
+  async function handle(raw) {
+    handling.current = Boolean(once);
+    await onCode(raw);
+    handling.current = false;
+  }
+
+  function readFrame(frame) {
+    // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
+    const raw =
+      covered || handling.current || !focused ? null : gate.read(frame);
+    if (raw?.trim()) {
+      handle(raw);
+    }
+  }
+
+  const torchButton = {
+    icon: torch ? ZapIcon : ZapOffIcon,
+    role: 'switch',
+    'aria-checked': torch,
+    label: t('scanner.torch'),
+    onPress: () => setTorch(!torch),
+  };
+
+  return (
+    <Page dark title={title} actions={camera.hasTorch ? [torchButton] : []}>
+      {banner}
+      <View style={layout.fill}>
+        <CameraView
+          active={focused}
+          torch={torch}
+          onFrame={readFrame}
+          onStatus={setCamera}
+          style={StyleSheet.absoluteFill}
+        />
+        {missing ? (
+          <NoCamera state={camera.state} />
+        ) : (
+          <AimingFrame running={running} />
+        )}
+        <View style={styles.card}>{card}</View>
+      </View>
+      <View style={[styles.controls, { paddingBottom }]}>
+        {(typing || missing) && (
+          <TypedCodeField onCode={handle} autoFocus={typing} />
+        )}
+        <View style={[layout.row, styles.buttons]}>
+          {control}
+          {!missing && (
+            <TextButton
+              icon={KeyboardIcon}
+              tone="onDark"
+              inBar
+              title={t('scanner.typeCode')}
+              aria-expanded={typing}
+              onPress={() => setTyping(!typing)}
+              style={styles.last}
+            />
+          )}
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute', left: 0, right: 0, bottom: 8 },
+  controls: { padding: GUTTER, gap: 4 },
+  buttons: { flexWrap: 'wrap' },
+  last: { marginLeft: 'auto' },
+});

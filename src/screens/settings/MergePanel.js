@@ -1,0 +1,26 @@
+import AppText from '../../components/AppText.js';
+import Panel from '../../components/Panel.js';
+import Pill from '../../components/Pill.js';
+import { t } from '../../i18n/index.js';
+import { counting } from '../../utils/describe.js';
+
+/** Closes with 'merge' or 'replace'. `local` counts what replacing would discard. */
+export default function MergePanel({ local, close }) {
+  const discarded = ['items', 'inventories', 'lines'].map(kind =>
+    counting(`merge.${kind}`, local[kind]),
+  );
+  return (
+    <Panel title={t('merge.title')} onClose={close}>
+      <AppText>{t('merge.mergeText')}</AppText>
+      <Pill title={t('merge.merge')} onPress={() => close('merge')} />
+      <AppText>
+        {t('merge.replaceText', { discarded: discarded.join(', ') })}
+      </AppText>
+      <Pill
+        look="danger"
+        title={t('merge.replace')}
+        onPress={() => close('replace')}
+      />
+    </Panel>
+  );
+}

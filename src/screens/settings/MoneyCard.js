@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Field from '../../components/Field.js';
+import RadioRow from '../../components/RadioRow.js';
+import { t } from '../../i18n/index.js';
+import { readCurrencyCode } from '../../rules/fields.js';
+import { DECIMAL_CHOICES } from '../../rules/money.js';
+import { saveMoney, useMoney } from '../../store/workspace.js';
+import { formatMoney } from '../../utils/format.js';
+import { tryReading } from '../../utils/formSchema.js';
+import useAttempt from '../shared/useAttempt.js';
+
+const EXAMPLE_PRICE = 899000;
+
+export default function MoneyCard() {
+  const attempt = useAttempt();
+  const money = useMoney();
+  // Text that is not a currency code yet. A whole code is saved as soon as it is typed.
+  const [draft, setDraft] = useState(null);
+
+  async function type(text) {
+    const { value, error } = tryReading(readCurrencyCode, text);
+    setDraft({ text, error });
+    if (value) {
+      await attempt(saveMoney({ currencyCode: value }));
+      setDraft(latest => (latest?.text === text ? null : latest));
+    }
+  }
+
+  return (
+    <Card title={t('settings.money')}>
+      <Field
+        label={t('settings.currency')}
+        value={draft?.text ?? money.currencyCode}
+        onChangeText={type}
+        error={draft?.error}
+        hint={t('settings.example', {
+          price: formatMoney(EXAMPLE_PRICE, money),
+        })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      <AppText kind="note" aria-hidden>
+        {t('settings.decimals')}
+      </AppText>
+      <RadioRow
+        label={t('settings.decimals')}
+        options={DECIMAL_CHOICES.map(value => ({
+          value,
+          title: String(value),
+        }))}
+        value={money.decimals}
+        onChange={decimals => attempt(saveMoney({ decimals }))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Message from '../../components/Message.js';
+import Pill from '../../components/Pill.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import ScrollBody from '../../components/ScrollBody.js';
+import Toggle from '../../components/Toggle.js';
+import useTask from '../../components/useTask.js';
+import { t } from '../../i18n/index.js';
+import { exportAllData } from '../../store/spreadsheets.js';
+import { saveSettings, useSettings } from '../../store/workspace.js';
+import Page from '../shared/Page.js';
+import useAttempt from '../shared/useAttempt.js';
+import AccountCard from './AccountCard.js';
+import MoneyCard from './MoneyCard.js';
+
+function ExportAllCard() {
+  const dispatch = useDispatch();
+  const task = useTask();
+  const [progress, setProgress] = useState(0);
+  const run = () =>
+    task.run(() =>
+      dispatch(exportAllData(setProgress)).finally(() => setProgress(0)),
+    );
+  return (
+    <Card title={t('settings.data')}>
+      <AppText tone="muted">{t('settings.exportAllText')}</AppText>
+      <Pill
+        look="outlined"
+        title={t('settings.exportAll')}
+        busy={task.busy}
+        onPress={run}
+      />
+      {task.busy && (
+        <ProgressBar fraction={progress} label={t('settings.exportAll')} />
+      )}
+      <Message text={task.error} />
+    </Card>
+  );
+}
+
+export default function SettingsScreen() {
+  const attempt = useAttempt();
+  const { sound } = useSettings();
+  return (
+    <Page isTab title={t('tabs.settings')}>
+      <ScrollBody>
+        <AccountCard />
+        <MoneyCard />
+        <Card title={t('settings.scanning')}>
+          <Toggle
+            label={t('settings.sound')}
+            value={sound}
+            onChange={on => attempt(saveSettings({ sound: on }))}
+          />
+        </Card>
+        <ExportAllCard />
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText.js';
+import { VERBATIM } from '../../components/Field.js';
+import FormField from '../../components/FormField.js';
+import IconButton from '../../components/IconButton.js';
+import {
+  EyeIcon,
+  EyeOffIcon,
+  LockIcon,
+  MailIcon,
+  ScanBarcodeIcon,
+  ServerIcon,
+} from '../../components/icons.js';
+import Message from '../../components/Message.js';
+import { useOverlay } from '../../components/Overlays.js';
+import Pill from '../../components/Pill.js';
+import TextButton from '../../components/TextButton.js';
+import useFieldsForm from '../../components/useFieldsForm.js';
+import { t } from '../../i18n/index.js';
+import { CREDENTIAL_FIELDS } from '../../rules/credentials.js';
+import { DEFAULT_SERVER_URL, signIn, useAccount } from '../../store/account.js';
+import { colors, GUTTER, layout } from '../../theme/index.js';
+import Page from '../shared/Page.js';
+import MergePanel from './MergePanel.js';
+
+export default function SignInScreen({ navigation, route }) {
+  const { mode } = route.params;
+  const otherMode = mode === 'signIn' ? 'signUp' : 'signIn';
+  const dispatch = useDispatch();
+  const open = useOverlay();
+  const { bottom } = useSafeAreaInsets();
+  const { account, expired } = useAccount();
+  const [revealed, setRevealed] = useState(false);
+  const form = useFieldsForm(CREDENTIAL_FIELDS, {
+    email: account?.email ?? '',
+    password: '',
+    serverUrl: account?.serverUrl ?? DEFAULT_SERVER_URL,
+  });
+
+  const chooseMerge = async local =>
+    (await open(close => <MergePanel local={local} close={close} />, {
+      dialog: true,
+    })) ?? null;
+  const submit = form.submit(async credentials => {
+    if (
+      (await dispatch(signIn({ mode, ...credentials }, chooseMerge))) &&
+      navigation.isFocused()
+    ) {
+      navigation.goBack();
+    }
+  });
+  const shared = { form, boxStyle: styles.box, ...VERBATIM };
+
+  return (
+    <Page dark title={t(`account.${mode}`)}>
+      <ScrollView
+        style={styles.page}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={styles.top}>
+          <ScanBarcodeIcon size={40} color={colors.onDark} />
+          <AppText tone="onDark" style={layout.centredText}>
+            {expired ? t('account.expiredText', account) : t('account.tagline')}
+          </AppText>
+        </View>
+        <View style={styles.form}>
+          <FormField
+            {...shared}
+            name="email"
+            next="password"
+            label={t('account.email')}
+            icon={MailIcon}
+            inputMode="email"
+            autoComplete="email"
+          />
+          <FormField
+            {...shared}
+            name="password"
+            label={t('account.password')}
+            icon={LockIcon}
+            secureTextEntry={!revealed}
+            autoComplete={
+              mode === 'signUp' ? 'new-password' : 'current-password'
+            }
+            hint={mode === 'signUp' && t('account.passwordHint')}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+            trailing={
+              <IconButton
+                icon={revealed ? EyeOffIcon : EyeIcon}
+                tone="muted"
+                label={t(
+                  revealed ? 'account.hidePassword' : 'account.showPassword',
+                )}
+                onPress={() => setRevealed(!revealed)}
+              />
+            }
+          />
+          <FormField
+            {...shared}
+            name="serverUrl"
+            label={t('account.server')}
+            icon={ServerIcon}
+            inputMode="url"
+            placeholder="https://"
+          />
+          <Message text={form.failure} />
+          <Pill
+            title={t(`account.${mode}`)}
+            busy={form.busy}
+            onPress={submit}
+          />
+          <TextButton
+            tone="link"
+            title={t(`account.switchTo.${otherMode}`)}
+            onPress={() => navigation.setParams({ mode: otherMode })}
+          />
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.card },
+  top: {
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 24,
+    paddingBottom: 24,
+    backgroundColor: colors.navy,
+    borderBottomLeftRadius: 24,
+    borderBottomRightRadius: 24,
+  },
+  form: { padding: 20, gap: GUTTER },
+  box: { borderRadius: 20, minHeight: 50 },
+});

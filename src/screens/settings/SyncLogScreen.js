@@ -1,0 +1,53 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../../components/EmptyState.js';
+import { CheckIcon } from '../../components/icons.js';
+import LogEntry from '../../components/LogEntry.js';
+import PagedList from '../../components/PagedList.js';
+import { errorText, t } from '../../i18n/index.js';
+import { useSyncLog } from '../../store/account.js';
+import { GUTTER } from '../../theme/index.js';
+import { formatQuantity } from '../../utils/format.js';
+import Page from '../shared/Page.js';
+
+const describeCount = quantity =>
+  quantity === null ? t('syncLog.removal') : formatQuantity(quantity);
+
+function renderEntry({ item: entry }) {
+  const {
+    kind,
+    at,
+    itemName,
+    inventoryName,
+    lostQuantity,
+    keptQuantity,
+    reason,
+  } = entry;
+  const text = t(`syncLog.${kind}`, {
+    lost: describeCount(lostQuantity),
+    kept: describeCount(keptQuantity),
+    reason: reason && errorText(reason),
+  });
+  const title =
+    [itemName, inventoryName].filter(Boolean).join(' · ') || t('tabs.settings');
+  return <LogEntry title={title} text={text} at={at} />;
+}
+
+export default function SyncLogScreen() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Page title={t('syncLog.title')}>
+      <PagedList
+        list={useSyncLog()}
+        renderRow={renderEntry}
+        bottomSpace={bottom + GUTTER}
+        empty={
+          <EmptyState
+            icon={CheckIcon}
+            title={t('syncLog.emptyTitle')}
+            text={t('syncLog.emptyText')}
+          />
+        }
+      />
+    </Page>
+  );
+}

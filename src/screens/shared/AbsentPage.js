@@ -1,0 +1,17 @@
+import EmptyState from '../../components/EmptyState.js';
+import { TrashIcon } from '../../components/icons.js';
+import Waiting from '../../components/Waiting.js';
+import Page from './Page.js';
+
+/** Stands in for a screen whose record is loading, unreadable, or deleted (`data` is null). */
+export default function AbsentPage({ title, query, gone }) {
+  return (
+    <Page title={title}>
+      {query.data === null ? (
+        <EmptyState icon={TrashIcon} title={gone} />
+      ) : (
+        <Waiting {...query} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,8 @@
+import EmptyState from '../../components/EmptyState.js';
+import { t } from '../../i18n/index.js';
+
+export default function NoMatches() {
+  return (
+    <EmptyState title={t('search.noneTitle')} text={t('search.noneText')} />
+  );
+}

@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { showFailure, withdrawUndo } from '../../components/toasts.js';
+import { signalScan } from '../../store/phone.js';
+
+/**
+ * Dispatches a thunk. If it fails, the user sees, hears and feels that, and the promise resolves
+ * to undefined.
+ */
+export default function useAttempt() {
+  const dispatch = useDispatch();
+  return useCallback(
+    async thunk => {
+      withdrawUndo();
+      try {
+        return await dispatch(thunk);
+      } catch (error) {
+        dispatch(signalScan('failed'));
+        showFailure(error);
+      }
+    },
+    [dispatch],
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  attachDownload,
+  listDownloads,
+  listUploads,
+  settleUpload,
+} from '../db/photoQueue.js';
+import { addToSyncLog, rejection } from '../db/syncLog.js';
+
+/** Rows are exchanged again after this many, so a backlog of photos never holds up a count. */
+const PHOTOS_PER_TURN = 20;
+const REFUSALS = ['photoTooLarge', 'photoNotJpeg', 'requestTooLarge'];
+
+async function upload({ db, server, device, noteChange }, item) {
+  const part = await device.photoFormPart(item.photoLocalPath);
+  if (!part) {
+    await db.write(tx => settleUpload(tx, item, { photoLocalPath: null }));
+    noteChange();
+    return;
+  }
+  try {
+    const { url } = await server.uploadPhoto(part);
+    await db.write(tx => settleUpload(tx, item, { photoRemoteUrl: url }));
+  } catch (error) {
+    if (!REFUSALS.includes(error.code)) {
+      throw error;
+    }
+    const refused = {
+      kind: 'items',
+      record: item,
+      version: item.photoLocalPath,
+      reason: { code: error.code, params: error.params },
+    };
+    const logged = await db.write(tx =>
+      addToSyncLog(tx, [rejection(tx, refused)]),
+    );
+    if (logged.length) {
+      noteChange();
+    }
+  }
+}
+
+async function download({ db, server, device, noteChange }, item) {
+  let bytes;
+  try {
+    bytes = new Uint8Array(await server.downloadPhoto(item.photoRemoteUrl));
+  } catch (error) {
+    // It has just been replaced, and a later pull brings the new address.
+    if (error.code === 'photoNotFound') {
+      return;
+    }
+    throw error;
+  }
+  const name = await device.writePhoto(bytes);
+  let attached = false;
+  try {
+    attached = await db.write(tx => attachDownload(tx, item, name));
+  } finally {
+    await (attached ? noteChange() : device.deletePhoto(name));
+  }
+}
+
+/** Each call of the result moves the next few photos, and says whether there were any. */
+function inTurns(run, list, move) {
+  let after = '';
+  return async () => {
+    const items = await run.db.read(tx =>
+      list(tx, { after, limit: PHOTOS_PER_TURN }),
+    );
+    for (const item of items) {
+      await move(run, item);
+      after = item.id;
+    }
+    return items.length > 0;
+  };
+}
+
+export const photoUploads = run => inTurns(run, listUploads, upload);
+export const photoDownloads = run => inTurns(run, listDownloads, download);
