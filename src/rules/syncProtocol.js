@@ -1,6 +1,6 @@
 import { validate as isUuid } from 'uuid';
 import { AppError } from './AppError.js';
-import { CURRENCY_FIELDS, INVENTORY_FIELDS, ITEM_FIELDS } from './fields.js';
+import { readCurrencyCode, INVENTORY_FIELDS, ITEM_FIELDS } from './fields.js';
 import { MAX_PRICE, MAX_QUANTITY } from './limits.js';
 import { DECIMAL_CHOICES } from './money.js';
 import { DECLINED_NO_PRICE, STAMP_OF, lineIdOf } from './records.js';
@@ -87,7 +87,7 @@ const READERS = {
 };
 
 const SETTINGS_READERS = {
-  currencyCode: text(CURRENCY_FIELDS.currencyCode),
+  currencyCode: text(readCurrencyCode),
   decimals: checked(value => DECIMAL_CHOICES.includes(value)),
   stamp: checked(isStamp),
 };

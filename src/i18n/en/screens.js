@@ -234,6 +234,7 @@ export default {
     pickText:
       'Pick an .xlsx or .csv file with one item in each row. You check the columns before anything is saved.',
     pick: 'Choose a file',
+    oneSheet: 'Only the sheet “{{sheet}}” is read, not: {{others}}.',
     mappingText: 'Which column holds each field?',
     noColumn: 'Not in this file',
     column: 'Column {{number}}',

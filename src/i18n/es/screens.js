@@ -236,6 +236,7 @@ export default {
     pickText:
       'Elige un archivo .xlsx o .csv con un artículo por fila. Revisarás las columnas antes de guardar nada.',
     pick: 'Elegir un archivo',
+    oneSheet: 'Solo se lee la hoja «{{sheet}}», no: {{others}}.',
     mappingText: '¿En qué columna está cada dato?',
     noColumn: 'No está en el archivo',
     column: 'Columna {{number}}',

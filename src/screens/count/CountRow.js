@@ -33,7 +33,7 @@ function Warning({ text }) {
   );
 }
 
-/** `actions` is a `useRowActions`. A tap on the stepper never changes the row's place or height above it. */
+/** `actions` is a `useRowActions`. */
 function CountRow({ inventoryId, row, money, locked, actions }) {
   const name = nameOf(row);
   const price = unitPriceOf(row);
@@ -61,9 +61,9 @@ function CountRow({ inventoryId, row, money, locked, actions }) {
             <AppText kind="strong" numberOfLines={2}>
               {name}
             </AppText>
+            <Details parts={[row.sku ?? row.barcode]} />
             <Details
               parts={[
-                row.sku ?? row.barcode,
                 price !== null && formatMoney(price, money),
                 describeLineTotal(row, money),
               ]}

@@ -56,6 +56,14 @@ export default function ImportChoices({
     <>
       <ScrollBody>
         <Card title={source.fileName}>
+          {source.otherSheets?.length > 0 && (
+            <AppText kind="note" tone="warning">
+              {t('import.oneSheet', {
+                sheet: source.sheetName,
+                others: source.otherSheets.join(', '),
+              })}
+            </AppText>
+          )}
           <AppText kind="note">{t('import.mappingText')}</AppText>
           {Object.keys(ITEM_FIELDS).map(name => (
             <Controller

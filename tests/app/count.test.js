@@ -1,0 +1,129 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import App from '../../App.js';
+import { phone } from '../native/phone.js';
+import { readWorkbook } from '../support/readWorkbook.js';
+
+jest.setTimeout(90000);
+const WAIT = { timeout: 15000 };
+const HAMMER = '7801234567894';
+const sees = async text => (await screen.findAllByText(text, {}, WAIT)).at(-1);
+const labelled = async label =>
+  (await screen.findAllByLabelText(label, {}, WAIT)).at(-1);
+const tap = async text => fireEvent.press(await sees(text));
+const tapLabel = async label => fireEvent.press(await labelled(label));
+const type = async (label, text) =>
+  fireEvent.changeText(await labelled(label), text);
+const gone = text =>
+  waitFor(() => expect(screen.queryByText(text)).toBeNull(), WAIT);
+const show = code => phone.camera.show({ value: code, y: 0.43 });
+
+async function startCount() {
+  phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };
+  render(<App />);
+  await tap('Import a file');
+  const csv = `nombre;precio;código;sku\nMartillo 16oz;8990;${HAMMER};FER-0012\nBrocha;1.234,50;B-1;PIN-1`;
+  phone.nextDocument = { name: 'lista.csv', bytes: Buffer.from(csv) };
+  await tap('Choose a file');
+  await sees('$1,234.50');
+  await tap('Import');
+  await tap('Done');
+  await tap('Inventories');
+  await tap('New inventory');
+  await type('Name', 'Bodega enero');
+  await tap('Start counting');
+  await sees('Nothing counted yet');
+}
+
+test('acceptance 1: an item added by its barcode is found by a search', async () => {
+  render(<App />);
+  await tap('Add item');
+  await type('Name', 'Martillo 16oz');
+  await type('Price', '8990');
+  await tapLabel('Scan the barcode');
+  await show(HAMMER);
+  await screen.findByDisplayValue(HAMMER, {}, WAIT);
+  await tap('Save');
+  await type('Search', 'zzz');
+  await sees('Nothing matches');
+  await type('Search', 'mart');
+  expect(await sees('Martillo 16oz')).toBeTruthy();
+});
+
+test('acceptance 2, 12, 4, 6 and 7: import, count, close and share', async () => {
+  await startCount();
+  await tap('Scan');
+  await show('PIN-1');
+  await type('Quantity', '5');
+  await tap('Set to 5');
+  await gone('+10');
+  await tap('Continuous');
+  for (const quantity of [1, 2, 3]) {
+    await phone.camera.showNothing(1000);
+    await show(HAMMER);
+    await sees(`+1 · now ${quantity}`);
+  }
+  await sees('2 products · 8 units · $33,142.50');
+  await tapLabel('Back');
+
+  await tap('Close inventory');
+  await sees('Close this inventory?');
+  await tap('Close inventory');
+  await sees('Closed: the count is read-only.');
+  await tapLabel('Brocha: 5');
+  await sees('Inventory closed');
+  await tap('Cancel');
+  await gone('Inventory closed');
+
+  await tapLabel('Export');
+  for (const column of ['SKU', 'Barcode', 'Price']) {
+    await tapLabel(column);
+  }
+  for (const place of [5, 4, 3, 2]) {
+    fireEvent(
+      await labelled(`Move Quantity, column ${place}`),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'moveUp' } },
+    );
+  }
+  await tap('Generate');
+  await waitFor(() => expect(phone.shared).toHaveLength(1), WAIT);
+  expect((await readWorkbook(phone.shared[0].bytes))[0].rows).toEqual([
+    ['Quantity', 'Item', 'Total'],
+    [5, 'Brocha', 6172.5],
+    [3, 'Martillo 16oz', 26970],
+  ]);
+});
+
+test('acceptance 5: an unknown code is created and counted once', async () => {
+  await startCount();
+  await tap('Scan');
+  await show('96385074');
+  await screen.findByDisplayValue('96385074', {}, WAIT);
+  await type('Name', 'Candado');
+  await tap('Save and count 1');
+  await gone('Unknown code');
+  await show('96385074');
+  expect(await sees('1 product · 1 unit · $0.00')).toBeTruthy();
+  expect(phone.signals.sounds).toEqual(['unknown', 'counted']);
+});
+
+test('acceptance 10: a denied camera offers settings and a typed code; a full disk fails the tap', async () => {
+  phone.camera.permission = 'denied';
+  await startCount();
+  await tap('Scan');
+  await tap('Open settings');
+  expect(phone.settingsOpened).toBe(1);
+  await type('Barcode or SKU', HAMMER);
+  await tapLabel('Use this code');
+  await tap('+1');
+  await sees('+1 · now 1');
+  phone.diskFull = true;
+  await tap('+10');
+  await sees(/Not saved/);
+  expect(screen.getByTestId('sheet-quantity')).toHaveTextContent('1');
+});

@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openShop } from './support/shop.js';
+import {
+  generate,
+  HAMMER,
+  setQuantity,
+  startCount,
+  stockCatalogue,
+} from './support/steps.js';
+
+const holding = (code, format) => [{ code, format, ms: 200 }];
+
+async function counter(context, options) {
+  const user = await (await openShop(context, options)).newDevice();
+  await stockCatalogue(user);
+  await startCount(user);
+  return user;
+}
+
+test('acceptance 1: an item added offline by its barcode is found, also after a reload', async context => {
+  const user = await (
+    await openShop(context, { film: holding(HAMMER) })
+  ).newDevice();
+  await user.tap('Add item');
+  await user.type('Name', 'Martillo 16oz');
+  await user.type('Price', '8990');
+  await user.tap('Scan the barcode');
+  await user.page.waitForFunction(
+    code =>
+      [...document.querySelectorAll('input')].some(
+        input => input.value === code,
+      ),
+    HAMMER,
+  );
+  await user.picture('form');
+  await user.tap('Save');
+  await user.sees('$8,990.00');
+  await user.type('Search', 'zzz');
+  await user.sees('Nothing matches');
+  await user.type('Search', 'mart');
+  await user.sees('Martillo 16oz');
+  assert.deepEqual(user.requests, []);
+  await user.setOnline(true);
+  await user.page.reload();
+  await user.sees(HAMMER);
+});
+
+test('acceptance 4: three continuous scans and a set quantity give the totals', async context => {
+  const pass = [{ ms: 1500 }, { code: HAMMER, ms: 700 }];
+  const user = await counter(context, {
+    film: [...pass, ...pass, ...pass, { ms: 8000 }],
+  });
+  await user.tap('Scan');
+  await user.tap('Continuous', 'switch');
+  await user.sees('+1 · now 3');
+  await user.picture('scanner');
+  await user.tap('Back');
+  await setQuantity(user, 'Brocha 2 pulgadas', '5');
+  await user.seesFigure('Products: 2');
+  await user.seesFigure('Units: 8');
+  await user.seesFigure('Value: $37,920.00');
+  await user.picture('count');
+});
+
+test('acceptance 5: an unknown code opens quick-create and is then counted once', async context => {
+  const user = await counter(context, { film: holding('96385074', 'ean8') });
+  await user.tap('Scan');
+  assert.equal(await user.field('Barcode').inputValue(), '96385074');
+  await user.type('Name', 'Candado');
+  await user.picture('quick-create');
+  await user.tap('Save and count 1');
+  await user.sees('1 product · 1 unit');
+});
+
+test('acceptance 6: a closed inventory blocks edits and offers Reopen', async context => {
+  const user = await counter(context);
+  await setQuantity(user, 'Martillo 16oz', '2');
+  await user.tap('Close inventory');
+  await user.sees('1 item is not counted.');
+  await user.tap('Close inventory');
+  await user.sees('Closed: the count is read-only.');
+  await user.tap('Martillo 16oz: 2');
+  await user.sees('Reopen it to change the count');
+  await user.tap('Reopen');
+  await user.tap('+1');
+  await user.tap('Close');
+  await user.seesFigure('Units: 3');
+});
+
+test('acceptance 7: the file has exactly the chosen columns, in the dragged order', async context => {
+  const user = await counter(context);
+  await setQuantity(user, 'Martillo 16oz', '3');
+  await user.tap('Export');
+  for (const column of ['SKU', 'Barcode', 'Price']) {
+    await user.tap(column, 'switch');
+  }
+  const { mouse } = user.page;
+  const { x, y } = await user
+    .role('button', 'Move Quantity, column 5')
+    .boundingBox();
+  await mouse.move(x + 20, y + 20);
+  await mouse.down();
+  await user.page.waitForTimeout(400);
+  await mouse.move(x + 20, y - 185, { steps: 30 });
+  await user.page.waitForTimeout(400);
+  await mouse.up();
+  await user.role('button', 'Move Quantity, column 1').waitFor();
+  await user.picture('export');
+  assert.deepEqual(await generate(user), [
+    ['Quantity', 'Item', 'Total'],
+    [3, 'Martillo 16oz', 26970],
+  ]);
+});
+
+test('acceptance 10: a denied camera is explained, with a settings link and a typed field', async context => {
+  const user = await counter(context, { cameraAllowed: false });
+  await user.tap('Scan');
+  await user.sees('needs the camera');
+  await user.role('button', 'Open settings').waitFor();
+  await user.picture('denied');
+  await user.type('Barcode or SKU', HAMMER);
+  await user.tap('Use this code');
+  await user.tap('+1');
+  await user.sees('1 product · 1 unit');
+});
+
+test('acceptance 12: a label with the SKU opens the quantity sheet', async context => {
+  const user = await counter(context, { film: holding('FER-0012', 'code128') });
+  await user.tap('Scan');
+  await user.role('heading', 'Martillo 16oz').waitFor();
+  await user.role('button', '+10').waitFor();
+});
+
+test('a typing scanner loses no code, and Undo takes back the last', async context => {
+  const user = await counter(context);
+  await user.tap('More');
+  await user.tap('Continuous: each scan adds 1', 'switch');
+  await user.tap('Close');
+  await user.field('Search').click();
+  await user.page.keyboard.type(`${HAMMER}\n0036000291452\n`.repeat(20));
+  await user.seesFigure('Units: 40');
+  await user.tap('Undo');
+  await user.seesFigure('Units: 39');
+});
