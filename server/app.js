@@ -5,7 +5,7 @@ import { answerError } from './errors.js';
 import { accountRoutes, signInRoutes } from './routes/accounts.js';
 import { mediaRoutes } from './routes/media.js';
 import { syncRoutes } from './routes/sync.js';
-import { findSession } from './store/sessions.js';
+import { findSession } from './storage/sessions.js';
 
 const SMALL_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;

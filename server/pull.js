@@ -1,6 +1,6 @@
 import { PAGE_ROWS, fitPage } from '../src/rules/syncProtocol.js';
-import { listChanges } from './store/records.js';
-import { assertIssued } from './store/syncTimes.js';
+import { listChanges } from './storage/records.js';
+import { assertIssued } from './storage/syncTimes.js';
 
 /** One page of what changed after `since`, in commit order. */
 export async function pull(db, accountId, { since, seen }) {

@@ -5,10 +5,10 @@ import {
   readPushedRow,
   readPushedSettings,
 } from '../src/rules/syncProtocol.js';
-import { writeToAccount } from './store/accounts.js';
-import { settlePhotos } from './store/photos.js';
-import { keyOf, readRecords, writeRecords } from './store/records.js';
-import { assertIssued } from './store/syncTimes.js';
+import { writeToAccount } from './storage/accounts.js';
+import { settlePhotos } from './storage/photos.js';
+import { keyOf, readRecords, writeRecords } from './storage/records.js';
+import { assertIssued } from './storage/syncTimes.js';
 
 const SETTINGS_KEY = keyOf('settings', 'money');
 

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { buildApp } from './app.js';
 import { readSettings } from './settings.js';
-import { openStore } from './store/openStore.js';
+import { openStore } from './storage/openStore.js';
 import { webApp } from './webApp.js';
 
 const WEB_ROOT = fileURLToPath(new URL('../dist', import.meta.url));

@@ -6,9 +6,9 @@ import {
   createAccount,
   deleteAccount,
   findAccount,
-} from '../store/accounts.js';
-import { hasData } from '../store/records.js';
-import { endSession, startSession } from '../store/sessions.js';
+} from '../storage/accounts.js';
+import { hasData } from '../storage/records.js';
+import { endSession, startSession } from '../storage/sessions.js';
 
 const schema = {
   body: {

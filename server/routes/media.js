@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import { AppError } from '../../src/rules/AppError.js';
 import { isPhotoUrl, photoUrlOf } from '../../src/rules/syncProtocol.js';
-import { readPhoto, savePhoto } from '../store/photos.js';
+import { readPhoto, savePhoto } from '../storage/photos.js';
 
 const MAX_MEGABYTES = 5;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);

@@ -58,16 +58,14 @@ export async function settlePush(tx, sent, { rejected, missingPhotos, seen }) {
   await saveProgress(tx, { seen });
   const logged = await addToSyncLog(
     tx,
-    sent
-      .filter(isRejected)
-      .map(({ kind, record }) =>
-        rejection(tx, {
-          kind,
-          record,
-          version: record.version,
-          reason: reasons.get(record.id),
-        }),
-      ),
+    sent.filter(isRejected).map(({ kind, record }) =>
+      rejection(tx, {
+        kind,
+        record,
+        version: record.version,
+        reason: reasons.get(record.id),
+      }),
+    ),
   );
   return logged.length > 0;
 }

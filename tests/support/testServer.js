@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import knex from 'knex';
 import { buildApp } from '../../server/app.js';
 import { readSettings } from '../../server/settings.js';
-import { openStore } from '../../server/store/openStore.js';
+import { openStore } from '../../server/storage/openStore.js';
 
 const CHEAP_PASSWORDS = { N: 16, r: 1, p: 1 };
 
