@@ -21,12 +21,12 @@ const mayImport = {
 };
 const runsInPlainNode = [...core, 'i18n'];
 
-function importRule(allowed, { exceptions = [], plainNode }) {
+function importRule(allowed, { exceptions = [], plainNode, via = '..' }) {
   const others = Object.keys(mayImport).filter(name => !allowed.includes(name));
   const patterns = [
     {
       group: [
-        ...others.flatMap(name => [`../${name}/*`, `../**/${name}/*`]),
+        ...others.flatMap(name => [`${via}/${name}/*`, `${via}/**/${name}/*`]),
         ...exceptions.map(path => `!../**/${path}`),
       ],
       message: 'See the import directions in docs/architecture.md.',
@@ -68,7 +68,7 @@ module.exports = {
     {
       files: ['server/**'],
       excludedFiles: ['*.test.js'],
-      rules: importRule(['rules'], { plainNode: true }),
+      rules: importRule(['rules'], { plainNode: true, via: '../**/src' }),
     },
     {
       files: ['*.cjs', '*.test.js', '{bench,scripts,server,tests}/**'],

@@ -113,6 +113,12 @@ for (const level of ['warn', 'error']) {
   };
 }
 
+// Phones have no Buffer. Seeing Node's, this library would trust Expo's UTF-8-only TextDecoder.
+const nodeBuffer = global.Buffer;
+global.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+global.Buffer = nodeBuffer;
+
 // Modules may read the locale as they load, before the first test.
 resetState();
 
