@@ -1,0 +1,274 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { ean13, shopItems, stockShop } from '../../tests/support/shopData.js';
+import { setUpSync, syncInTurn } from '../../tests/support/syncShop.js';
+import {
+  PASSWORD,
+  createTestDevice,
+  jpegOf,
+  newEmail,
+} from '../../tests/support/testPhone.js';
+import { setCount } from '../db/countWrites.js';
+import { createItem, updateItem } from '../db/itemWrites.js';
+import { undoLastChange } from '../db/undo.js';
+import { connect } from './connection.js';
+
+const world = setUpSync();
+const namesOn = async phone =>
+  (await phone.rows('items')).map(item => item.name).sort();
+
+/** A guest with a photo and two counted items, the first of which the shop also has. */
+async function guestWithData(device) {
+  const guest = await world.phone(device);
+  const items = [{ name: 'Shared', barcode: `0${ean13(0)}` }, { name: 'Own' }];
+  const { inventoryId, itemIds } = await stockShop(guest.workspace.db, items);
+  await guest.write(setCount, inventoryId, itemIds[1], 2000);
+  await guest.write(setCount, inventoryId, itemIds[0], 1000);
+  const photoLocalPath = await guest.device.writePhoto(jpegOf('own'));
+  await guest.write(updateItem, itemIds[1], { photoLocalPath });
+  return Object.assign(guest, { inventoryId });
+}
+
+describe('a guest', () => {
+  test('makes no request and listens for nothing', async () => {
+    world.server.interfere = jest.fn();
+    const guest = await guestWithData();
+    await guest.sync();
+    expect(world.server.interfere).not.toHaveBeenCalled();
+    expect(guest.device.listeners.reconnect.size).toBe(0);
+  });
+
+  test('is not asked anything when the account is new, and brings its settings', async () => {
+    const guest = await guestWithData(
+      createTestDevice({ currencyCode: 'CLP' }),
+    );
+    await guest.workspace.settings.update(() => ({ sound: false }));
+    const choose = jest.fn();
+    await guest.signUp(newEmail(), choose);
+    expect(choose).not.toHaveBeenCalled();
+    expect([await namesOn(guest), await guest.pending()]).toEqual([
+      ['Own', 'Shared'],
+      0,
+    ]);
+    expect(guest.workspace.settings.get()).toMatchObject({
+      sound: false,
+      money: { currencyCode: 'CLP' },
+    });
+    expect(guest.device.stored.databases.has('stock-guest.db')).toBe(false);
+  });
+
+  test('who merges has matching items joined, with their counts and undo', async () => {
+    const { a, email, itemId } = await world.shop();
+    const guest = await guestWithData();
+    const choose = jest.fn(async () => 'merge');
+    await guest.signIn(email, choose);
+    await a.sync();
+    expect(choose).toHaveBeenCalledWith({ items: 2, inventories: 1, lines: 2 });
+    expect(await a.rows('items')).toHaveLength(4);
+    expect(await a.rows('countLines')).toContainEqual(
+      expect.objectContaining({ itemId, quantity: 1000 }),
+    );
+    expect([...a.device.stored.photos.values()]).toEqual([jpegOf('own')]);
+    expect(await guest.write(undoLastChange, guest.inventoryId)).toMatchObject({
+      itemId,
+    });
+  });
+
+  test('who replaces loses nothing until the download is complete', async () => {
+    const { a, email } = await world.shop();
+    const guest = await guestWithData();
+    world.once('reply', '/sync/pull', () => 'drop');
+    await expect(guest.signIn(email, async () => 'replace')).rejects.toThrow(
+      'serverUnreachable',
+    );
+    expect([await namesOn(guest), guest.status.account]).toEqual([
+      ['Own', 'Shared'],
+      null,
+    ]);
+    await guest.signIn(email, async () => 'replace');
+    expect([await namesOn(guest), guest.device.stored.photos.size]).toEqual([
+      await namesOn(a),
+      0,
+    ]);
+  });
+
+  test('who cancels is left as before, with no token anywhere', async () => {
+    const { a, email } = await world.shop();
+    const guest = await guestWithData();
+    expect(await guest.signIn(email, async () => null)).toBe(false);
+    expect([await namesOn(guest), guest.device.stored.secrets.size]).toEqual([
+      ['Own', 'Shared'],
+      0,
+    ]);
+    expect(
+      await world.server.db('sessions').where({ accountId: a.workspace.owner }),
+    ).toHaveLength(2);
+  });
+
+  test('killed at any write of a merge loses and doubles nothing', async () => {
+    for (let survives = 0, finished = false; !finished; survives++) {
+      const { a, email } = await world.shop();
+      const { device, stop } = await guestWithData();
+      await stop();
+      let left = survives;
+      const mortal =
+        write =>
+        (...args) =>
+          left-- > 0 ? write(...args) : Promise.reject(new Error('killed'));
+      const dying = await world.phone({
+        ...device,
+        keyValue: {
+          ...device.keyValue,
+          setItem: mortal(device.keyValue.setItem),
+          removeItem: mortal(device.keyValue.removeItem),
+        },
+        writeSecret: mortal(device.writeSecret),
+        deleteSecret: mortal(device.deleteSecret),
+        deleteDatabase: mortal(device.deleteDatabase),
+      });
+      finished = await dying.signIn(email).catch(() => false);
+      await dying.stop();
+
+      const restarted = await world.phone(device);
+      await restarted.signIn(email);
+      await a.sync();
+      expect(await a.rows('items')).toHaveLength(4);
+      expect(
+        (await a.rows('countLines')).map(line => line.quantity).sort(),
+      ).toEqual([1000, 2000]);
+      expect(a.device.stored.photos.size).toBe(1);
+    }
+  });
+});
+
+test('a restart resumes the account, and reconnecting syncs', async () => {
+  const { a, b, email, count } = await world.shop();
+  await a.stop();
+  const again = await world.phone(a.device);
+  expect(again.status).toMatchObject({
+    signedIn: true,
+    account: { email },
+    lastSyncedAt: a.status.lastSyncedAt,
+  });
+  await again.sync();
+  await count(again, 1000);
+  await Promise.all(
+    [...a.device.listeners.reconnect].map(listener => listener()),
+  );
+  await b.sync();
+  expect(await b.rows('countLines')).toHaveLength(1);
+});
+
+test('signing out offline leaves the data usable, and signing in again sends it', async () => {
+  const { a, b, email, count } = await world.shop();
+  world.goOffline();
+  await a.manager.signOut();
+  await count(a, 1000);
+  expect(a.status).toMatchObject({
+    signedIn: false,
+    expired: false,
+    account: { email },
+  });
+  expect(a.device.stored.secrets.size).toBe(0);
+  world.goOnline();
+  await a.signIn(email.toUpperCase());
+  await b.sync();
+  expect(await b.rows('countLines')).toHaveLength(1);
+});
+
+test('another account opens other data, and unsent changes wait for their own', async () => {
+  const { a, email } = await world.shop();
+  await a.write(createItem, { name: 'Unsent' });
+  await a.signUp(newEmail());
+  expect(await namesOn(a)).toEqual([]);
+  await a.signIn(email);
+  expect(await namesOn(a)).toContain('Unsent');
+});
+
+test('a wrong password changes nothing', async () => {
+  const { a, email } = await world.shop();
+  const typed = {
+    mode: 'signIn',
+    email,
+    password: `${PASSWORD}!`,
+    serverUrl: world.server.url,
+  };
+  await expect(a.manager.signIn(typed)).rejects.toThrow('wrongCredentials');
+  expect(a.status.signedIn).toBe(true);
+});
+
+test('a Wi-Fi sign-in page is never taken for an acknowledgement', async () => {
+  const portal = createServer((request, response) =>
+    response.end('<html>'),
+  ).listen(0, '127.0.0.1');
+  await once(portal, 'listening');
+  const server = connect({
+    serverUrl: `http://127.0.0.1:${portal.address().port}`,
+  });
+  for (const call of [
+    server.push,
+    server.pull,
+    server.signIn,
+    server.deleteAccount,
+  ]) {
+    await expect(call({})).rejects.toThrow('notOurServer');
+  }
+  portal.close();
+});
+
+describe('deleting the account', () => {
+  test('wipes the server and this phone, and signs the other out with its data usable', async () => {
+    const { a, b, email, itemId, count } = await world.shop();
+    const accountId = a.workspace.owner;
+    await a.write(updateItem, itemId, {
+      photoLocalPath: await a.device.writePhoto(jpegOf('one')),
+    });
+    await syncInTurn(a, b);
+    await a.manager.deleteAccount();
+
+    const { values, secrets, photos, databases } = a.device.stored;
+    expect([
+      await namesOn(a),
+      secrets.size,
+      photos.size,
+      a.status.account,
+    ]).toEqual([[], 0, 0, null]);
+    expect([...values, ...databases.keys()].join()).not.toContain(accountId);
+    for (const table of ['sessions', 'records', 'syncRanges', 'photos']) {
+      expect(await world.server.db(table).where({ accountId })).toEqual([]);
+    }
+    await expect(a.signIn(email)).rejects.toThrow('wrongCredentials');
+    await b.sync();
+    expect(b.status).toMatchObject({
+      signedIn: false,
+      expired: true,
+      syncing: false,
+    });
+    await count(b, 1000);
+  });
+
+  test('offline changes nothing, and sync goes on', async () => {
+    const { a, count } = await world.shop();
+    world.goOffline();
+    await expect(a.manager.deleteAccount()).rejects.toThrow(
+      'serverUnreachable',
+    );
+    world.goOnline();
+    await count(a, 1000);
+    await a.sync();
+    expect([a.status.signedIn, await a.pending()]).toEqual([true, 0]);
+  });
+
+  test('is finished at the next start if the wipe is cut short', async () => {
+    const phone = await world.phone();
+    await phone.signUp(newEmail());
+    await stockShop(phone.workspace.db, shopItems(2));
+    const { deleteDatabase } = phone.device;
+    phone.device.deleteDatabase = () => Promise.reject(new Error('killed'));
+    await expect(phone.manager.deleteAccount()).rejects.toThrow('killed');
+    await world.phone({ ...phone.device, deleteDatabase });
+    expect([...phone.device.stored.databases.keys()]).toEqual([
+      'stock-guest.db',
+    ]);
+  });
+});
