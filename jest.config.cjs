@@ -10,6 +10,7 @@ const untranspiled = [
   'immer',
   'react-redux',
   'uuid',
+  'exceljs/node_modules/uuid',
   '@exodus/bytes',
 ];
 const transformIgnorePatterns = [

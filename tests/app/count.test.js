@@ -4,22 +4,32 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import ExcelJS from 'exceljs';
 import App from '../../App.js';
 import { phone } from '../native/phone.js';
 import { readWorkbook } from '../support/readWorkbook.js';
 
 jest.setTimeout(90000);
-const WAIT = { timeout: 15000 };
+const WAIT = { timeout: Number(process.env.WAIT_MS ?? 15000) };
+// The whole app runs on real promises and timers, so its updates cannot all fall inside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const HAMMER = '7801234567894';
 const sees = async text => (await screen.findAllByText(text, {}, WAIT)).at(-1);
 const labelled = async label =>
   (await screen.findAllByLabelText(label, {}, WAIT)).at(-1);
-const tap = async text => fireEvent.press(await sees(text));
-const tapLabel = async label => fireEvent.press(await labelled(label));
+// Not returned: a handler that opens a sheet settles only when the sheet closes.
+const press = element => {
+  fireEvent.press(element);
+};
+const tap = async text => press(await sees(text));
+const tapLabel = async label => press(await labelled(label));
 const type = async (label, text) =>
   fireEvent.changeText(await labelled(label), text);
 const gone = text =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull(), WAIT);
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), WAIT);
 const show = code => phone.camera.show({ value: code, y: 0.43 });
 
 async function startCount() {
@@ -126,4 +136,48 @@ test('acceptance 10: a denied camera offers settings and a typed code; a full di
   await tap('+10');
   await sees(/Not saved/);
   expect(screen.getByTestId('sheet-quantity')).toHaveTextContent('1');
+});
+
+test('acceptance 3: a 300-character QR is imported, scanned and exported whole', async () => {
+  const code = 'Q123-'.repeat(60);
+  const workbook = new ExcelJS.Workbook();
+  workbook.addWorksheet('Items').addRows([
+    ['name', 'barcode'],
+    ['Caja', code],
+  ]);
+  phone.nextDocument = {
+    name: 'items.xlsx',
+    bytes: await workbook.xlsx.writeBuffer(),
+  };
+  render(<App />);
+  await tap('Import a file');
+  await tap('Choose a file');
+  await sees('First rows');
+  await tap('Import');
+  await tap('Done');
+  await tapLabel('Scan a code');
+  await show(code);
+  await sees('Quantity in each inventory');
+  await tapLabel('Back');
+  await tapLabel('Export the catalogue');
+  await tap('Generate');
+  await waitFor(() => expect(phone.shared).toHaveLength(1), WAIT);
+  expect((await readWorkbook(phone.shared[0].bytes))[0].rows[1][2]).toBe(code);
+});
+
+test('a photo and its item survive a restart', async () => {
+  const app = render(<App />);
+  await tap('Add item');
+  await type('Name', 'Caja');
+  phone.nextPhoto = {};
+  await tap('Choose from gallery');
+  await sees('Remove photo');
+  await tap('Save');
+  await sees('Caja');
+  app.unmount();
+  render(<App />);
+  await tap('Caja');
+  await labelled('Photo of Caja');
+  expect(phone.photoFiles()).toHaveLength(1);
+  expect(phone.scratchFiles()).toEqual([]);
 });
