@@ -71,23 +71,21 @@ export function stockShop(
     );
     await putItems(tx, items);
     const inventoryId = await createInventory(tx, { name });
-    const lines = items
-      .slice(0, counted)
-      .map(({ id: itemId, price }, i) =>
-        editCount(
-          blankRecord({
-            id: lineIdOf(inventoryId, itemId),
-            inventoryId,
-            itemId,
-          }),
-          {
-            quantity: ((i * 37) % 200) * 250,
-            deletedAt: null,
-            unitPriceSnapshot: price ?? null,
-          },
-          tx.clock,
-        ),
-      );
+    const lines = items.slice(0, counted).map(({ id: itemId, price }, i) =>
+      editCount(
+        blankRecord({
+          id: lineIdOf(inventoryId, itemId),
+          inventoryId,
+          itemId,
+        }),
+        {
+          quantity: ((i * 37) % 200) * 250,
+          deletedAt: null,
+          unitPriceSnapshot: price ?? null,
+        },
+        tx.clock,
+      ),
+    );
     await putLines(tx, lines);
     return { inventoryId, itemIds: items.map(item => item.id) };
   });
