@@ -143,3 +143,54 @@ test('a typing scanner loses no code, and Undo takes back the last', async conte
   await user.tap('Undo');
   await user.seesFigure('Units: 39');
 });
+
+test('a swiped line is removed and brought back, and a price change asks first', async context => {
+  const user = await counter(context);
+  await user.page.setViewportSize({ width: 320, height: 600 });
+  await setQuantity(user, 'Martillo 16oz', '2');
+  await user.role('button', 'Clear the search').waitFor({ state: 'hidden' });
+  await user.page.waitForTimeout(500);
+  const { y } = await user.role('button', 'Martillo 16oz: 2').boundingBox();
+  const { mouse } = user.page;
+  // The swipe starts on the stepper's +, and must not press it.
+  await mouse.move(278, y + 20);
+  await mouse.down();
+  await mouse.move(130, y + 20, { steps: 15 });
+  await mouse.up();
+  await user.picture('swipe');
+  await user.tap('Remove');
+  await user.seesFigure('Units: 0');
+  await user.tap('Undo');
+  await user.seesFigure('Units: 2');
+
+  await user.tap('Back');
+  await user.tap('Catalogue', 'tab');
+  await user.tapText('FER-0012');
+  await user.picture('detail');
+  await user.tap('Edit');
+  await user.type('Price', '10');
+  await user.tap('Save');
+  await user.sees('Quantity in each inventory');
+  await user.tap('Back');
+  await user.tap('Inventories', 'tab');
+  await user.tapText('Bodega enero');
+  await user.seesFigure('Value: $17,980.00');
+  await user.picture('repriced');
+  await user.tap('Update all');
+  await user.seesFigure('Value: $20.00');
+  await user.tap('More');
+  await user.tap('History');
+  await user.sees('Price updated');
+  await user.picture('history');
+});
+
+test('an unknown code is linked to an item, once its old barcode is given up', async context => {
+  const user = await counter(context, { film: holding('96385074', 'ean8') });
+  await user.tap('Scan');
+  await user.tap('Link to an existing item');
+  await user.picture('link');
+  await user.tapText('Martillo 16oz');
+  await user.tap('Replace');
+  await user.tap('+1');
+  await user.sees('1 product · 1 unit · $8,990.00');
+});
