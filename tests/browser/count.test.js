@@ -18,6 +18,12 @@ async function counter(context, options) {
   return user;
 }
 
+async function switchOnContinuous(user) {
+  await user.tap('More');
+  await user.tap('Continuous: each scan adds 1', 'switch');
+  await user.tap('Close');
+}
+
 test('acceptance 1: an item added offline by its barcode is found, also after a reload', async context => {
   const user = await (
     await openShop(context, { film: holding(HAMMER) })
@@ -51,8 +57,8 @@ test('acceptance 4: three continuous scans and a set quantity give the totals', 
   const user = await counter(context, {
     film: [...pass, ...pass, ...pass, { ms: 8000 }],
   });
+  await switchOnContinuous(user);
   await user.tap('Scan');
-  await user.tap('Continuous', 'switch');
   await user.sees('+1 · now 3');
   await user.picture('scanner');
   await user.tap('Back');
@@ -134,9 +140,7 @@ test('acceptance 12: a label with the SKU opens the quantity sheet', async conte
 
 test('a typing scanner loses no code, and Undo takes back the last', async context => {
   const user = await counter(context);
-  await user.tap('More');
-  await user.tap('Continuous: each scan adds 1', 'switch');
-  await user.tap('Close');
+  await switchOnContinuous(user);
   await user.field('Search').click();
   await user.page.keyboard.type(`${HAMMER}\n0036000291452\n`.repeat(20));
   await user.seesFigure('Units: 40');
