@@ -4,9 +4,11 @@ import knex from 'knex';
 import { migrationSource } from './migrations.js';
 
 // FULL: a push is on disk before it is acknowledged. secure_delete: a deleted account is zeroed.
+// The pushes of a first sync rewrite the same index pages, so checkpoints are rarer than usual.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA wal_autocheckpoint = 10000;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`;
 

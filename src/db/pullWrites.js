@@ -7,6 +7,9 @@ import { addToSyncLog, findLoggedRivals } from './syncLog.js';
 import { saveProgress } from './syncProgress.js';
 import { PUT, getRecords } from './syncTables.js';
 
+// The pages of a long download rewrite the same index pages, so its log is folded back less often.
+const CHECKPOINT_PAGES = { usual: 1000, downloading: 10_000 };
+
 /** A file that waits to be uploaded outlives a pull; any other goes when its address does. */
 function withPhoto(pulled, local) {
   if (!local || pulled.deletedAt !== null) {
@@ -90,6 +93,9 @@ const droppedFile = ({ local, record }) =>
  * photo files to delete once this is committed.
  */
 export async function savePulledPage(tx, page) {
+  await tx.exec(
+    `PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES[page.more ? 'downloading' : 'usual']}`,
+  );
   const saved = [];
   for (const kind of RECORD_KINDS) {
     const changes = await findChanges(tx, kind, page[kind]);
