@@ -15,10 +15,10 @@ import SearchField from '../../components/SearchField.js';
 import { t } from '../../i18n/index.js';
 import { useCatalogue } from '../../store/catalogue.js';
 import { layout } from '../../theme/index.js';
-import ItemRow from '../shared/ItemRow.js';
-import NoMatches from '../shared/NoMatches.js';
-import Page from '../shared/Page.js';
-import useTypedCode from '../shared/useTypedCode.js';
+import ItemRow from '../common/ItemRow.js';
+import NoMatches from '../common/NoMatches.js';
+import Page from '../common/Page.js';
+import useTypedCode from '../common/useTypedCode.js';
 import useCatalogueScan from './useCatalogueScan.js';
 
 export default function CatalogueScreen({ navigation }) {

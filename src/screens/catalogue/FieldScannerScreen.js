@@ -2,7 +2,7 @@ import { t } from '../../i18n/index.js';
 import { ITEM_FIELDS } from '../../rules/fields.js';
 import { signalScan } from '../../store/phone.js';
 import Scanner from '../scanner/Scanner.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 
 /** Scans one code into the item form's barcode or SKU. */
 export default function FieldScannerScreen({ navigation, route }) {

@@ -14,8 +14,8 @@ import { usePhotoUri } from '../../store/photos.js';
 import { useMoney } from '../../store/workspace.js';
 import { GUTTER } from '../../theme/index.js';
 import { formatMoney, formatQuantity } from '../../utils/format.js';
-import AbsentPage from '../shared/AbsentPage.js';
-import Page from '../shared/Page.js';
+import AbsentPage from '../common/AbsentPage.js';
+import Page from '../common/Page.js';
 
 function Labelled({ label, children }) {
   return (

@@ -21,10 +21,10 @@ import {
 import { usePhotoDraft } from '../../store/photos.js';
 import { useMoney } from '../../store/workspace.js';
 import { priceToText } from '../../utils/format.js';
-import AbsentPage from '../shared/AbsentPage.js';
-import Page from '../shared/Page.js';
-import useAttempt from '../shared/useAttempt.js';
-import useLeaveGuard from '../shared/useLeaveGuard.js';
+import AbsentPage from '../common/AbsentPage.js';
+import Page from '../common/Page.js';
+import useAttempt from '../common/useAttempt.js';
+import useLeaveGuard from '../common/useLeaveGuard.js';
 import PhotoEditor from './PhotoEditor.js';
 
 function ItemForm({ item, navigation, params }) {

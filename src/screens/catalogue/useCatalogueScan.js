@@ -9,8 +9,8 @@ import { cleanCode } from '../../rules/codes.js';
 import { findItems } from '../../store/catalogue.js';
 import { signalScan } from '../../store/phone.js';
 import { layout } from '../../theme/index.js';
-import PickItemPanel from '../shared/PickItemPanel.js';
-import useAttempt from '../shared/useAttempt.js';
+import PickItemPanel from '../common/PickItemPanel.js';
+import useAttempt from '../common/useAttempt.js';
 
 function UnknownCodePanel({ code, close }) {
   return (

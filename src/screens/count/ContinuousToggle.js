@@ -1,6 +1,6 @@
 import Toggle from '../../components/Toggle.js';
 import { saveSettings, useSettings } from '../../store/workspace.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 
 export default function ContinuousToggle(props) {
   const attempt = useAttempt();

@@ -7,7 +7,7 @@ import { useInventory } from '../../store/inventories.js';
 import { useMoney } from '../../store/workspace.js';
 import { describeChange, nameOf } from '../../utils/describe.js';
 import Scanner from '../scanner/Scanner.js';
-import AbsentPage from '../shared/AbsentPage.js';
+import AbsentPage from '../common/AbsentPage.js';
 import ContinuousToggle from './ContinuousToggle.js';
 import useCountScan from './useCountScan.js';
 import useUndo from './useUndo.js';

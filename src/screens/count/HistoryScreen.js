@@ -10,7 +10,7 @@ import { useHistory, useLastChange } from '../../store/countLists.js';
 import { useInventory } from '../../store/inventories.js';
 import { layout } from '../../theme/index.js';
 import { describeChange, nameOf } from '../../utils/describe.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 import useUndo from './useUndo.js';
 
 const renderEntry = ({ item: entry }) => (

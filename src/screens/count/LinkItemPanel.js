@@ -14,8 +14,8 @@ import { t } from '../../i18n/index.js';
 import { useCatalogue } from '../../store/catalogue.js';
 import { linkBarcode } from '../../store/counting.js';
 import { GUTTER } from '../../theme/index.js';
-import ItemRow from '../shared/ItemRow.js';
-import NoMatches from '../shared/NoMatches.js';
+import ItemRow from '../common/ItemRow.js';
+import NoMatches from '../common/NoMatches.js';
 
 /** Gives an unknown code to an item that the user finds by name. */
 export default function LinkItemPanel({ code, onLinked, onBack }) {

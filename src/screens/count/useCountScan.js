@@ -5,8 +5,8 @@ import { t } from '../../i18n/index.js';
 import { cleanCode } from '../../rules/codes.js';
 import { pickItem, scanIntoCount } from '../../store/counting.js';
 import { signalScan } from '../../store/phone.js';
-import PickItemPanel from '../shared/PickItemPanel.js';
-import useAttempt from '../shared/useAttempt.js';
+import PickItemPanel from '../common/PickItemPanel.js';
+import useAttempt from '../common/useAttempt.js';
 import QuantitySheet from './QuantitySheet.js';
 import QuickCreatePanel from './QuickCreatePanel.js';
 

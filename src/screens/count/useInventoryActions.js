@@ -12,7 +12,7 @@ import {
 } from '../../store/inventories.js';
 import { counting } from '../../utils/describe.js';
 import InventoryFormPanel from '../inventories/InventoryFormPanel.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 import ContinuousToggle from './ContinuousToggle.js';
 
 function closingSummary({ notCounted, unpriced }) {

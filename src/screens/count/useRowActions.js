@@ -4,7 +4,7 @@ import { showToast } from '../../components/toasts.js';
 import { t } from '../../i18n/index.js';
 import { addQuantity, removeFromCount } from '../../store/counting.js';
 import { nameOf } from '../../utils/describe.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 import QuantitySheet from './QuantitySheet.js';
 import useOfferReopen from './useOfferReopen.js';
 import useUndo from './useUndo.js';

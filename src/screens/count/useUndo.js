@@ -3,7 +3,7 @@ import { showToast } from '../../components/toasts.js';
 import { t } from '../../i18n/index.js';
 import { undo } from '../../store/counting.js';
 import { describeUndone, nameOf } from '../../utils/describe.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 
 /** Undoes the newest change, and says which one that was unless the screen shows it (`quiet`). */
 export default function useUndo(inventoryId, { quiet } = {}) {

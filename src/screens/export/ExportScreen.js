@@ -17,8 +17,8 @@ import {
 import { exportSpreadsheet } from '../../store/spreadsheets.js';
 import { saveSettings, useSettings } from '../../store/workspace.js';
 import { GUTTER, layout } from '../../theme/index.js';
-import Page from '../shared/Page.js';
-import useAttempt from '../shared/useAttempt.js';
+import Page from '../common/Page.js';
+import useAttempt from '../common/useAttempt.js';
 import ColumnRow from './ColumnRow.js';
 import ExportPreview from './ExportPreview.js';
 

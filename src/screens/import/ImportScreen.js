@@ -9,7 +9,7 @@ import ScrollBody from '../../components/ScrollBody.js';
 import useTask from '../../components/useTask.js';
 import { t } from '../../i18n/index.js';
 import { importItems, pickImport } from '../../store/spreadsheets.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 import ImportChoices from './ImportChoices.js';
 import ImportSummary from './ImportSummary.js';
 

@@ -12,7 +12,7 @@ import { t } from '../../i18n/index.js';
 import { useInventories } from '../../store/inventories.js';
 import { useMoney } from '../../store/workspace.js';
 import { layout } from '../../theme/index.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 import InventoryFormPanel from './InventoryFormPanel.js';
 
 export default function InventoriesScreen({ navigation }) {

@@ -10,7 +10,7 @@ import CameraView from '../../device/CameraView';
 import { t } from '../../i18n/index.js';
 import { createScanGate } from '../../rules/scanGate.js';
 import { GUTTER, layout } from '../../theme/index.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 import AimingFrame from './AimingFrame.js';
 import NoCamera from './NoCamera.js';
 import TypedCodeField from './TypedCodeField.js';

@@ -16,7 +16,7 @@ import {
   usePendingChanges,
 } from '../../store/account.js';
 import { formatDateTime, formatNumber } from '../../utils/format.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 import DeleteAccountPanel from './DeleteAccountPanel.js';
 
 function SyncFacts({ lastSyncedAt }) {

@@ -9,7 +9,7 @@ import { DECIMAL_CHOICES } from '../../rules/money.js';
 import { saveMoney, useMoney } from '../../store/workspace.js';
 import { formatMoney } from '../../utils/format.js';
 import { tryReading } from '../../utils/formSchema.js';
-import useAttempt from '../shared/useAttempt.js';
+import useAttempt from '../common/useAttempt.js';
 
 const EXAMPLE_PRICE = 899000;
 

@@ -11,8 +11,8 @@ import useTask from '../../components/useTask.js';
 import { t } from '../../i18n/index.js';
 import { exportAllData } from '../../store/spreadsheets.js';
 import { saveSettings, useSettings } from '../../store/workspace.js';
-import Page from '../shared/Page.js';
-import useAttempt from '../shared/useAttempt.js';
+import Page from '../common/Page.js';
+import useAttempt from '../common/useAttempt.js';
 import AccountCard from './AccountCard.js';
 import MoneyCard from './MoneyCard.js';
 

@@ -23,7 +23,7 @@ import { t } from '../../i18n/index.js';
 import { CREDENTIAL_FIELDS } from '../../rules/credentials.js';
 import { DEFAULT_SERVER_URL, signIn, useAccount } from '../../store/account.js';
 import { colors, GUTTER, layout } from '../../theme/index.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 import MergePanel from './MergePanel.js';
 
 export default function SignInScreen({ navigation, route }) {

@@ -7,7 +7,7 @@ import { errorText, t } from '../../i18n/index.js';
 import { useSyncLog } from '../../store/account.js';
 import { GUTTER } from '../../theme/index.js';
 import { formatQuantity } from '../../utils/format.js';
-import Page from '../shared/Page.js';
+import Page from '../common/Page.js';
 
 const describeCount = quantity =>
   quantity === null ? t('syncLog.removal') : formatQuantity(quantity);
