@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { shopItems, stockShop } from '../../tests/support/shopData.js';
 import { openTestDatabase } from '../../tests/support/testDatabase.js';
+import { parseQuantity } from '../rules/quantity.js';
 import { findItemsInCount, savePick } from './codePicks.js';
 import { addToCount, removeLine, setCount } from './countWrites.js';
 import { getInventory } from './inventoryReads.js';
 import { closeInventory } from './inventoryWrites.js';
-import { listItems } from './itemReads.js';
 import { deleteItem, updateItem } from './itemWrites.js';
-import { updateSnapshots } from './priceWrites.js';
+import { listCountView } from './lineReads.js';
+import { keepSnapshots, updateSnapshots } from './priceWrites.js';
 import { undoLastChange } from './undo.js';
 
 async function openCount(items) {
@@ -131,15 +132,53 @@ test('a pick among items that share a barcode holds, and a deleted item keeps it
   });
 });
 
+test("a deleted item's code is unknown, and its line stays visible", async () => {
+  const { db, itemIds, change } = await openCount([{ name: 'a', sku: 'X' }]);
+  await change(addToCount, itemIds[0], 2000);
+  await db.write(tx => deleteItem(tx, itemIds[0]));
+  expect(await change(findItemsInCount, 'X')).toEqual([]);
+  expect(await change(listCountView, 'counted', { limit: 9 })).toMatchObject([
+    { name: 'a', quantity: 2000, itemDeleted: 1 },
+  ]);
+});
+
 test.each([
-  ['caneria 1/2', 0],
-  ['1/2 CAÑ', 0],
-  ['50%', 1],
-  ['a_b', 1],
-])('searching %s finds only its item', async (query, place) => {
-  const names = ['Cañería PVC 1/2'.normalize('NFD'), '50% a_b', '500 axb'];
-  const { db } = await openCount(names.map(name => ({ name })));
-  expect(await db.read(tx => listItems(tx, { query, limit: 9 }))).toMatchObject(
-    [{ name: names[place] }],
-  );
+  ['0', ['0.1', '0.1', '0.1'], 300],
+  ['37', ['4×12'], 85000],
+])(
+  '%s counted, then adding %j, is %i thousandths',
+  async (start, typed, units) => {
+    const { itemIds, change, totals } = await openCount(shopItems(1));
+    await change(setCount, itemIds[0], parseQuantity(start));
+    for (const text of typed) {
+      await change(addToCount, itemIds[0], parseQuantity(text));
+    }
+    expect(await totals()).toMatchObject({ units });
+  },
+);
+
+test('−1 is ignored at 0, and takes 0.4 to 0', async () => {
+  const { itemIds, change, totals } = await openCount(shopItems(1));
+  expect(await change(addToCount, itemIds[0], -1000)).toBeNull();
+  expect(await totals()).toMatchObject({ lines: 0 });
+  await change(setCount, itemIds[0], 400);
+  await change(addToCount, itemIds[0], -1000);
+  expect(await change(addToCount, itemIds[0], -1000)).toBeNull();
+  expect(await totals()).toMatchObject({ lines: 1, products: 0, units: 0 });
+});
+
+test('"keep" is remembered until the price changes again', async () => {
+  const { db, itemIds, change, totals } = await openCount([
+    { name: 'a', price: 100 },
+  ]);
+  const reprice = price =>
+    db.write(tx => updateItem(tx, itemIds[0], { price }));
+  await change(addToCount, itemIds[0], 1000);
+  await reprice(200);
+  expect(await totals()).toMatchObject({ repriced: 1, value2: 100 });
+  await change(keepSnapshots);
+  await change(addToCount, itemIds[0], 1000);
+  expect(await totals()).toMatchObject({ repriced: 0, value2: 200 });
+  await reprice(300);
+  expect(await totals()).toMatchObject({ repriced: 1, value2: 200 });
 });

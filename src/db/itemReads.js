@@ -1,6 +1,6 @@
 import { bestMatches, codeKey } from '../rules/codes.js';
 import { fold, searchWords } from '../rules/text.js';
-import { nameOrder } from './nameOrder.js';
+import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
 
 const ITEM = 'items.id, name, price, barcode, sku, photoLocalPath';
 
@@ -8,7 +8,7 @@ const ITEM = 'items.id, name, price, barcode, sku, photoLocalPath';
 export function listItems(tx, page) {
   const { sql, params } = nameOrder(page);
   return tx.all(
-    `SELECT ${ITEM}, searchText FROM items INDEXED BY itemsByName
+    `SELECT ${ITEM}, searchText FROM ${ITEMS_BY_NAME}
      WHERE deletedAt IS NULL AND ${sql}`,
     params,
   );

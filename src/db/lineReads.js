@@ -1,4 +1,4 @@
-import { nameOrder } from './nameOrder.js';
+import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
 
 // A row of the count screen: an item, with a null quantity when it is not counted.
 // Its name is null when sync has brought the line but not the item yet.
@@ -25,7 +25,7 @@ function latestLines(tx, inventoryId, { after, limit }) {
 function rowsByName(tx, inventoryId, { join, where, page }) {
   const { sql, params } = nameOrder(page);
   return tx.all(
-    `SELECT items.id, ${ROW}, searchText FROM items INDEXED BY itemsByName
+    `SELECT items.id, ${ROW}, searchText FROM ${ITEMS_BY_NAME}
      ${join} countLines line ON ${LINE_OF_ITEM} WHERE ${where} AND ${sql}`,
     [inventoryId, ...params],
   );

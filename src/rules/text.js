@@ -13,9 +13,9 @@ export function fold(text) {
     : text.toLowerCase();
 }
 
-export function searchWords(query) {
-  return [...new Set(fold(query).split(/\s+/).filter(Boolean))];
-}
+export const distinctWords = text => [...new Set(text.match(/\S+/g))];
+
+export const searchWords = query => distinctWords(fold(query));
 
 /** Starts with the name, so that it is the sort key too. A line feed sorts before any letter. */
 export function searchTextOf({ name, sku, barcode }) {

@@ -2,7 +2,9 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
 } from '@reduxjs/toolkit';
+import { refreshSearchBlocks } from '../db/searchBlocks.js';
 import { setLocale } from '../i18n/index.js';
 import { createAccountManager } from '../sync/accountManager.js';
 import { refreshPending } from './account.js';
@@ -10,6 +12,7 @@ import { device } from './device.js';
 import {
   accountSlice,
   dataSynced,
+  dataWritten,
   statusChanged,
   totalsSlice,
   workspaceOpened,
@@ -20,12 +23,22 @@ import {
 export function createAppStore() {
   setLocale(device.deviceLocale());
   const services = { workspace: null, manager: null };
+  const listeners = createListenerMiddleware();
   const store = configureStore({
     reducer: combineSlices(workspaceSlice, totalsSlice, accountSlice),
     middleware: defaults =>
       defaults({ thunk: { extraArgument: services } }).prepend(
-        createListenerMiddleware().middleware,
+        listeners.middleware,
       ),
+  });
+
+  listeners.startListening({
+    matcher: isAnyOf(workspaceOpened, dataWritten, statusChanged),
+    // If this fails, say on a full disk, searches are slower but just as right.
+    effect: (action, { getState }) =>
+      services.workspace &&
+      !getState().account.syncing &&
+      refreshSearchBlocks(services.workspace.db).catch(() => {}),
   });
 
   services.manager = createAccountManager(device, {

@@ -8,46 +8,18 @@ import ExcelJS from 'exceljs';
 import App from '../../App.js';
 import { phone } from '../native/phone.js';
 import { readWorkbook } from '../support/readWorkbook.js';
-
-jest.setTimeout(90000);
-const WAIT = { timeout: Number(process.env.WAIT_MS ?? 15000) };
-// The whole app runs on real promises and timers, so its updates cannot all fall inside act().
-beforeEach(() => {
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-const HAMMER = '7801234567894';
-const sees = async text => (await screen.findAllByText(text, {}, WAIT)).at(-1);
-const labelled = async label =>
-  (await screen.findAllByLabelText(label, {}, WAIT)).at(-1);
-// Not returned: a handler that opens a sheet settles only when the sheet closes.
-const press = element => {
-  fireEvent.press(element);
-};
-const tap = async text => press(await sees(text));
-const tapLabel = async label => press(await labelled(label));
-const type = async (label, text) =>
-  fireEvent.changeText(await labelled(label), text);
-const gone = text =>
-  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), WAIT);
-const show = code => phone.camera.show({ value: code, y: 0.43 });
-
-async function startCount() {
-  phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };
-  render(<App />);
-  await tap('Import a file');
-  const csv = `nombre;precio;código;sku\nMartillo 16oz;8990;${HAMMER};FER-0012\nBrocha;1.234,50;B-1;PIN-1`;
-  phone.nextDocument = { name: 'lista.csv', bytes: Buffer.from(csv) };
-  await tap('Choose a file');
-  await sees('$1,234.50');
-  await tap('Import');
-  await tap('Done');
-  await tap('Inventories');
-  await tap('New inventory');
-  await type('Name', 'Bodega enero');
-  await tap('Start counting');
-  await sees('Nothing counted yet');
-}
+import {
+  gone,
+  HAMMER,
+  labelled,
+  sees,
+  show,
+  startCount,
+  tap,
+  tapLabel,
+  type,
+  WAIT,
+} from './user.js';
 
 test('acceptance 1: an item added by its barcode is found by a search', async () => {
   render(<App />);
