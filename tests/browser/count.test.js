@@ -7,6 +7,7 @@ import {
   setQuantity,
   startCount,
   stockCatalogue,
+  switchOnContinuous,
 } from './support/steps.js';
 
 const holding = (code, format) => [{ code, format, ms: 200 }];
@@ -16,12 +17,6 @@ async function counter(context, options) {
   await stockCatalogue(user);
   await startCount(user);
   return user;
-}
-
-async function switchOnContinuous(user) {
-  await user.tap('More');
-  await user.tap('Continuous: each scan adds 1', 'switch');
-  await user.tap('Close');
 }
 
 test('acceptance 1: an item added offline by its barcode is found, also after a reload', async context => {

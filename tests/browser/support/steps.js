@@ -34,6 +34,12 @@ export async function startCount(user) {
   await user.sees('Nothing counted yet');
 }
 
+export async function switchOnContinuous(user) {
+  await user.tap('More');
+  await user.tap('Continuous: each scan adds 1', 'switch');
+  await user.tap('Close');
+}
+
 export async function setQuantity(user, name, quantity) {
   await user.type('Search', name.slice(0, 4));
   await user.tapText(name);
