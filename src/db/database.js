@@ -2,6 +2,9 @@ import { AppError } from '../rules/AppError.js';
 import { readMeta, writeMeta } from './meta.js';
 import { MIGRATIONS } from './migrations/index.js';
 
+/** The most that SQLite keeps in memory. Its own 2 MB is less than one index of a large shop. */
+const CACHE_KB = 16_000;
+
 async function inTransaction(tx, work) {
   try {
     await tx.exec('BEGIN IMMEDIATE');
@@ -55,6 +58,7 @@ export async function openDatabase(driver, { newId, now = Date.now }) {
     newId,
   };
   try {
+    await tx.exec(`PRAGMA cache_size = -${CACHE_KB}`);
     await migrate(tx);
     clock.deviceId = await readMeta(tx, 'deviceId');
     clock.offset = (await readMeta(tx, 'clockOffset')) ?? 0;

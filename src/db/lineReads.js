@@ -22,12 +22,12 @@ function latestLines(tx, inventoryId, { after, limit }) {
   );
 }
 
-function rowsByName(tx, inventoryId, { join, where, page }) {
+function rowsByName(tx, inventoryId, { join, where, whereParams = [], page }) {
   const { sql, params } = nameOrder(page);
   return tx.all(
     `SELECT items.id, ${ROW}, searchText FROM ${ITEMS_BY_NAME}
      ${join} countLines line ON ${LINE_OF_ITEM} WHERE ${where} AND ${sql}`,
-    [inventoryId, ...params],
+    [inventoryId, ...whereParams, ...params],
   );
 }
 
@@ -39,8 +39,16 @@ function listCounted(tx, inventoryId, page) {
 }
 
 function listNotCounted(tx, inventoryId, page) {
-  const where = 'items.deletedAt IS NULL AND itemId IS NULL';
-  return rowsByName(tx, inventoryId, { join: 'LEFT JOIN', where, page });
+  // Late in a count this passes over most items, so it asks only what indexes can answer.
+  const where = `items.deletedAt IS NULL AND (
+    NOT EXISTS (SELECT 1 FROM countLines WHERE itemId = items.id AND inventoryId = ?)
+    OR +items.id IN (SELECT itemId FROM countLines WHERE inventoryId = ? AND deletedAt NOT NULL))`;
+  return rowsByName(tx, inventoryId, {
+    join: 'LEFT JOIN',
+    where,
+    whereParams: [inventoryId, inventoryId],
+    page,
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { shopItems, stockShop } from '../../tests/support/shopData.js';
 import { openTestDatabase } from '../../tests/support/testDatabase.js';
+import { removeLine } from './countWrites.js';
 import { listItems } from './itemReads.js';
 import { createItem, deleteItem, updateItem } from './itemWrites.js';
 import { listCountView } from './lineReads.js';
@@ -99,7 +100,7 @@ test('an edit makes one block stale, and blocks stay near their size as items ar
 test('a search in a count lists its own view first, then the other, and a counted zero is counted', async () => {
   const db = await openTestDatabase();
   const names = ['Clavo 3', 'Clavo 1', 'Clavo 2', 'Brocha'];
-  const { inventoryId } = await stockShop(
+  const { inventoryId, itemIds } = await stockShop(
     db,
     names.map(name => ({ name })),
     { counted: 2 },
@@ -118,5 +119,10 @@ test('a search in a count lists its own view first, then the other, and a counte
     ['Clavo 3', 0, false],
     ['Clavo 2', null, true],
   ]);
-  expect((await rowsOf('notCounted'))[0]).toEqual(['Clavo 2', null, false]);
+  await db.write(tx => removeLine(tx, inventoryId, itemIds[1]));
+  expect(await rowsOf('notCounted')).toEqual([
+    ['Clavo 1', null, false],
+    ['Clavo 2', null, false],
+    ['Clavo 3', 0, true],
+  ]);
 });

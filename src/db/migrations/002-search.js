@@ -16,4 +16,6 @@ CREATE TRIGGER textChanged AFTER UPDATE OF searchText ON items
 WHEN new.searchText <> old.searchText BEGIN
   ${MARK_STALE};
 END;
+
+CREATE INDEX removedLines ON countLines (inventoryId, itemId) WHERE deletedAt IS NOT NULL;
 `;
