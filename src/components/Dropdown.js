@@ -30,12 +30,14 @@ export default function Dropdown({ label, options, value, onChange }) {
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         scrollViewProps={{ nestedScrollEnabled: true }}
+        closeOnBackPressed
+        // These reach a TouchableOpacity, which drops `role` on phones.
         props={{
-          role: 'button',
+          accessibilityRole: 'button',
           'aria-label': `${label}: ${chosen.label}`,
           'aria-expanded': open,
         }}
-        itemProps={{ role: 'menuitem' }}
+        itemProps={{ accessibilityRole: 'menuitem' }}
         labelProps={{ numberOfLines: 1 }}
         style={styles.box}
         textStyle={type.body}

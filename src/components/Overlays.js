@@ -5,16 +5,8 @@ import {
   useContext,
   useState,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Modal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../theme/index.js';
-import useKeyboardOpen from './useKeyboardOpen.js';
+import OverlayFrame from './OverlayFrame.js';
+import { withdrawUndo } from './toasts.js';
 
 const OpenContext = createContext(null);
 const ShowingContext = createContext(false);
@@ -36,6 +28,8 @@ export function Overlays({ children }) {
   const open = useCallback(
     (render, options) =>
       new Promise(resolve => {
+        // Once the panel shows, toasts go to it and the one behind is out of reach.
+        withdrawUndo();
         const panel = { key: ++opened, render, resolve, ...options };
         setWaiting(panels => [...panels, panel]);
       }),
@@ -48,90 +42,26 @@ export function Overlays({ children }) {
     setClosing(before =>
       before?.key >= panel.key ? before : { key: panel.key, result },
     );
-  const finish = () => {
-    panel.resolve(closing.result);
-    setWaiting(panels => panels.slice(1));
-  };
+  const visible = Boolean(panel) && closing?.key !== panel.key;
+  function finish() {
+    if (panel && !visible) {
+      panel.resolve(closing.result);
+      setWaiting(panels => panels.filter(other => other !== panel));
+    }
+  }
 
   return (
     <OpenContext value={open}>
       <ShowingContext value={Boolean(panel)}>{children}</ShowingContext>
-      <Frame
-        panel={panel}
-        visible={Boolean(panel) && closing?.key !== panel.key}
-        close={close}
-        onHidden={finish}
-      />
+      <OverlayFrame
+        visible={visible}
+        dialog={panel?.dialog}
+        holdsText={panel?.holdsText}
+        onCancel={() => close(undefined)}
+        onGone={finish}
+      >
+        {panel && <Fragment key={panel.key}>{panel.render(close)}</Fragment>}
+      </OverlayFrame>
     </OpenContext>
   );
 }
-
-function Frame({ panel, visible, close, onHidden }) {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = useKeyboardOpen() || panel?.dialog ? 0 : insets.bottom;
-  const dismiss = () => close(undefined);
-  return (
-    <Modal
-      isVisible={visible}
-      onModalHide={onHidden}
-      onBackdropPress={panel?.holdsText ? () => {} : dismiss}
-      onBackButtonPress={dismiss}
-      animationIn="fadeInUp"
-      animationOut="fadeOutDown"
-      animationInTiming={120}
-      animationOutTiming={100}
-      backdropTransitionInTiming={120}
-      backdropTransitionOutTiming={100}
-      backdropOpacity={0.4}
-      deviceWidth={width}
-      deviceHeight={height + insets.top + insets.bottom}
-      statusBarTranslucent
-      navigationBarTranslucent
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.place,
-          { paddingTop: insets.top + 16 },
-          panel?.dialog && styles.middle,
-        ]}
-      >
-        <View
-          style={[
-            styles.panel,
-            { paddingBottom },
-            panel?.dialog && styles.dialog,
-            !visible && styles.leaving,
-          ]}
-        >
-          {panel && <Fragment key={panel.key}>{panel.render(close)}</Fragment>}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
-
-const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  place: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  middle: { justifyContent: 'center', paddingHorizontal: 16 },
-  panel: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.card,
-    borderTopLeftRadius: 16,
-    borderTopRightRadius: 16,
-  },
-  dialog: {
-    borderRadius: 10,
-    borderTopLeftRadius: 10,
-    borderTopRightRadius: 10,
-  },
-  // A second tap on a panel that is closing must not save twice.
-  leaving: { pointerEvents: 'none' },
-});

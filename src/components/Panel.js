@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/index.js';
-import { colors, GUTTER, layout, TARGET } from '../theme/index.js';
+import { colors, layout, TARGET } from '../theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import { XIcon } from './icons.js';
+import ScrollBody from './ScrollBody.js';
 
 /** The inside of a sheet or dialog: a tinted title band over content that scrolls. */
 export default function Panel({ title, onClose, scrolls = true, children }) {
@@ -26,12 +27,7 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
         />
       </View>
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
       ) : (
         children
       )}
@@ -42,5 +38,5 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
 const styles = StyleSheet.create({
   band: { padding: 4, backgroundColor: colors.band },
   title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
-  body: { padding: 16, gap: GUTTER },
+  body: { padding: 16 },
 });

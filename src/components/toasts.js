@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { errorText } from '../i18n/index.js';
+import { GUTTER } from '../theme/index.js';
 import FeedbackCard from './FeedbackCard.js';
+import useKeyboardOpen, { useKeyboardSpace } from './useKeyboardOpen.js';
 
 const ABOVE_FOOTER = 84;
 let offersUndo = false;
@@ -11,15 +14,22 @@ const config = {
     isVisible ? <FeedbackCard {...props} /> : null,
 };
 
-export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
+/** A modal covers the app's toasts, so a sheet has its own. The last one mounted shows them. */
+export function Toasts({ overSheet }) {
+  const { top, bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const floor = useKeyboardSpace() + (useKeyboardOpen() ? 0 : bottom);
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_FOOTER}
-      swipeable={false}
-    />
+    <View style={[styles.area, { top, bottom: floor }]}>
+      <Toast
+        config={config}
+        position={overSheet ? 'top' : 'bottom'}
+        topOffset={GUTTER}
+        bottomOffset={ABOVE_FOOTER}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
+    </View>
   );
 }
 
@@ -44,3 +54,7 @@ export function withdrawUndo() {
     Toast.hide();
   }
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
 import Tap from '../components/Tap.js';
 import useKeyboardOpen from '../components/useKeyboardOpen.js';
@@ -18,7 +18,8 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Tap
             key={route.key}
-            role="tab"
+            // iOS has no trait for a tab, and VoiceOver would read it as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             label={title}
             aria-selected={selected}
             onPress={() => navigation.navigate(route.name)}

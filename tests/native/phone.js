@@ -28,6 +28,8 @@
  *   phone.locale                  { languageTag, currencyCode }, or a list of them
  *   phone.setOnline(isOnline), phone.setAppState('background' | 'active')
  *   phone.setPlatform('android', version)
+ *   phone.setKeyboard(height)     shows the keyboard as that system reports it; null hides it
+ *   phone.losesDismissals         true makes iOS close a modal without saying so
  *   phone.signals                 { sounds: ['counted', 'unknown', 'failed'],
  *                                   haptics: ['heavy', 'warning', 'error'] }
  *   phone.settingsOpened, phone.keptAwake    counts
@@ -38,7 +40,7 @@
 import fs from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { VIEW } from './mocks/camera.js';
 import { closeAllDatabases } from './mocks/sqlite.js';
 import { resetSystem, setAppState, setConnection } from './mocks/system.js';
@@ -114,9 +116,19 @@ function setPlatform(os, version = os === 'android' ? 34 : '18.0') {
   Object.defineProperty(Platform, 'Version', { value: version });
 }
 
+function setKeyboard(height) {
+  const change = height === null ? 'Hide' : 'Show';
+  for (const when of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
+    DeviceEventEmitter.emit(`keyboard${when}${change}`, {
+      endCoordinates: { height: height ?? 0, width: VIEW.width },
+    });
+  }
+}
+
 export const phone = Object.assign(state, {
   camera,
   setPlatform,
+  setKeyboard: height => act(() => setKeyboard(height)),
   setOnline: isOnline => act(() => setConnection(isOnline ? 'wifi' : 'none')),
   setAppState: next => act(() => setAppState(next)),
   databasePath: fileName => `${folders.databases}/${fileName}`,
@@ -131,6 +143,7 @@ export const phone = Object.assign(state, {
     resetState();
     resetSystem();
     setPlatform('ios');
+    setKeyboard(null);
     await AsyncStorage.clear();
   },
 });

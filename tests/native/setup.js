@@ -38,6 +38,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
   default: require('./mocks/system.js').appState,
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  require('./mocks/modal.js'),
+);
 jest.mock(
   '@react-native-community/netinfo',
   () => require('./mocks/system.js').netInfo,

@@ -31,6 +31,7 @@ export function resetState() {
     cancelCrop: false,
     galleryPermission: 'granted',
     signals: { sounds: [], haptics: [] },
+    losesDismissals: false,
     keptAwake: 0,
     settingsOpened: 0,
     secrets: new Map(),

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandBand from '../../components/BrandBand.js';
+import StrayKeys from '../../components/StrayKeys.js';
 import TitleBand from '../../components/TitleBand.js';
+import { useKeyboardSpace } from '../../components/useKeyboardOpen.js';
 import useTightSpace from '../../components/useTightSpace.js';
 import { t } from '../../i18n/index.js';
 import { useSavedState } from '../../store/account.js';
@@ -17,11 +19,10 @@ export default function Page({ title, actions, isTab, dark, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const tight = useTightSpace();
+  const paddingBottom = useKeyboardSpace();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, dark && styles.dark]}
-    >
+    <View style={[styles.page, dark && styles.dark, { paddingBottom }]}>
+      <StrayKeys />
       <View style={[styles.header, { paddingTop: top }]}>
         {!tight && !dark && <SavedStateBand />}
         <TitleBand
@@ -32,7 +33,7 @@ export default function Page({ title, actions, isTab, dark, children }) {
         />
       </View>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
