@@ -51,6 +51,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: ['dist/', 'android/', 'ios/', '!.eslintrc.cjs'],
   rules: {
     'no-undef': 'error',

@@ -4,7 +4,10 @@ import { t } from '../i18n/index.js';
 import { AppError } from '../rules/AppError.js';
 import { EXPORT_COLUMNS, chosenColumns } from '../rules/exportPreset.js';
 import { fileStem } from '../sheets/export/names.js';
-import { writeArchive } from '../sheets/export/writeArchive.js';
+import {
+  writeArchive,
+  writeSmallWorkbook,
+} from '../sheets/export/writeArchive.js';
 import { writeWorkbook } from '../sheets/export/writeWorkbook.js';
 import { letScreenPaint } from '../sheets/letScreenPaint.js';
 
@@ -53,10 +56,9 @@ export async function buildExport(workspace, { inventoryId, preset }) {
 async function archivedWorkbooks(workspace, inventoryId) {
   try {
     const content = await readContent(workspace, { inventoryId });
-    const bytes = writeWorkbook(
+    const bytes = await writeSmallWorkbook(
       { ...content, columns: EXPORT_COLUMNS, totalsOf: content.inventory },
       t,
-      { alwaysDeflate: true },
     );
     return [{ stem: content.stem, bytes }];
   } catch (error) {

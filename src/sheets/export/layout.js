@@ -1,14 +1,5 @@
-import {
-  isomorphicDecode,
-  isomorphicEncode,
-} from '@exodus/bytes/encoding-lite.js';
-import { CFB } from 'xlsx';
-
 // SheetJS's free edition writes no fonts, alignment, frozen panes or page setup.
 // They are added here, to the XML that it wrote.
-
-/** A sheet's settings and header row lie within this many bytes of its ends. */
-const EDGE = 4096;
 
 const BOLD_FONT =
   '<font><b/><sz val="12"/><color theme="1"/><name val="Calibri"/><family val="2"/><scheme val="minor"/></font>';
@@ -27,25 +18,12 @@ const ADDED_STYLES = [
   boldStyle('horizontal="right" indent="2"'),
 ];
 
-/** Rewrites one stretch of a part, so that a large sheet is never turned into text. */
-function edit(zip, path, [start, end], change) {
-  const part = CFB.find(zip, path);
-  const before = part.content.subarray(0, start);
-  const after = part.content.subarray(end ?? part.content.length);
-  const changed = isomorphicEncode(
-    change(isomorphicDecode(part.content.subarray(start, end))),
-  );
-  part.size = before.length + changed.length + after.length;
-  part.content = new Uint8Array(part.size);
-  part.content.set(before);
-  part.content.set(changed, before.length);
-  part.content.set(after, before.length + changed.length);
-}
+const edit = (parts, path, change) => parts.set(path, change(parts.get(path)));
 
 /** Returns the numbers of the styles that it adds. */
-function addStyles(zip) {
+function addStyles(parts) {
   let first;
-  edit(zip, '/xl/styles.xml', [0], xml => {
+  edit(parts, 'xl/styles.xml', xml => {
     first = Number(xml.match(/<cellXfs count="(\d+)"/)[1]);
     return xml
       .replace('<fonts count="1"', '<fonts count="2"')
@@ -56,24 +34,28 @@ function addStyles(zip) {
   return { bold: first, boldRight: first + 1 };
 }
 
-function layOutTable(zip, styles, alignsRight) {
-  const path = '/xl/worksheets/sheet1.xml';
+function layOutTable(parts, styles, alignsRight) {
   let column = 0;
   const headerStyle = () =>
     alignsRight[column++] ? styles.boldRight : styles.bold;
-  edit(zip, path, [0, EDGE], xml =>
-    xml
+  // Only the two ends are searched, since a large sheet has megabytes of rows between them.
+  edit(parts, 'xl/worksheets/sheet1.xml', xml => {
+    const headerEnd = xml.indexOf('</row>');
+    const rowsEnd = xml.lastIndexOf('</sheetData>');
+    const start = xml
+      .slice(0, headerEnd)
       .replace('<dimension', `${FIT_TO_PAGE}$&`)
       .replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_HEADER}</sheetView>`)
-      .replace(/<c r="[A-Z]1"/g, tag => `${tag} s="${headerStyle()}"`),
-  );
-  edit(zip, path, [-EDGE], xml =>
-    xml.replace('<ignoredErrors', `${RULED_ONE_PAGE_WIDE}$&`),
-  );
+      .replace(/<c r="\w+"/g, tag => `${tag} s="${headerStyle()}"`);
+    const end = xml
+      .slice(rowsEnd)
+      .replace('<ignoredErrors', `${RULED_ONE_PAGE_WIDE}$&`);
+    return start + xml.slice(headerEnd, rowsEnd) + end;
+  });
 }
 
-function layOutTotals(zip, styles) {
-  edit(zip, '/xl/worksheets/sheet2.xml', [0], xml =>
+function layOutTotals(parts, styles) {
+  edit(parts, 'xl/worksheets/sheet2.xml', xml =>
     xml
       .replace('<dimension', `${FIT_TO_PAGE}$&`)
       .replace(/<c r="A\d+"/g, `$& s="${styles.bold}"`),
@@ -81,8 +63,8 @@ function layOutTotals(zip, styles) {
 }
 
 /** Adds the window that the frozen pane belongs to, and makes the filter's range a valid one. */
-function completeWorkbook(zip) {
-  edit(zip, '/xl/workbook.xml', [0], xml =>
+function completeWorkbook(parts) {
+  edit(parts, 'xl/workbook.xml', xml =>
     xml
       .replace('<sheets>', `${WINDOW}$&`)
       // SheetJS leaves a one-word sheet name unquoted, even `2027` or `B1`.
@@ -91,12 +73,15 @@ function completeWorkbook(zip) {
   );
 }
 
-/** `alignsRight` says for each column whether its header stands over numbers. */
-export function addLayout(zip, { alignsRight, hasTotals }) {
-  const styles = addStyles(zip);
-  completeWorkbook(zip);
-  layOutTable(zip, styles, alignsRight);
+/**
+ * `parts` maps each path in the file to its XML. `alignsRight` says for each column whether its
+ * header stands over numbers.
+ */
+export function addLayout(parts, { alignsRight, hasTotals }) {
+  const styles = addStyles(parts);
+  completeWorkbook(parts);
+  layOutTable(parts, styles, alignsRight);
   if (hasTotals) {
-    layOutTotals(zip, styles);
+    layOutTotals(parts, styles);
   }
 }
