@@ -87,6 +87,7 @@ export default {
     torch: 'Torch',
     typeCode: 'Type a code',
     codeField: 'Barcode or SKU',
+    nextCode: 'Next code',
     useCode: 'Use this code',
     deniedTitle: 'Camera access is off',
     deniedText:

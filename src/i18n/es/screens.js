@@ -87,6 +87,7 @@ export default {
     torch: 'Linterna',
     typeCode: 'Escribir código',
     codeField: 'Código de barras o SKU',
+    nextCode: 'Siguiente código',
     useCode: 'Usar este código',
     deniedTitle: 'La cámara está desactivada',
     deniedText:

@@ -25,13 +25,12 @@ import { layout } from '../../theme/index.js';
 import AbsentPage from '../common/AbsentPage.js';
 import NoMatches from '../common/NoMatches.js';
 import Page from '../common/Page.js';
-import useTypedCode from '../common/useTypedCode.js';
 import CountListHeader, { ColumnBand } from './CountListHeader.js';
 import CountRow from './CountRow.js';
-import useCountScan from './useCountScan.js';
 import useInventoryActions from './useInventoryActions.js';
 import useOfferReopen from './useOfferReopen.js';
 import useRowActions from './useRowActions.js';
+import useTypedScan from './useTypedScan.js';
 import useUndo from './useUndo.js';
 
 const OTHER_VIEW = { counted: 'notCounted', notCounted: 'counted' };
@@ -48,7 +47,6 @@ function Count({ inventory, navigation }) {
   const offerReopen = useOfferReopen(inventoryId);
   const undo = useUndo(inventoryId);
   const canUndo = Boolean(useLastChange(inventoryId)) && !locked;
-  const scan = useCountScan(inventoryId);
   const tight = useTightSpace();
   const typing = useKeyboardOpen();
   useKeepAwake();
@@ -59,13 +57,8 @@ function Count({ inventory, navigation }) {
     [reorder, view],
   );
 
-  const search = useTypedCode(async code => {
-    if (!locked || (await offerReopen())) {
-      await scan(code);
-      showLatest();
-      search.ref.current?.focus();
-    }
-  });
+  const mayCount = async () => !locked || offerReopen();
+  const search = useTypedScan(inventoryId, { mayCount, onScanned: showLatest });
 
   const searchField = search.ref;
   const onCounted = useCallback(
@@ -92,7 +85,7 @@ function Count({ inventory, navigation }) {
   );
 
   async function openScanner() {
-    if (!locked || (await offerReopen())) {
+    if (await mayCount()) {
       scanned.current = true;
       navigation.navigate('CountScanner', { inventoryId });
     }
@@ -115,6 +108,15 @@ function Count({ inventory, navigation }) {
   const hasOwnRows = list.rows.length > 0 && !list.rows[0].elsewhere;
   const emptyReason =
     view === 'notCounted' && inventory.listed === 0 ? 'catalogue' : view;
+  const [lesser, main] = locked
+    ? [
+        { title: t('count.reopen'), onPress: whole.reopen },
+        { title: t('export.title'), icon: ShareIcon, onPress: whole.export },
+      ]
+    : [
+        { title: t('count.close'), onPress: whole.close },
+        { title: t('count.scan'), icon: ScanBarcodeIcon, onPress: openScanner },
+      ];
 
   return (
     <Page
@@ -157,32 +159,10 @@ function Count({ inventory, navigation }) {
           }
         />
       </View>
-      {!typing && locked && (
+      {!typing && (
         <Footer>
-          <Pill
-            look="outlined"
-            title={t('count.reopen')}
-            onPress={whole.reopen}
-          />
-          <Pill
-            icon={ShareIcon}
-            title={t('export.title')}
-            onPress={whole.export}
-          />
-        </Footer>
-      )}
-      {!typing && !locked && (
-        <Footer>
-          <Pill
-            look="outlined"
-            title={t('count.close')}
-            onPress={whole.close}
-          />
-          <Pill
-            icon={ScanBarcodeIcon}
-            title={t('count.scan')}
-            onPress={openScanner}
-          />
+          <Pill look="outlined" {...lesser} />
+          <Pill {...main} />
         </Footer>
       )}
     </Page>

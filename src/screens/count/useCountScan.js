@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../components/Overlays.js';
+import ScanCatcher from '../../components/ScanCatcher.js';
 import { t } from '../../i18n/index.js';
 import { cleanCode } from '../../rules/codes.js';
 import { pickItem, scanIntoCount } from '../../store/counting.js';
@@ -13,23 +14,44 @@ import QuickCreatePanel from './QuickCreatePanel.js';
 /**
  * Handles each scan in a count, from the camera or typed. It resolves once the scan is counted or
  * its question is answered. Questions wait their turn, and known codes are counted meanwhile.
+ * `onTyped` gets the codes that a scanner types while a question is showing.
  */
-export default function useCountScan(inventoryId) {
+export default function useCountScan(inventoryId, { onTyped } = {}) {
   const dispatch = useDispatch();
   const attempt = useAttempt();
-  const open = useOverlay();
+  const openOverlay = useOverlay();
   const questions = useRef(Promise.resolve());
+
+  /** With `givesWay`, the next typed code closes the panel. */
+  const open = (render, { givesWay, ...options } = {}) =>
+    openOverlay(close => {
+      function takeNext(code) {
+        if (givesWay) {
+          close();
+        }
+        onTyped(code);
+      }
+      return (
+        <>
+          {render(close)}
+          {onTyped && <ScanCatcher onCode={takeNext} />}
+        </>
+      );
+    }, options);
 
   /** Resolves to true if the answer gave the code a meaning, so that it can be scanned again. */
   async function ask(code, items) {
     if (items.length === 1) {
-      await open(close => (
-        <QuantitySheet
-          inventoryId={inventoryId}
-          itemId={items[0].id}
-          close={close}
-        />
-      ));
+      await open(
+        close => (
+          <QuantitySheet
+            inventoryId={inventoryId}
+            itemId={items[0].id}
+            close={close}
+          />
+        ),
+        { givesWay: true },
+      );
       return false;
     }
     if (items.length > 1) {
