@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useReducer, useRef } from 'react';
 
 const CLEAR_ARRIVES_MS = 250;
 
@@ -12,6 +12,16 @@ const CLEAR_ARRIVES_MS = 250;
 export default function useCodeInput({ onChange, onEnter }) {
   const ref = useRef(null);
   const sent = useRef({ text: '', at: 0, stuck: false });
+  const keyedSinceEnter = useRef(true);
+  const [enters, countEnter] = useReducer(count => count + 1, 0);
+
+  // A phone also ignores `clear()` until the last key has been rendered, and a scanner's Enter
+  // comes sooner than that.
+  useLayoutEffect(() => {
+    if (!keyedSinceEnter.current) {
+      ref.current?.clear();
+    }
+  }, [enters]);
 
   function withoutSent(text) {
     const last = sent.current;
@@ -29,6 +39,7 @@ export default function useCodeInput({ onChange, onEnter }) {
     submitBehavior: 'submit',
     blurOnSubmit: false,
     onChangeText: text => {
+      keyedSinceEnter.current = true;
       const typed = withoutSent(text);
       onChange?.(typed);
     },
@@ -42,6 +53,8 @@ export default function useCodeInput({ onChange, onEnter }) {
         sent.current = { text, at: Date.now(), stuck: false };
       }
       ref.current.clear();
+      keyedSinceEnter.current = false;
+      countEnter();
       if (code.trim()) {
         onEnter(code);
       }
