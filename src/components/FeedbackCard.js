@@ -16,7 +16,7 @@ export default function FeedbackCard({
   useAnnouncement([title, detail].filter(Boolean).join('. '));
   return (
     <View style={[layout.row, styles.card, { borderLeftColor: colors[tone] }]}>
-      <View accessible role="status" aria-live="polite" style={styles.words}>
+      <View accessible role="status" style={styles.words}>
         <AppText kind="strong" inBar numberOfLines={detail ? 1 : 5}>
           {title}
         </AppText>

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { t } from '../i18n/index.js';
 import Field from './Field.js';
 
 /** A field of a `useFieldsForm` form. Enter moves on to the field named `next`. */
@@ -6,6 +7,8 @@ export default function FormField({ form, name, next, ...props }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const moveOn = next && {
     enterKeyHint: 'next',
+    // Over a number pad, iOS would word this key in English.
+    inputAccessoryViewButtonLabel: t('common.next'),
     submitBehavior: 'submit',
     blurOnSubmit: false,
     onSubmitEditing: () => form.setFocus(next),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/index.js';
 import { ONE } from '../rules/quantity.js';
 import { colors, layout } from '../theme/index.js';
+import { describeQuantity } from '../utils/describe.js';
 import { formatQuantity } from '../utils/format.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -13,7 +14,6 @@ export default function Stepper({ name, quantity, onAdd, onEdit, locked }) {
   const filled = quantity > 0;
   const tone = filled ? 'onDark' : 'slate';
   const shown = quantity === null ? '—' : formatQuantity(quantity);
-  const spoken = quantity === null ? t('count.notCountedShort') : shown;
   return (
     <View style={[layout.row, styles.stepper, filled && styles.filled]}>
       {!locked && (
@@ -26,7 +26,7 @@ export default function Stepper({ name, quantity, onAdd, onEdit, locked }) {
         />
       )}
       <Tap
-        label={t('count.quantityOf', { name, quantity: spoken })}
+        label={describeQuantity(name, quantity)}
         onPress={onEdit}
         style={locked && styles.alone}
       >

@@ -40,3 +40,11 @@ export const describeUndone = ({ kind, difference }) =>
     context: kind,
     difference: formatDifference(difference),
   });
+
+/** What a screen reader says of a line. A null quantity is not counted. */
+export const describeQuantity = (name, quantity) =>
+  t('count.quantityOf', {
+    name,
+    quantity:
+      quantity === null ? t('count.notCountedShort') : formatQuantity(quantity),
+  });

@@ -4,6 +4,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import App from '../../App.js';
 import { phone } from '../native/phone.js';
 import {
@@ -71,6 +72,9 @@ test('rows hold still while they are tapped, and a scan brings its line to the t
     await tapLabel('One more Martillo 16oz');
     await labelled(`Martillo 16oz: ${quantity}`);
   }
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Martillo 16oz: 3',
+  );
   await tapLabel('Undo');
   await labelled('Martillo 16oz: 2');
   expect(rowOrder()).toEqual(['Brocha', 'Martillo 16oz']);

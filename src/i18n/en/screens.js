@@ -6,6 +6,7 @@ export default {
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',
+    next: 'Next',
     save: 'Save',
     retry: 'Try again',
     loading: 'Loading',

@@ -6,6 +6,7 @@ export default {
     delete: 'Eliminar',
     done: 'Listo',
     edit: 'Editar',
+    next: 'Siguiente',
     save: 'Guardar',
     retry: 'Reintentar',
     loading: 'Cargando',

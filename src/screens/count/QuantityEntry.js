@@ -5,6 +5,7 @@ import Field from '../../components/Field.js';
 import Pill from '../../components/Pill.js';
 import PillRow from '../../components/PillRow.js';
 import Tap from '../../components/Tap.js';
+import useAnnouncement from '../../components/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { parseQuantity } from '../../rules/quantity.js';
 import { colors, layout } from '../../theme/index.js';
@@ -20,6 +21,10 @@ export default function QuantityEntry({ current, busy, onSet, onAdd }) {
   const { value = null, error } = tryReading(parseQuantity, typed);
   const blank = value === null;
   const quantity = blank ? '' : formatQuantity(value);
+  const result = current
+    ? `${formatQuantity(current)} + ${quantity} = ${formatQuantity(current + value)}`
+    : `= ${quantity}`;
+  useAnnouncement(!blank && result);
 
   function typeTimes() {
     setTyped(`${typed}×`);
@@ -34,6 +39,7 @@ export default function QuantityEntry({ current, busy, onSet, onAdd }) {
         hideLabel
         placeholder={t('count.quantityExample')}
         inputMode="decimal"
+        inputAccessoryViewButtonLabel={t('common.done')}
         autoComplete="off"
         value={typed}
         onChangeText={setTyped}
@@ -47,9 +53,7 @@ export default function QuantityEntry({ current, busy, onSet, onAdd }) {
                 aria-live="polite"
                 style={styles.result}
               >
-                {current
-                  ? `${formatQuantity(current)} + ${quantity} = ${formatQuantity(current + value)}`
-                  : `= ${quantity}`}
+                {result}
               </AppText>
             )}
             <Tap

@@ -11,6 +11,7 @@ import Pill from '../../components/Pill.js';
 import PillRow from '../../components/PillRow.js';
 import TextButton from '../../components/TextButton.js';
 import { withdrawUndo } from '../../components/toasts.js';
+import useAnnouncement from '../../components/useAnnouncement.js';
 import useKeyboardOpen from '../../components/useKeyboardOpen.js';
 import useTask from '../../components/useTask.js';
 import Waiting from '../../components/Waiting.js';
@@ -25,7 +26,11 @@ import { useCountRow } from '../../store/countLists.js';
 import { signalScan } from '../../store/phone.js';
 import { useMoney } from '../../store/workspace.js';
 import { layout } from '../../theme/index.js';
-import { describePrice, nameOf } from '../../utils/describe.js';
+import {
+  describePrice,
+  describeQuantity,
+  nameOf,
+} from '../../utils/describe.js';
 import { formatDifference, formatQuantity } from '../../utils/format.js';
 import {
   describeLineTotal,
@@ -63,6 +68,7 @@ export default function QuantitySheet({ inventoryId, itemId, onSaved, close }) {
     closing.run(async () => (await perform(thunk)) && close());
 
   const row = query.data;
+  useAnnouncement(row && describeQuantity(nameOf(row), row.quantity));
   if (!row) {
     return (
       <Panel title="" onClose={close}>

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { useOverlay } from '../../components/Overlays.js';
 import { showToast } from '../../components/toasts.js';
+import { announce } from '../../components/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { addQuantity, removeFromCount } from '../../store/counting.js';
-import { nameOf } from '../../utils/describe.js';
+import { describeQuantity, nameOf } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
 import QuantitySheet from './QuantitySheet.js';
 import useOfferReopen from './useOfferReopen.js';
@@ -29,8 +30,12 @@ export default function useRowActions({
     };
     return {
       perform,
-      add: (row, difference) =>
-        perform(addQuantity(inventoryId, row.id, difference)),
+      async add(row, difference) {
+        const added = await perform(
+          addQuantity(inventoryId, row.id, difference),
+        );
+        announce(added && describeQuantity(nameOf(row), added.change.result));
+      },
       async edit(row) {
         if (locked && !(await offerReopen())) {
           return;
