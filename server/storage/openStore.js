@@ -4,11 +4,14 @@ import knex from 'knex';
 import { migrationSource } from './migrations.js';
 
 // FULL: a push is on disk before it is acknowledged. secure_delete: a deleted account is zeroed.
-// The pushes of a first sync rewrite the same index pages, so checkpoints are rarer than usual.
+// The pushes of a first sync rewrite the same index pages, so checkpoints are rarer than usual,
+// the cache is larger, and the copies that a statement keeps of those pages stay in memory.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA wal_autocheckpoint = 10000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -65536;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`;
 

@@ -7,8 +7,16 @@ import { addToSyncLog, findLoggedRivals } from './syncLog.js';
 import { saveProgress } from './syncProgress.js';
 import { PUT, getRecords } from './syncTables.js';
 
-// The pages of a long download rewrite the same index pages, so its log is folded back less often.
-const CHECKPOINT_PAGES = { usual: 1000, downloading: 10_000 };
+const WIDE_CACHE_KB = 32_000;
+
+/** Makes room for the index pages that a long download keeps returning to. Returns the undoing. */
+export async function widenCache(tx) {
+  const [{ cache_size: usual }] = await tx.all(
+    'SELECT * FROM pragma_cache_size',
+  );
+  await tx.exec(`PRAGMA cache_size = -${WIDE_CACHE_KB}`);
+  return later => later.exec(`PRAGMA cache_size = ${usual}`);
+}
 
 /** A file that waits to be uploaded outlives a pull; any other goes when its address does. */
 function withPhoto(pulled, local) {
@@ -93,9 +101,6 @@ const droppedFile = ({ local, record }) =>
  * photo files to delete once this is committed.
  */
 export async function savePulledPage(tx, page) {
-  await tx.exec(
-    `PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES[page.more ? 'downloading' : 'usual']}`,
-  );
   const saved = [];
   for (const kind of RECORD_KINDS) {
     const changes = await findChanges(tx, kind, page[kind]);

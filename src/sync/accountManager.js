@@ -4,6 +4,7 @@ import { AppError } from '../rules/AppError.js';
 import { CREDENTIAL_FIELDS } from '../rules/credentials.js';
 import { connect } from './connection.js';
 import { planForGuest } from './guest.js';
+import { withQueueWatch } from './queueWatch.js';
 import {
   forgetLogin,
   readLogin,
@@ -98,7 +99,8 @@ export function createAccountManager(
 
   async function open() {
     account = await finishSteps(device);
-    workspace = await openWorkspace(device, account?.userId ?? GUEST);
+    const opened = await openWorkspace(device, account?.userId ?? GUEST);
+    workspace = { ...opened, db: withQueueWatch(opened.db) };
     login = await readLogin(device, account);
     const { finishedAt } = await workspace.db.read(readProgress);
     onWorkspace(workspace);

@@ -1,33 +1,80 @@
-import { savePulledPage } from '../db/pullWrites.js';
+import { savePulledPage, widenCache } from '../db/pullWrites.js';
 import { readProgress, saveClockOffset } from '../db/syncProgress.js';
 import { savePulledMoney } from './money.js';
 
-/** Fetches and saves pages until none is left. */
-export async function pullChanges({
-  db,
-  settings,
-  server,
-  device,
-  noteChange,
-}) {
-  let page;
-  do {
-    const { lastSyncAt: since, seen } = await db.read(readProgress);
-    page = await server.pull({ since, seen });
-    const offset = db.clock.offset + page.serverTime - db.clock.now();
-    // Before the page, which moves lastSyncAt past it.
-    if (page.settings && (await savePulledMoney(settings, page.settings))) {
-      noteChange();
-    }
-    const { changed, droppedFiles } = await db.write(async tx => {
-      await saveClockOffset(tx, offset);
-      return savePulledPage(tx, page);
+// A page's rows land all over the indexes, so committing each page would rewrite most of them each
+// time. Pages that arrive close together share a commit, unless something waits for the database.
+const BATCH_PAGES = 20;
+const BATCH_MS = 1000;
+
+/** The next few pages. Those that came before a failure are returned with it, to be saved. */
+async function fetchBatch({ db, server }) {
+  const { lastSyncAt, seen } = await db.read(readProgress);
+  const until = Date.now() + BATCH_MS;
+  const batch = { pages: [], more: true, failure: null };
+  try {
+    do {
+      const since = batch.pages.at(-1)?.lastSyncAt ?? lastSyncAt;
+      const page = await server.pull({ since, seen });
+      batch.offset = db.clock.offset + page.serverTime - db.clock.now();
+      batch.pages.push(page);
+      batch.more = page.more;
+    } while (
+      batch.more &&
+      batch.pages.length < BATCH_PAGES &&
+      Date.now() < until
+    );
+  } catch (error) {
+    batch.failure = error;
+  }
+  return batch;
+}
+
+async function saveBatch({ db, settings, device, noteChange }, batch) {
+  const unsaved = [...batch.pages];
+  const money = unsaved.findLast(page => page.settings)?.settings;
+  // Before its page, which moves lastSyncAt past it.
+  if (money && (await savePulledMoney(settings, money))) {
+    noteChange();
+  }
+  while (unsaved.length) {
+    const saved = await db.write(async tx => {
+      await saveClockOffset(tx, batch.offset);
+      const results = [];
+      do {
+        results.push(await savePulledPage(tx, unsaved.shift()));
+      } while (unsaved.length && !db.isWanted?.());
+      return results;
     });
-    if (changed) {
+    if (saved.some(result => result.changed)) {
       noteChange();
     }
     await Promise.allSettled(
-      droppedFiles.map(name => device.deletePhoto(name)),
+      saved
+        .flatMap(result => result.droppedFiles)
+        .map(name => device.deletePhoto(name)),
     );
-  } while (page.more);
+  }
+}
+
+/** Fetches and saves pages until none is left. */
+export async function pullChanges(run) {
+  let restoreCache = null;
+  let batch;
+  try {
+    do {
+      batch = await fetchBatch(run);
+      if (batch.pages.length > 1) {
+        restoreCache ??= await run.db.read(widenCache);
+      }
+      await saveBatch(run, batch);
+      if (batch.failure) {
+        throw batch.failure;
+      }
+    } while (batch.more);
+  } finally {
+    if (restoreCache) {
+      await run.db.read(restoreCache);
+    }
+  }
 }
