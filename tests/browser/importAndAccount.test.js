@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import bwip from 'bwip-js';
 import ExcelJS from 'exceljs';
+import { nextAuthorization, signIn, sync } from './support/account.js';
 import { openShop } from './support/shop.js';
 import {
   generate,
@@ -47,21 +48,6 @@ test('acceptance 3: a 300-character QR is imported, scanned and exported whole',
   assert.equal((await generate(user))[1][2], code);
 });
 
-async function signIn(user, button) {
-  await user.tap('Settings', 'tab');
-  await user.tap(button);
-  await user.type('E-mail', 'ana@example.com');
-  await user.type('Password', 'una clave larga');
-  await user.picture('sign-in');
-  await user.tap(button);
-}
-
-async function sync(user) {
-  await user.tap('Settings', 'tab');
-  await user.tap('Sync now');
-  await user.sees(/^Synced$/);
-}
-
 test('acceptance 8, 9 and 11: an offline count and photo reach a second device, then the account is deleted', async context => {
   const shop = await openShop(context);
   const first = await shop.newDevice({ online: true });
@@ -97,7 +83,14 @@ test('acceptance 8, 9 and 11: an offline count and photo reach a second device, 
   await first.setOnline(true);
   await sync(first);
 
+  const download = second.page.waitForRequest(/\/media\//);
   await sync(second);
+  const photo = await download;
+  const photoStatus = authorization =>
+    fetch(photo.url(), { headers: { authorization } }).then(
+      response => response.status,
+    );
+  assert.equal(await photoStatus(photo.headers().authorization), 200);
   await second.picture('settings');
   await second.tap('Catalogue', 'tab');
   await second.tapText('Martillo 16oz');
@@ -118,4 +111,11 @@ test('acceptance 8, 9 and 11: an offline count and photo reach a second device, 
     .role('alert')
     .filter({ hasText: /password/ })
     .waitFor();
+
+  // Neither the old account's token nor a new account under its e-mail reaches the photo.
+  assert.equal(await photoStatus(photo.headers().authorization), 401);
+  const newToken = nextAuthorization(first);
+  await first.tap('Create an account');
+  await first.tap('Create account');
+  assert.equal(await photoStatus(await newToken), 404);
 });

@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  EMAIL,
+  PASSWORD,
+  nextAuthorization,
+  signIn,
+  sync,
+} from './support/account.js';
+import { openShop } from './support/shop.js';
+import { setQuantity, startCount, stockCatalogue } from './support/steps.js';
+
+/** A shop whose owner has two items and an open, empty inventory in a new account. */
+async function openAccount(context) {
+  const shop = await openShop(context);
+  const owner = await shop.newDevice({ online: true });
+  await stockCatalogue(owner);
+  await startCount(owner);
+  await owner.tap('Back');
+  await signIn(owner, 'Create account');
+  await owner.sees(/^Synced$/);
+  return { shop, owner };
+}
+
+async function openCount(user) {
+  await user.tap('Inventories', 'tab');
+  await user.tapText('Bodega enero');
+}
+
+const seesAlert = (user, text) =>
+  user.role('alert').filter({ hasText: text }).waitFor();
+
+test('a guest with data is asked to merge or replace, and can back out', async context => {
+  const { shop, owner } = await openAccount(context);
+  const [merger, replacer] = [
+    await shop.newDevice({ online: true }),
+    await shop.newDevice({ online: true }),
+  ];
+  for (const [guest, quantity] of [
+    [merger, '4'],
+    [replacer, '9'],
+  ]) {
+    await stockCatalogue(guest);
+    await startCount(guest);
+    await setQuantity(guest, 'Martillo 16oz', quantity);
+    await guest.tap('Back');
+    await signIn(guest, 'Sign in');
+    await guest.sees(/2 items, 1 inventory, 1 count line/);
+  }
+  await merger.picture('merge');
+  await merger.tap('Close');
+  await merger.tap('Sign in');
+  await merger.tap('Merge');
+  await merger.sees(/^Synced$/);
+  await replacer.tap('Replace this phone’s data');
+  await replacer.sees(/^Synced$/);
+
+  await sync(owner);
+  for (const user of [owner, replacer]) {
+    await user.tap('Catalogue', 'tab');
+    await user.tapText('Martillo 16oz');
+    await user.sees(/^Bodega enero\s*4$/);
+    assert.equal(await user.page.getByText(/^Bodega enero\s*9$/).count(), 0);
+  }
+});
+
+test('a line that two devices counted is flagged and logged', async context => {
+  const { shop, owner } = await openAccount(context);
+  const staff = await shop.newDevice({ online: true });
+  await signIn(staff, 'Sign in');
+  await staff.sees(/^Synced$/);
+  await staff.tap('Sync log');
+  await staff.sees('Nothing to report');
+  await staff.picture('sync-log-empty');
+  await staff.tap('Back');
+  for (const [user, quantity] of [
+    [staff, '5'],
+    [owner, '7'],
+  ]) {
+    await openCount(user);
+    await setQuantity(user, 'Martillo 16oz', quantity);
+    await user.tap('Back');
+  }
+  for (const user of [staff, owner, staff]) {
+    await sync(user);
+  }
+
+  await staff.tap('Sync log');
+  await staff.sees('Counted on two devices. Kept: 7. Not kept: 5.');
+  await staff.picture('sync-log');
+  await openCount(owner);
+  await owner.role('button', 'Dismiss').waitFor();
+  await owner.sees(/Also counted as 5/);
+  await owner.picture('flag');
+  await owner.tap('Dismiss');
+  await owner.role('button', 'Dismiss').waitFor({ state: 'hidden' });
+});
+
+test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async context => {
+  const { owner } = await openAccount(context);
+  const authorization = nextAuthorization(owner);
+  await sync(owner);
+  await fetch(new URL('/auth/signout', owner.page.url()), {
+    method: 'POST',
+    headers: { authorization: await authorization },
+  });
+  await owner.tap('Sync now');
+  assert.equal(await owner.field('E-mail').inputValue(), EMAIL);
+  await owner.picture('expired-sign-in');
+  await owner.tap('Back');
+
+  await openCount(owner);
+  await setQuantity(owner, 'Martillo 16oz', '3');
+  await owner.tap('Back');
+  await owner.tap('Settings', 'tab');
+  await owner.sees(/^Pending changes\s*1$/);
+  await owner.picture('expired-settings');
+  await signIn(owner, 'Sign in');
+  await owner.sees(/^Synced$/);
+  await owner.sees(/^Pending changes\s*0$/);
+});
+
+test('deleting the account offline explains, and changes nothing', async context => {
+  const { owner } = await openAccount(context);
+  await owner.setOnline(false);
+  await owner.tap('Delete account');
+  await owner.type('Type DELETE to confirm', 'delete');
+  await owner.tap('Delete everything');
+  await seesAlert(owner, /connection/);
+  await owner.picture('delete-offline');
+  await owner.tap('Close');
+  await owner.picture('settings-offline');
+  await owner.setOnline(true);
+  await sync(owner);
+  await owner.tap('Catalogue', 'tab');
+  await owner.sees('Martillo 16oz');
+});
+
+test('each way in which signing in fails is explained, and keeps what was typed', async context => {
+  const { shop } = await openAccount(context);
+  const user = await shop.newDevice({ online: true });
+  await signIn(user, 'Create account');
+  await seesAlert(user, /already has an account/);
+  await user.picture('email-taken');
+  await user.tap('I already have an account');
+  await user.picture('switched');
+
+  await user.type('E-mail', 'ana');
+  await user.type('Password', 'corta');
+  await user.tap('Sign in');
+  await user.sees(/such as name@shop.com/);
+  await user.sees(/8 to 200 characters/);
+  await user.picture('sign-in-invalid');
+
+  await user.type('E-mail', EMAIL);
+  await user.type('Password', `${PASSWORD}!`);
+  await user.tap('Sign in');
+  await seesAlert(user, /password is wrong/);
+  await user.picture('wrong-password');
+
+  await user.type('Password', PASSWORD);
+  await user.setOnline(false);
+  await user.tap('Sign in');
+  await seesAlert(user, /could not be reached/);
+  await user.picture('sign-in-offline');
+  await user.setOnline(true);
+  await user.tap('Sign in');
+  await user.sees(/^Synced$/);
+});
