@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { blankRecord, editRecord } from '../src/rules/records.js';
@@ -106,4 +106,23 @@ test('a reader that pages during concurrent pushes gets every row once', async (
       .map(item => item.id)
       .sort(),
   );
+});
+
+test('a deleted account leaves nothing readable in the SQLite files', async () => {
+  env.DATABASE_URL = '';
+  const server = await start();
+  const api = connect({ serverUrl: server.url, ...(await signUp(server)) });
+  const items = newItems(100);
+  await api.push({ items });
+  const traces = () => {
+    const stored = readdirSync(env.DATA_DIR)
+      .map(name => readFileSync(join(env.DATA_DIR, name), 'latin1'))
+      .join();
+    return ['@shop.example', ...items.map(item => item.sku)].filter(text =>
+      stored.includes(text),
+    );
+  };
+  expect(traces()).toHaveLength(101);
+  await api.deleteAccount();
+  expect(traces()).toEqual([]);
 });

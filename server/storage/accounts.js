@@ -16,7 +16,13 @@ export async function createAccount(db, email, passwordHash) {
 export const findAccount = (db, email) =>
   db('accounts').where({ email }).first();
 
-export const deleteAccount = (db, id) => db('accounts').where({ id }).delete();
+export async function deleteAccount(db, id) {
+  await db('accounts').where({ id }).delete();
+  // Until a checkpoint, SQLite's file and its log still hold the pages that were zeroed.
+  if (db.client.dialect === 'sqlite3') {
+    await db.raw('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+}
 
 /** One transaction that holds the account's lock, so its writers take turns across processes. */
 export function writeToAccount(db, id, work) {
