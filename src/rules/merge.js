@@ -40,11 +40,6 @@ const knewOf = (winner, loser) =>
 const isConflict = (winner, loser) =>
   !knewOf(winner, loser) && (quantityOf(winner) ?? quantityOf(loser)) !== null;
 
-/** A device that counts and then closes is not late, in whatever order the two arrive. */
-const isLate = (line, inventory) =>
-  inventory?.status === 'closed' &&
-  stampDevice(inventory.stamps.status) !== counterOf(line);
-
 const eventOf = (subject, winner) => ({
   id: `${subject.id}/${subject.stamps.quantity}`,
   itemId: subject.itemId,
@@ -52,6 +47,18 @@ const eventOf = (subject, winner) => ({
   keptQuantity: quantityOf(winner),
   keptStamp: winner.stamps.quantity,
 });
+
+/** A device that counts and then closes or deletes is not late, in whatever order the two arrive. */
+function lateCountOf(line, inventory) {
+  const byAnother = name =>
+    stampDevice(inventory.stamps[name]) !== counterOf(line);
+  if (inventory?.deletedAt && byAnother('deletedAt')) {
+    return { ...eventOf(line, line), reason: { code: 'inventoryGone' } };
+  }
+  return inventory?.status === 'closed' && byAnother('status')
+    ? eventOf(line, line)
+    : null;
+}
 
 /**
  * Merges a count line and says what to log: `{ line, lostQuantity, lateCount }`.
@@ -73,8 +80,7 @@ export function mergeLine(stored, pushed, inventory) {
       loser && isConflict(winner, loser)
         ? { ...eventOf(loser, winner), lostQuantity: quantityOf(loser) }
         : null,
-    lateCount:
-      wins && isLate(pushed, inventory) ? eventOf(pushed, winner) : null,
+    lateCount: wins ? lateCountOf(pushed, inventory) : null,
   };
 }
 

@@ -3,7 +3,11 @@ import { setUpSync, syncInTurn } from '../../tests/support/syncShop.js';
 import { createTestDevice, jpegOf } from '../../tests/support/testPhone.js';
 import { dismissRival, removeLine } from '../db/countWrites.js';
 import { getInventory } from '../db/inventoryReads.js';
-import { closeInventory, reopenInventory } from '../db/inventoryWrites.js';
+import {
+  closeInventory,
+  deleteInventory,
+  reopenInventory,
+} from '../db/inventoryWrites.js';
 import { getItem } from '../db/itemReads.js';
 import { createItem, updateItem } from '../db/itemWrites.js';
 import { editMoney } from '../db/settings.js';
@@ -171,6 +175,20 @@ test('a count that arrives after another phone closed the inventory is kept and 
   });
   expect(await a.log()).toMatchObject([
     { kind: 'lateCount', keptQuantity: 3000 },
+  ]);
+});
+
+test('a count that arrives after another phone deleted the inventory is logged', async () => {
+  const { a, b, count, inventoryId } = await world.shop();
+  await a.write(deleteInventory, inventoryId);
+  await count(b, 3000);
+  await syncInTurn(a, b);
+  expect(await b.log()).toMatchObject([
+    {
+      kind: 'lateCount',
+      keptQuantity: 3000,
+      reason: { code: 'inventoryGone' },
+    },
   ]);
 });
 

@@ -45,7 +45,7 @@ test('a guest with data is asked to merge or replace, and can back out', async c
     await setQuantity(guest, 'Martillo 16oz', quantity);
     await guest.tap('Back');
     await signIn(guest, 'Sign in');
-    await guest.sees(/2 items, 1 inventory, 1 count line/);
+    await guest.sees(/2\sitems, 1\sinventory, 1\scount line/);
   }
   await merger.picture('merge');
   await merger.tap('Close');
@@ -107,6 +107,9 @@ test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async 
   await owner.tap('Sync now');
   assert.equal(await owner.field('E-mail').inputValue(), EMAIL);
   await owner.picture('expired-sign-in');
+  await owner.tap('Create an account');
+  await owner.sees(/Another account opens its own data/);
+  await owner.picture('other-account');
   await owner.tap('Back');
 
   await openCount(owner);
@@ -114,6 +117,7 @@ test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async 
   await owner.tap('Back');
   await owner.tap('Settings', 'tab');
   await owner.sees(/^Pending changes\s*1$/);
+  await owner.role('button', 'Sync log').waitFor();
   await owner.picture('expired-settings');
   await signIn(owner, 'Sign in');
   await owner.sees(/^Synced$/);
@@ -126,10 +130,9 @@ test('deleting the account offline explains, and changes nothing', async context
   await owner.tap('Delete account');
   await owner.type('Type DELETE to confirm', 'delete');
   await owner.tap('Delete everything');
-  await seesAlert(owner, /connection/);
+  await seesAlert(owner, /needs a connection/);
   await owner.picture('delete-offline');
   await owner.tap('Close');
-  await owner.picture('settings-offline');
   await owner.setOnline(true);
   await sync(owner);
   await owner.tap('Catalogue', 'tab');
@@ -143,7 +146,7 @@ test('each way in which signing in fails is explained, and keeps what was typed'
   await seesAlert(user, /already has an account/);
   await user.picture('email-taken');
   await user.tap('I already have an account');
-  await user.picture('switched');
+  await user.role('alert').waitFor({ state: 'hidden' });
 
   await user.type('E-mail', 'ana');
   await user.type('Password', 'corta');

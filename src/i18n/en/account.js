@@ -1,4 +1,9 @@
 export default {
+  accountNotes: {
+    otherAccount:
+      'Another account opens its own data. The data of {{email}} stays on this phone, hidden until you sign in to it again. If that account no longer exists, export all data in Settings first.',
+    lateForDeleted: 'Arrived after the inventory was deleted: {{kept}}.',
+  },
   errors: {
     emailInvalid: 'Type an e-mail address such as name@shop.com.',
     passwordLength: 'A password has {{min}} to {{max}} characters.',
@@ -12,6 +17,8 @@ export default {
     sessionExpired:
       'You have been signed out. Sign in again; your data is still on this device.',
     signInToDelete: 'Sign in first to delete this account.',
+    deleteNeedsConnection:
+      'Deleting an account needs a connection, and the server did not answer. Nothing on this phone was changed.',
     serverUnreachable:
       'The server could not be reached. Check your connection and try again.',
     serverFailed: 'The server had a problem. Try again later.',

@@ -1,4 +1,9 @@
 export default {
+  accountNotes: {
+    otherAccount:
+      'Otra cuenta abre sus propios datos. Los de {{email}} quedan en este teléfono, ocultos hasta que vuelvas a iniciar sesión en ella. Si esa cuenta ya no existe, exporta antes todos los datos en Ajustes.',
+    lateForDeleted: 'Llegó con el inventario ya eliminado: {{kept}}.',
+  },
   errors: {
     emailInvalid: 'Escribe un correo como nombre@tienda.com.',
     passwordLength: 'La contraseña tiene de {{min}} a {{max}} caracteres.',
@@ -13,6 +18,8 @@ export default {
     sessionExpired:
       'Tu sesión terminó. Vuelve a iniciarla; tus datos siguen en este dispositivo.',
     signInToDelete: 'Inicia sesión para eliminar esta cuenta.',
+    deleteNeedsConnection:
+      'Para eliminar una cuenta hace falta conexión, y el servidor no respondió. Nada cambió en este teléfono.',
     serverUnreachable:
       'No se pudo conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
     serverFailed: 'El servidor tuvo un problema. Inténtalo más tarde.',

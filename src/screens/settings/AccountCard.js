@@ -50,6 +50,13 @@ export default function AccountCard() {
     }
   }
 
+  const logRow = (
+    <MenuRow
+      title={t('syncLog.title')}
+      onPress={() => navigation.navigate('SyncLog')}
+    />
+  );
+
   if (!signedIn) {
     return (
       <Card title={t('account.title')}>
@@ -73,6 +80,7 @@ export default function AccountCard() {
             onPress={() => navigation.navigate('SignIn', { mode: 'signIn' })}
           />
         </PillRow>
+        {account && logRow}
       </Card>
     );
   }
@@ -93,10 +101,7 @@ export default function AccountCard() {
           onPress={() => attempt(syncNow())}
         />
       </PillRow>
-      <MenuRow
-        title={t('syncLog.title')}
-        onPress={() => navigation.navigate('SyncLog')}
-      />
+      {logRow}
       <MenuRow
         title={t('account.delete')}
         tone="danger"

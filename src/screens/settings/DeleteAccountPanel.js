@@ -7,7 +7,14 @@ import Panel from '../../components/Panel.js';
 import Pill from '../../components/Pill.js';
 import useTask from '../../components/useTask.js';
 import { t } from '../../i18n/index.js';
+import { AppError } from '../../rules/AppError.js';
 import { deleteAccount } from '../../store/account.js';
+
+function explainOffline(error) {
+  throw error.code === 'serverUnreachable'
+    ? new AppError('deleteNeedsConnection')
+    : error;
+}
 
 /** Closes with true once the account is gone. */
 export default function DeleteAccountPanel({ email, close }) {
@@ -17,7 +24,7 @@ export default function DeleteAccountPanel({ email, close }) {
   const word = t('account.deleteWord');
   const remove = () =>
     task.run(async () => {
-      await dispatch(deleteAccount());
+      await dispatch(deleteAccount()).catch(explainOffline);
       close(true);
     });
   return (

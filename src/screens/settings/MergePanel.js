@@ -6,8 +6,9 @@ import { counting } from '../../utils/describe.js';
 
 /** Closes with 'merge' or 'replace'. `local` counts what replacing would discard. */
 export default function MergePanel({ local, close }) {
+  // Each number stays on the line of what it counts.
   const discarded = ['items', 'inventories', 'lines'].map(kind =>
-    counting(`merge.${kind}`, local[kind]),
+    counting(`merge.${kind}`, local[kind]).replace(' ', '\u00a0'),
   );
   return (
     <Panel title={t('merge.title')} onClose={close}>

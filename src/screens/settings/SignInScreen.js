@@ -32,8 +32,10 @@ export default function SignInScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const open = useOverlay();
   const { bottom } = useSafeAreaInsets();
-  const { account, expired } = useAccount();
+  // As it was when the screen opened: signing in changes it just before the screen closes.
+  const [{ account, expired }] = useState(useAccount());
   const [revealed, setRevealed] = useState(false);
+  const [triedMode, setTriedMode] = useState(mode);
   const form = useFieldsForm(CREDENTIAL_FIELDS, {
     email: account?.email ?? '',
     password: '',
@@ -45,6 +47,7 @@ export default function SignInScreen({ navigation, route }) {
       dialog: true,
     })) ?? null;
   const submit = form.submit(async credentials => {
+    setTriedMode(mode);
     if (
       (await dispatch(signIn({ mode, ...credentials }, chooseMerge))) &&
       navigation.isFocused()
@@ -52,6 +55,10 @@ export default function SignInScreen({ navigation, route }) {
       navigation.goBack();
     }
   });
+  const leavesAccount =
+    account &&
+    (mode === 'signUp' ||
+      form.watch('email').trim().toLowerCase() !== account.email);
   const shared = { form, boxStyle: styles.box, ...VERBATIM };
 
   return (
@@ -108,7 +115,12 @@ export default function SignInScreen({ navigation, route }) {
             inputMode="url"
             placeholder="https://"
           />
-          <Message text={form.failure} />
+          {leavesAccount && (
+            <AppText kind="note" tone="muted">
+              {t('accountNotes.otherAccount', account)}
+            </AppText>
+          )}
+          <Message text={triedMode === mode && form.failure} />
           <Pill
             title={t(`account.${mode}`)}
             busy={form.busy}

@@ -22,11 +22,15 @@ function renderEntry({ item: entry }) {
     keptQuantity,
     reason,
   } = entry;
-  const text = t(`syncLog.${kind}`, {
-    lost: describeCount(lostQuantity),
-    kept: describeCount(keptQuantity),
-    reason: reason && errorText(reason),
-  });
+  const wasDeleted = kind === 'lateCount' && reason;
+  const text = t(
+    wasDeleted ? 'accountNotes.lateForDeleted' : `syncLog.${kind}`,
+    {
+      lost: describeCount(lostQuantity),
+      kept: describeCount(keptQuantity),
+      reason: reason && errorText(reason),
+    },
+  );
   const title =
     [itemName, inventoryName].filter(Boolean).join(' · ') || t('tabs.settings');
   return <LogEntry title={title} text={text} at={at} />;
