@@ -21,6 +21,11 @@ export function saveClockOffset(tx, offset) {
   return writeMeta(tx, 'clockOffset', offset);
 }
 
+export function saveDeviceId(tx, deviceId) {
+  tx.clock.deviceId = deviceId;
+  return writeMeta(tx, 'deviceId', deviceId);
+}
+
 /** Marks the next rows of a kind as unsent. Returns where to go on from, or null at the end. */
 export async function markUnsent(tx, kind, { after, limit }) {
   const [{ last }] = await tx.all(

@@ -3,6 +3,7 @@ import { GUEST, openWorkspace, visitWorkspace } from '../db/workspace.js';
 import { AppError } from '../rules/AppError.js';
 import { CREDENTIAL_FIELDS } from '../rules/credentials.js';
 import { connect } from './connection.js';
+import { claimDeviceId } from './deviceId.js';
 import { planForGuest } from './guest.js';
 import { withQueueWatch } from './queueWatch.js';
 import {
@@ -15,6 +16,15 @@ import { startSyncSession } from './syncSession.js';
 import { finishSteps } from './unfinished.js';
 
 const ignore = () => {};
+
+function createQueue() {
+  let last = Promise.resolve();
+  return work => {
+    const result = last.then(work);
+    last = result.catch(ignore);
+    return result;
+  };
+}
 
 /** Best effort, so that signing out works offline. */
 const revoke = login => login && connect(login).signOut().catch(ignore);
@@ -30,12 +40,9 @@ export function createAccountManager(
   let session = null;
   let sync = { syncing: false, lastSyncedAt: null, error: null };
 
-  let last = Promise.resolve();
-  const inTurn = work => {
-    const result = last.then(work);
-    last = result.catch(ignore);
-    return result;
-  };
+  const inTurn = createQueue();
+  // A user can leave a slow sign-in and start another; both must not plan for the same guest.
+  const signInTurn = createQueue();
 
   function report(changes) {
     sync = { ...sync, ...changes };
@@ -101,6 +108,9 @@ export function createAccountManager(
     account = await finishSteps(device);
     const opened = await openWorkspace(device, account?.userId ?? GUEST);
     workspace = { ...opened, db: withQueueWatch(opened.db) };
+    if (account) {
+      await claimDeviceId(device, workspace);
+    }
     login = await readLogin(device, account);
     const { finishedAt } = await workspace.db.read(readProgress);
     onWorkspace(workspace);
@@ -136,14 +146,10 @@ export function createAccountManager(
     }
   }
 
-  async function signIn({ mode, ...typed }, chooseMerge) {
-    const [email, password, serverUrl] = ['email', 'password', 'serverUrl'].map(
-      field => CREDENTIAL_FIELDS[field](typed[field]),
-    );
-    const { token, userId, hasData } = await connect({ serverUrl })[mode]({
-      email,
-      password,
-    });
+  async function admit(
+    { email, serverUrl, token, userId, hasData },
+    chooseMerge,
+  ) {
     const nextLogin = { userId, serverUrl, token };
     const nextAccount = { userId, email, serverUrl };
     const previousLogin = login;
@@ -165,6 +171,19 @@ export function createAccountManager(
     } finally {
       await revoke(login?.token === token ? previousLogin : nextLogin);
     }
+  }
+
+  async function signIn({ mode, ...typed }, chooseMerge) {
+    const [email, password, serverUrl] = ['email', 'password', 'serverUrl'].map(
+      field => CREDENTIAL_FIELDS[field](typed[field]),
+    );
+    const answer = await connect({ serverUrl })[mode]({
+      email,
+      password,
+    });
+    return signInTurn(() =>
+      admit({ ...answer, email, serverUrl }, chooseMerge),
+    );
   }
 
   async function signOut() {

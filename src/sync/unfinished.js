@@ -1,4 +1,5 @@
 import { eraseWorkspace } from '../db/workspace.js';
+import { forgetDeviceId } from './deviceId.js';
 import { copyGuest, eraseGuest } from './guest.js';
 import { forgetLogin, readAccount, saveAccount } from './savedAccount.js';
 
@@ -26,6 +27,7 @@ const STEPS = {
   },
   async eraseAccount(device, { userId }) {
     await forgetLogin(device);
+    await forgetDeviceId(device, userId);
     await eraseWorkspace(device, userId);
     return null;
   },
