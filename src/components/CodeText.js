@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { t } from '../i18n/index.js';
+import { shorten } from '../utils/format.js';
 import AppText from './AppText.js';
 import Tap from './Tap.js';
-
-const SHORT = 24;
 
 /** A code, cut short if it is long, and whole on a tap. */
 export default function CodeText({ code, ...text }) {
   const [whole, setWhole] = useState(false);
-  if (code.length <= SHORT) {
+  const short = shorten(code);
+  if (short === code) {
     return <AppText {...text}>{code}</AppText>;
   }
   return (
@@ -18,7 +18,7 @@ export default function CodeText({ code, ...text }) {
       onPress={() => setWhole(!whole)}
     >
       <AppText {...text} tone={whole ? text.tone : 'link'}>
-        {whole ? code : `${code.slice(0, SHORT)}…`}
+        {whole ? code : short}
       </AppText>
     </Tap>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../i18n/index.js';
 import { surfaces } from '../theme/index.js';
 import { valueOf } from '../utils/describe.js';
@@ -13,6 +13,8 @@ import Fact from './Fact.js';
 import ProgressBar from './ProgressBar.js';
 import Tap from './Tap.js';
 
+const LEAST_COLUMN_WIDTH = 120;
+
 export default function InventoryCard({ inventory, money, onPress }) {
   const {
     name,
@@ -24,6 +26,8 @@ export default function InventoryCard({ inventory, money, onPress }) {
     listed,
     notCounted,
   } = inventory;
+  const { fontScale } = useWindowDimensions();
+  const column = [styles.column, { flexBasis: LEAST_COLUMN_WIDTH * fontScale }];
   const catalogue = listed + notCounted;
   const progress = t('inventories.progress', {
     counted: formatNumber(listed),
@@ -40,7 +44,7 @@ export default function InventoryCard({ inventory, money, onPress }) {
         </AppText>
       </View>
       <View style={styles.columns}>
-        <View style={styles.column}>
+        <View style={column}>
           <Fact
             label={t('inventories.status')}
             value={t(`inventories.${status}`)}
@@ -49,7 +53,7 @@ export default function InventoryCard({ inventory, money, onPress }) {
           <Fact label={t('inventories.lines')} value={formatNumber(lines)} />
           <Fact label={t('totals.unitsLabel')} value={formatQuantity(units)} />
         </View>
-        <View style={styles.column}>
+        <View style={column}>
           <Fact label={t('inventories.date')} value={formatDate(createdAt)} />
           <Fact
             label={t('totals.valueLabel')}
@@ -85,8 +89,8 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   shrinks: { flexShrink: 1 },
-  columns: { flexDirection: 'row', gap: 18 },
-  column: { flex: 1, gap: 5 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 18, rowGap: 5 },
+  column: { flexGrow: 1, flexShrink: 1, gap: 5 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   bar: { flex: 1 },
 });

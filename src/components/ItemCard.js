@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, layout, surfaces } from '../theme/index.js';
+import { GUTTER, layout, NAME_LINES, surfaces } from '../theme/index.js';
 import { formatMoney } from '../utils/format.js';
 import AppText from './AppText.js';
 import Photo from './Photo.js';
@@ -12,7 +12,7 @@ export default function ItemCard({ item, photoUri, money, onPress }) {
       <Photo uri={photoUri} size={46} />
       <View style={[layout.row, styles.facts]}>
         <View style={styles.names}>
-          <AppText kind="strong" numberOfLines={2}>
+          <AppText kind="strong" numberOfLines={NAME_LINES}>
             {item.name}
           </AppText>
           {code !== null && (

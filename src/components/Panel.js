@@ -5,9 +5,11 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import { XIcon } from './icons.js';
 import ScrollBody from './ScrollBody.js';
+import useTightSpace from './useTightSpace.js';
 
 /** The inside of a sheet or dialog: a tinted title band over content that scrolls. */
 export default function Panel({ title, onClose, scrolls = true, children }) {
+  const tight = useTightSpace();
   return (
     <>
       <View style={[layout.row, styles.band]}>
@@ -15,7 +17,7 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
           kind="title"
           role="heading"
           inBar
-          numberOfLines={2}
+          numberOfLines={tight ? 2 : 5}
           style={styles.title}
         >
           {title}
@@ -37,6 +39,6 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
 
 const styles = StyleSheet.create({
   band: { padding: 4, backgroundColor: colors.band },
-  title: { flex: 1, marginLeft: TARGET, textAlign: 'center' },
+  title: { flex: 1, minWidth: 0, marginLeft: TARGET, textAlign: 'center' },
   body: { padding: 16 },
 });

@@ -22,6 +22,7 @@ export default function Stepper({ name, quantity, onAdd, onEdit, locked }) {
           size={18}
           tone={tone}
           label={t('count.oneLess', { name })}
+          disabled={!filled}
           onPress={() => onAdd(-ONE)}
         />
       )}

@@ -41,6 +41,6 @@ export default function TitleBand({
 
 const styles = StyleSheet.create({
   band: { minHeight: 52, paddingHorizontal: 4 },
-  title: { flex: 1, fontSize: 16, marginLeft: 4 },
+  title: { flex: 1, fontSize: 16, marginLeft: 4, marginRight: 8 },
   first: { marginLeft: 12 },
 });

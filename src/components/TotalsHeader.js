@@ -1,64 +1,91 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../i18n/index.js';
-import { colors, GUTTER, layout, surfaces } from '../theme/index.js';
+import {
+  BAR_FONT_SCALE,
+  colors,
+  GUTTER,
+  layout,
+  surfaces,
+  type,
+} from '../theme/index.js';
 import { describeTotals, valueOf } from '../utils/describe.js';
 import { formatMoney, formatNumber, formatQuantity } from '../utils/format.js';
 import AppText from './AppText.js';
 
-function Figure({ label, value, grow }) {
+const DIGIT_WIDTH = 0.54;
+/** A card is at least as wide as its label, which takes about this many digits. */
+const LABEL_DIGITS = 7;
+const CARD_MARGINS = 2 * GUTTER + 2 * 6 + 3 * 20;
+
+function OneLine({ fontSize, style, ...text }) {
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={[styles.figure, { flexGrow: grow }]}
-    >
-      <AppText kind="caption" inBar>
-        {label}
-      </AppText>
-      {/* One line that shrinks: wrapping as the value grows would move the rows below. */}
-      <AppText
-        kind="figure"
-        inBar
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={value.length > 11 && styles.long}
-      >
-        {value}
-      </AppText>
-    </View>
+    <AppText
+      inBar
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[style, { fontSize }]}
+      {...text}
+    />
   );
 }
 
 /** An inventory's live totals: three cards over the header, or one line when `slim`. */
 export default function TotalsHeader({ inventory, money, slim }) {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, BAR_FONT_SCALE);
+  // Totals shrink to fit, since wrapping as they grow would move the rows below.
+  const sizeToFit = ({ fontSize }, digits, room) =>
+    Math.min(
+      fontSize,
+      Math.max(type.caption.fontSize, Math.floor(room / digits / DIGIT_WIDTH)) /
+        scale,
+    );
+
   if (slim) {
+    const line = describeTotals(inventory, money);
     return (
       <View style={styles.strip}>
-        <AppText kind="note" tone="onDark" inBar style={layout.centredText}>
-          {describeTotals(inventory, money)}
-        </AppText>
+        <OneLine
+          kind="note"
+          tone="onDark"
+          fontSize={sizeToFit(type.note, line.length, width)}
+          style={layout.centredText}
+        >
+          {line}
+        </OneLine>
       </View>
     );
   }
+
+  const figures = [
+    [t('totals.productsLabel'), formatNumber(inventory.products)],
+    [t('totals.unitsLabel'), formatQuantity(inventory.units)],
+    [t('totals.valueLabel'), formatMoney(valueOf(inventory, money), money)],
+  ];
+  const digits = figures.reduce(
+    (sum, [, value]) => sum + Math.max(LABEL_DIGITS, value.length),
+    0,
+  );
+  const fontSize = sizeToFit(type.figure, digits, width - CARD_MARGINS);
   return (
     <View style={styles.figures}>
       <View style={styles.behind} />
-      <Figure
-        label={t('totals.productsLabel')}
-        value={formatNumber(inventory.products)}
-        grow={1}
-      />
-      <Figure
-        label={t('totals.unitsLabel')}
-        value={formatQuantity(inventory.units)}
-        grow={2}
-      />
-      <Figure
-        label={t('totals.valueLabel')}
-        value={formatMoney(valueOf(inventory, money), money)}
-        grow={2}
-      />
+      {figures.map(([label, value], place) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.figure, place > 0 && styles.wide]}
+        >
+          <AppText kind="caption" inBar numberOfLines={1}>
+            {label}
+          </AppText>
+          <OneLine kind="figure" fontSize={fontSize}>
+            {value}
+          </OneLine>
+        </View>
+      ))}
     </View>
   );
 }
@@ -66,7 +93,8 @@ export default function TotalsHeader({ inventory, money, slim }) {
 const styles = StyleSheet.create({
   strip: {
     backgroundColor: colors.slate,
-    paddingVertical: 8,
+    minHeight: 36,
+    justifyContent: 'center',
     paddingHorizontal: GUTTER,
   },
   figures: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER },
@@ -81,10 +109,11 @@ const styles = StyleSheet.create({
   figure: {
     ...surfaces.recordCard,
     borderRadius: 16,
-    paddingVertical: 9,
+    paddingVertical: 4,
+    justifyContent: 'center',
     paddingHorizontal: 10,
     minHeight: 58,
-    flexShrink: 1,
+    flexGrow: 1,
   },
-  long: { fontSize: 15 },
+  wide: { flexGrow: 2, flexShrink: 1 },
 });

@@ -28,6 +28,9 @@ export const TARGET = 44;
 /** Bars that never scroll grow only this much with the system font, to leave room for content. */
 export const BAR_FONT_SCALE = 1.35;
 
+/** Long names often differ only in the size at their end, so lists show this many lines. */
+export const NAME_LINES = 4;
+
 export const type = {
   caption: { fontSize: 12, color: colors.muted },
   note: { fontSize: 14, color: colors.muted },

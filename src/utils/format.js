@@ -59,3 +59,8 @@ export const formatDate = time =>
 
 export const formatDateTime = time =>
   formatter(Intl.DateTimeFormat, { ...DATE, ...TIME }).format(time);
+
+const SHORT = 24;
+
+export const shorten = text =>
+  text.length > SHORT ? `${text.slice(0, SHORT)}…` : text;

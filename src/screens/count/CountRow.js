@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Details from '../../components/Details.js';
 import {
@@ -12,7 +12,7 @@ import Stepper from '../../components/Stepper.js';
 import SwipeRow from '../../components/SwipeRow.js';
 import Tap from '../../components/Tap.js';
 import { t } from '../../i18n/index.js';
-import { colors, layout, surfaces } from '../../theme/index.js';
+import { colors, layout, NAME_LINES, surfaces } from '../../theme/index.js';
 import { nameOf } from '../../utils/describe.js';
 import { formatMoney } from '../../utils/format.js';
 import {
@@ -21,6 +21,9 @@ import {
   rivalNotice,
   unitPriceOf,
 } from './lineFacts.js';
+
+/** With less room than this beside it, the stepper goes below the name. */
+const LEAST_NAME_WIDTH = 110;
 
 function Warning({ text }) {
   return (
@@ -35,6 +38,7 @@ function Warning({ text }) {
 
 /** `actions` is a `useRowActions`. */
 function CountRow({ inventoryId, row, money, locked, actions }) {
+  const { fontScale } = useWindowDimensions();
   const name = nameOf(row);
   const price = unitPriceOf(row);
   const edit = {
@@ -57,8 +61,11 @@ function CountRow({ inventoryId, row, money, locked, actions }) {
     >
       <View style={styles.card}>
         <View style={[layout.row, styles.main]}>
-          <Tap onPress={edit.onPress} style={styles.words}>
-            <AppText kind="strong" numberOfLines={2}>
+          <Tap
+            onPress={edit.onPress}
+            style={[styles.words, { flexBasis: LEAST_NAME_WIDTH * fontScale }]}
+          >
+            <AppText kind="strong" numberOfLines={NAME_LINES}>
               {name}
             </AppText>
             <Details parts={[row.sku ?? row.barcode]} />
@@ -97,6 +104,6 @@ export default memo(CountRow);
 const styles = StyleSheet.create({
   card: { ...surfaces.lineCard, padding: 8, gap: 6 },
   main: { flexWrap: 'wrap', gap: 6 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 3, paddingLeft: 4 },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 3, paddingLeft: 4 },
   warning: { gap: 4 },
 });

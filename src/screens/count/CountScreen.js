@@ -106,6 +106,16 @@ function Count({ inventory, navigation }) {
     </>
   );
   const hasOwnRows = list.rows.length > 0 && !list.rows[0].elsewhere;
+  // A search looks in both views, so over the keyboard its results take the header's place.
+  const header = (
+    <CountListHeader
+      inventory={inventory}
+      view={view}
+      onView={setView}
+      hasRows={hasOwnRows}
+      perform={actions.perform}
+    />
+  );
   const emptyReason =
     view === 'notCounted' && inventory.listed === 0 ? 'catalogue' : view;
   const [lesser, main] = locked
@@ -138,15 +148,7 @@ function Count({ inventory, navigation }) {
         <PagedList
           list={list}
           renderRow={renderRow}
-          header={
-            <CountListHeader
-              inventory={inventory}
-              view={view}
-              onView={setView}
-              hasRows={hasOwnRows}
-              perform={actions.perform}
-            />
-          }
+          header={typing && query ? null : header}
           empty={
             query ? (
               <NoMatches />

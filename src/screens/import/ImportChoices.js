@@ -10,6 +10,7 @@ import RadioRow from '../../components/RadioRow.js';
 import ScrollBody from '../../components/ScrollBody.js';
 import { t } from '../../i18n/index.js';
 import { ITEM_FIELDS } from '../../rules/fields.js';
+import { shorten } from '../../utils/format.js';
 import ImportPreview from './ImportPreview.js';
 
 // The picker takes a null value for "nothing chosen yet".
@@ -45,7 +46,7 @@ export default function ImportChoices({
       value: index,
       label: [
         header || t('import.column', { number: index + 1 }),
-        sample && `(${sample.slice(0, 24)})`,
+        sample && `(${shorten(sample)})`,
       ]
         .filter(Boolean)
         .join(' '),
