@@ -4,7 +4,7 @@ import { openSettings } from './settings.js';
 
 export const GUEST = 'guest';
 
-export const databaseFileOf = owner => `stock-${owner}.db`;
+const databaseFileOf = owner => `stock-${owner}.db`;
 
 /** The guest and each account have their own database file and settings, so nothing crosses. */
 export async function openWorkspace(device, owner) {

@@ -5,7 +5,7 @@ const MOST_FILE_MB = 20;
 const MOST_UNPACKED_MB = 200;
 
 /** Filled rows under the header. */
-export const MOST_ROWS = 50000;
+const MOST_ROWS = 50000;
 /** Columns past this are not offered. */
 export const MOST_COLUMNS = 1000;
 export const PREVIEW_ROWS = 20;
