@@ -42,7 +42,8 @@ export async function syncRoutes(app, { db }) {
   app.post('/sync/push', pushOptions, request =>
     push(db, request.session.accountId, request.body),
   );
-  app.get('/sync/pull', pullOptions, request =>
-    pull(db, request.session.accountId, request.query),
-  );
+  app.get('/sync/pull', pullOptions, async (request, reply) => {
+    const page = await pull(db, request.session.accountId, request.query);
+    return reply.type('application/json').send(page);
+  });
 }
