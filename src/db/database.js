@@ -1,4 +1,5 @@
 import { AppError } from '../rules/AppError.js';
+import { createQueue } from '../rules/queue.js';
 import { readMeta, writeMeta } from './meta.js';
 import { MIGRATIONS } from './migrations/index.js';
 
@@ -67,17 +68,14 @@ export async function openDatabase(driver, { newId, now = Date.now }) {
     throw error;
   }
 
-  let last = Promise.resolve();
-  const enqueue = work => {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
-  };
+  const queue = createQueue();
   return {
     clock,
-    read: work => enqueue(() => work(tx)),
+    read: work => queue.run(() => work(tx)),
     /** Resolves only once the work is committed; if it throws, nothing is kept. */
-    write: work => enqueue(() => inTransaction(tx, work)),
-    close: () => enqueue(() => driver.close()),
+    write: work => queue.run(() => inTransaction(tx, work)),
+    /** Lets a long write commit early, so that it does not hold up a scan. */
+    isWanted: queue.hasWaiting,
+    close: () => queue.run(() => driver.close()),
   };
 }

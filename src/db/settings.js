@@ -1,5 +1,6 @@
 import { AppError } from '../rules/AppError.js';
 import { FIRST_EXPORT_PRESET } from '../rules/exportPreset.js';
+import { createQueue } from '../rules/queue.js';
 import { nextStamp } from '../rules/stamps.js';
 
 const firstSettings = currencyCode => ({
@@ -28,23 +29,20 @@ export async function openSettings(keyValue, owner, { currencyCode }) {
     await keyValue.setItem(key, JSON.stringify(current));
   }
 
-  let last = Promise.resolve();
+  const queue = createQueue();
   return {
     get: () => current,
     /** `change` maps the settings to the entries to replace. They show only once saved. */
-    update(change) {
-      const saved = last.then(async () => {
+    update: change =>
+      queue.run(async () => {
         const next = { ...current, ...change(current) };
         await keyValue.setItem(key, JSON.stringify(next)).catch(cause => {
           throw new AppError('writeFailed', {}, { cause });
         });
         current = next;
         return next;
-      });
-      last = saved.catch(() => {});
-      return saved;
-    },
-    erase: () => last.then(() => keyValue.removeItem(key)),
+      }),
+    erase: () => queue.run(() => keyValue.removeItem(key)),
   };
 }
 

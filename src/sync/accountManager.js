@@ -2,10 +2,10 @@ import { readProgress } from '../db/syncProgress.js';
 import { GUEST, openWorkspace, visitWorkspace } from '../db/workspace.js';
 import { AppError } from '../rules/AppError.js';
 import { CREDENTIAL_FIELDS } from '../rules/credentials.js';
+import { createQueue } from '../rules/queue.js';
 import { connect } from './connection.js';
 import { claimDeviceId } from './deviceId.js';
 import { planForGuest } from './guest.js';
-import { withQueueWatch } from './queueWatch.js';
 import {
   forgetLogin,
   readLogin,
@@ -16,15 +16,6 @@ import { startSyncSession } from './syncSession.js';
 import { finishSteps } from './unfinished.js';
 
 const ignore = () => {};
-
-function createQueue() {
-  let last = Promise.resolve();
-  return work => {
-    const result = last.then(work);
-    last = result.catch(ignore);
-    return result;
-  };
-}
 
 /** Best effort, so that signing out works offline. */
 const revoke = login => login && connect(login).signOut().catch(ignore);
@@ -40,9 +31,9 @@ export function createAccountManager(
   let session = null;
   let sync = { syncing: false, lastSyncedAt: null, error: null };
 
-  const inTurn = createQueue();
+  const inTurn = createQueue().run;
   // A user can leave a slow sign-in and start another; both must not plan for the same guest.
-  const signInTurn = createQueue();
+  const signInTurn = createQueue().run;
 
   function report(changes) {
     sync = { ...sync, ...changes };
@@ -106,8 +97,7 @@ export function createAccountManager(
 
   async function open() {
     account = await finishSteps(device);
-    const opened = await openWorkspace(device, account?.userId ?? GUEST);
-    workspace = { ...opened, db: withQueueWatch(opened.db) };
+    workspace = await openWorkspace(device, account?.userId ?? GUEST);
     if (account) {
       await claimDeviceId(device, workspace);
     }

@@ -43,7 +43,7 @@ async function saveBatch({ db, settings, device, noteChange }, batch) {
       const results = [];
       do {
         results.push(await savePulledPage(tx, unsaved.shift()));
-      } while (unsaved.length && !db.isWanted?.());
+      } while (unsaved.length && !db.isWanted());
       return results;
     });
     if (saved.some(result => result.changed)) {

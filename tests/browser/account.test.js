@@ -90,7 +90,7 @@ test('a line that two devices counted is flagged and logged', async context => {
   await staff.picture('sync-log');
   await openCount(owner);
   await owner.role('button', 'Dismiss').waitFor();
-  await owner.sees(/Also counted as 5/);
+  await owner.sees(/Not kept: 5/);
   await owner.picture('flag');
   await owner.tap('Dismiss');
   await owner.role('button', 'Dismiss').waitFor({ state: 'hidden' });

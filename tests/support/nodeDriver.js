@@ -1,10 +1,11 @@
 import Database from 'better-sqlite3';
 
-/** The driver of src/device/sqlite.js on better-sqlite3, with the phone's durability settings. */
+/** The driver of src/device/sqlite.js on better-sqlite3, with the phone's settings. */
 export function openNodeDriver(path = ':memory:') {
   const sqlite = new Database(path);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('temp_store = MEMORY');
   const statements = new Map();
   const prepare = sql => {
     if (!statements.has(sql)) {

@@ -174,7 +174,7 @@ export default {
     keepAll: 'Keep all',
     repriced_one: '{{number}} price changed after counting',
     repriced_other: '{{number}} prices changed after counting',
-    otherDevice: 'Also counted as {{quantity}} on another device',
+    otherDevice: 'Counted on two devices. Not kept: {{quantity}}',
     dismiss: 'Dismiss',
     saveAndCount: 'Save and count 1',
     pickText: 'These items share the code. Your choice holds for this count.',

@@ -174,7 +174,7 @@ export default {
     keepAll: 'Mantener todos',
     repriced_one: '{{number}} precio cambió después de contar',
     repriced_other: '{{number}} precios cambiaron después de contar',
-    otherDevice: 'También se contó {{quantity}} en otro dispositivo',
+    otherDevice: 'Contado en dos dispositivos. No quedó: {{quantity}}',
     dismiss: 'Descartar',
     saveAndCount: 'Guardar y contar 1',
     pickText:

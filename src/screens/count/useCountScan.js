@@ -1,9 +1,10 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useOverlay } from '../../components/Overlays.js';
 import ScanCatcher from '../../components/ScanCatcher.js';
 import { t } from '../../i18n/index.js';
 import { cleanCode } from '../../rules/codes.js';
+import { createQueue } from '../../rules/queue.js';
 import { pickItem, scanIntoCount } from '../../store/counting.js';
 import { signalScan } from '../../store/phone.js';
 import PickItemPanel from '../common/PickItemPanel.js';
@@ -20,7 +21,7 @@ export default function useCountScan(inventoryId, { onTyped } = {}) {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const openOverlay = useOverlay();
-  const questions = useRef(Promise.resolve());
+  const [questions] = useState(createQueue);
 
   /** With `givesWay`, the next typed code closes the panel. */
   const open = (render, { givesWay, ...options } = {}) =>
@@ -95,9 +96,7 @@ export default function useCountScan(inventoryId, { onTyped } = {}) {
         signalScan(change || items.length === 1 ? 'counted' : 'unknown'),
       );
       if (!change) {
-        const answered = questions.current.then(() => settle(code));
-        questions.current = answered.catch(() => {});
-        await answered;
+        await questions.run(() => settle(code));
       }
     });
 }
