@@ -44,6 +44,7 @@ export default function ColumnRow({
         onPressIn={onDrag}
         onKeyDown={event => move(event.key)}
         delayPressIn={0}
+        style={styles.handle}
         {...screenReader}
       />
       <Toggle
@@ -59,6 +60,8 @@ export default function ColumnRow({
 }
 
 const styles = StyleSheet.create({
+  // Otherwise a browser takes a finger on the handle for a scroll, and cancels the drag.
+  handle: { touchAction: 'none' },
   row: {
     paddingRight: GUTTER,
     backgroundColor: colors.card,

@@ -1,0 +1,237 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import JSZip from 'jszip';
+import Share from 'react-native-share';
+import App from '../../App.js';
+import { phone } from '../native/phone.js';
+import { readWorkbook } from '../support/readWorkbook.js';
+import {
+  gone,
+  HAMMER,
+  labelled,
+  sees,
+  startCount,
+  tap,
+  tapLabel,
+  type,
+  WAIT,
+} from './user.js';
+
+const NOT_WRITTEN = /^The file could not be written/;
+const XLSX_NAME = /^Bodega enero \d{4}-\d\d-\d\d\.xlsx$/;
+
+const button = name => screen.getAllByRole('button', { name }).at(-1);
+const isReady = name => waitFor(() => expect(button(name)).toBeEnabled(), WAIT);
+const isWorking = name => waitFor(() => expect(button(name)).toBeBusy(), WAIT);
+const columnOrder = () =>
+  screen
+    .getAllByLabelText(/^Move /)
+    .map(handle => handle.props.accessibilityLabel.match(/^Move (\w+)/)[1]);
+const act = async (label, actionName) =>
+  fireEvent(await labelled(label), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+
+/** Taps a button, and gives the one file that it adds to `phone.shared` or `phone.saved`. */
+async function fileFrom(name, files = phone.shared) {
+  const before = files.length;
+  await tap(name);
+  await waitFor(() => expect(files).toHaveLength(before + 1), WAIT);
+  await isReady(name);
+  return files.at(-1);
+}
+const generate = async () => readWorkbook((await fileFrom('Generate')).bytes);
+
+/** Three hammers are counted, and the brush is not. */
+async function countHammers() {
+  const app = await startCount();
+  await type('Search', 'mart');
+  await tap('Martillo 16oz');
+  await type('Quantity', '3');
+  await tap('Set to 3');
+  await gone('+10');
+  return app;
+}
+
+async function openExport() {
+  const app = await countHammers();
+  await tapLabel('Export');
+  await sees(/^1 row · /);
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the preview and the file follow the columns and both switches', async () => {
+  await openExport();
+  expect(await labelled('Include items not counted')).not.toBeChecked();
+  expect(await labelled('Add a totals sheet')).not.toBeChecked();
+  for (const label of ['SKU', 'Barcode', 'Include items not counted']) {
+    await tapLabel(label);
+  }
+  await tapLabel('Add a totals sheet');
+  await act('Move Item, column 1', 'moveDown');
+  await act('Total', 'moveUp');
+  const summary = (await sees(/^2 rows · /)).props.children;
+  expect(await labelled('Preview')).toHaveTextContent(
+    'ItemPriceTotalQuantityBrocha1,234.50Martillo 16oz8,990.0026,970.003',
+  );
+
+  const { name, mimeType, bytes } = await fileFrom('Generate');
+  expect(name).toMatch(XLSX_NAME);
+  expect(summary).toContain(name);
+  expect(mimeType).toMatch(/spreadsheetml\.sheet$/);
+  const [table, totals] = await readWorkbook(bytes);
+  expect(table.rows).toEqual([
+    ['Item', 'Price', 'Total', 'Quantity'],
+    ['Brocha', 1234.5, null, null],
+    ['Martillo 16oz', 8990, 26970, 3],
+  ]);
+  expect(totals.rows).toContainEqual(['Value', 26970]);
+});
+
+test('the choice is there after a restart, with the place of a column that is off', async () => {
+  const app = await openExport();
+  const actionsOf = async label =>
+    (await labelled(label)).props.accessibilityActions.map(a => a.label);
+  expect(await actionsOf('Item')).toEqual(['Move down']);
+  expect(await actionsOf('Notes')).toEqual(['Move up']);
+  await act('Notes', 'moveUp');
+  await act('Item', 'moveDown');
+  await tapLabel('Barcode');
+  await tapLabel('Add a totals sheet');
+  const [before] = await generate();
+
+  app.unmount();
+  phone.kill();
+  render(<App />);
+  await tap('Inventories');
+  await tap('Bodega enero');
+  await sees('Close inventory');
+  await tapLabel('Export');
+  await sees(/^1 row · /);
+  expect(columnOrder().join(' ')).toBe(
+    'SKU Item Barcode Price Quantity Notes Total',
+  );
+  const [after, totals] = await generate();
+  expect(after.rows[0]).toEqual(['SKU', 'Item', 'Price', 'Quantity', 'Total']);
+  expect([after, totals.name]).toEqual([before, 'Totals']);
+});
+
+test('a choice that cannot be saved says so, and still makes this file', async () => {
+  await openExport();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await tapLabel('Notes');
+  await sees(/not saved/i);
+  expect((await generate())[0].rows[0]).toContain('Notes');
+});
+
+test('with no column chosen, both buttons are disabled and the screen says why', async () => {
+  await openExport();
+  for (const name of ['Item', 'SKU', 'Barcode', 'Price', 'Quantity', 'Total']) {
+    await tapLabel(name);
+  }
+  await sees('Switch on at least one column.');
+  expect(button('Generate')).toBeDisabled();
+  expect(button('Save to…')).toBeDisabled();
+  await tapLabel('Barcode');
+  expect((await generate())[0].rows).toEqual([['Barcode'], [HAMMER]]);
+});
+
+test('Generate shows that it is working, and a second tap starts nothing', async () => {
+  await openExport();
+  let closeSheet;
+  const open = jest
+    .spyOn(Share, 'open')
+    .mockReturnValue(new Promise(resolve => (closeSheet = resolve)));
+  // All three land before the screen is drawn again.
+  ['Generate', 'Generate', 'Save to…']
+    .map(button)
+    .forEach(pill => fireEvent.press(pill));
+  await isWorking('Generate');
+  expect(button('Save to…')).toBeDisabled();
+  await waitFor(() => expect(open).toHaveBeenCalled(), WAIT);
+  closeSheet({ success: true });
+  await isReady('Generate');
+  expect(open).toHaveBeenCalledTimes(1);
+  expect(phone.scratchFiles()).toHaveLength(1);
+});
+
+test.each(['ios', 'android'])(
+  'on %s, dismissing a sheet is no error, and Save to… keeps the file',
+  async platform => {
+    phone.setPlatform(platform);
+    await openExport();
+    phone.dismissSheets = true;
+    for (const name of ['Generate', 'Save to…']) {
+      await tap(name);
+      await isWorking(name);
+      await isReady(name);
+      expect(screen.queryByText(NOT_WRITTEN)).toBeNull();
+      expect(screen.queryByText('File saved')).toBeNull();
+    }
+
+    phone.dismissSheets = false;
+    const { name, bytes } = await fileFrom('Save to…', phone.saved);
+    await sees('File saved');
+    expect(name).toMatch(XLSX_NAME);
+    expect((await readWorkbook(bytes))[0].rows[1]).toContain(26970);
+    expect(phone.shared).toEqual([]);
+  },
+);
+
+test('a failed write says what to do, leaves no file, and can be tried again', async () => {
+  await openExport();
+  phone.diskFull = true;
+  for (const name of ['Generate', 'Save to…']) {
+    await tap(name);
+    await isWorking(name);
+    await sees(NOT_WRITTEN);
+  }
+  expect([phone.shared, phone.saved, phone.scratchFiles()].flat()).toEqual([]);
+  phone.diskFull = false;
+  await generate();
+  expect(screen.queryByText(NOT_WRITTEN)).toBeNull();
+});
+
+test('the catalogue has no switches, and blank quantities and totals', async () => {
+  await countHammers();
+  await tapLabel('Back');
+  await tap('Catalogue');
+  await tapLabel('Export the catalogue');
+  await sees(/^2 rows · Catalogue /);
+  expect(screen.queryByLabelText('Add a totals sheet')).toBeNull();
+  expect((await generate())[0].rows.slice(1)).toEqual([
+    ['Brocha', 'PIN-1', 'B-1', 1234.5, null, null],
+    ['Martillo 16oz', 'FER-0012', HAMMER, 8990, null, null],
+  ]);
+});
+
+test('Export all data shows its progress, reports a failed write, and shares a zip offline', async () => {
+  await countHammers();
+  await phone.setOnline(false);
+  await tapLabel('Back');
+  await tap('Settings');
+  phone.diskFull = true;
+  await tap('Export all data');
+  await screen.findByRole('progressbar', { name: 'Export all data' }, WAIT);
+  await sees(NOT_WRITTEN);
+
+  phone.diskFull = false;
+  const { name, mimeType, bytes } = await fileFrom('Export all data');
+  expect([name.slice(-4), mimeType]).toEqual(['.zip', 'application/zip']);
+  expect(screen.queryByText(NOT_WRITTEN)).toBeNull();
+  const [catalogue, count] = (await JSZip.loadAsync(bytes)).file(/./);
+  expect(catalogue.name).toMatch(/^Catalogue /);
+  expect(count.name).toMatch(XLSX_NAME);
+  const [table] = await readWorkbook(await count.async('uint8array'));
+  expect(table.rows).toEqual([
+    ['Item', 'SKU', 'Barcode', 'Price', 'Quantity', 'Total', 'Notes'],
+    ['Martillo 16oz', 'FER-0012', HAMMER, 8990, 3, 26970, null],
+  ]);
+});

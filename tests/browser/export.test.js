@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import JSZip from 'jszip';
+import { readWorkbook } from '../support/readWorkbook.js';
+import { openShop } from './support/shop.js';
+import {
+  generate,
+  setQuantity,
+  startCount,
+  stockCatalogue,
+} from './support/steps.js';
+
+async function exporter(context, device) {
+  const user = await (await openShop(context)).newDevice(device);
+  await stockCatalogue(user);
+  await startCount(user);
+  await setQuantity(user, 'Martillo 16oz', '3');
+  await user.tap('Export');
+  await user.sees(/^1 row · /);
+  return user;
+}
+
+const handle = (user, name, place) =>
+  user.role('button', `Move ${name}, column ${place}`);
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Puts a finger on `from`, slides it `dy` pixels down, and lifts it. */
+async function slide({ page }, from, dy) {
+  const { x, y } = await centreOf(from);
+  const session = await page.context().newCDPSession(page);
+  const touch = async (type, ...touchPoints) => {
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await page.waitForTimeout(30);
+  };
+  await touch('touchStart', { x, y });
+  for (let step = 1; step <= 20; step++) {
+    await touch('touchMove', { x, y: y + (dy * step) / 20 });
+  }
+  await touch('touchEnd');
+}
+
+async function downloadFrom(user, button) {
+  const started = user.page.waitForEvent('download');
+  await user.tap(button);
+  const download = await started;
+  const bytes = readFileSync(await download.path());
+  return { name: download.suggestedFilename(), bytes };
+}
+
+test('on a small screen, a finger drags the columns and scrolls to the switches', async context => {
+  const viewport = { width: 320, height: 568 };
+  const user = await exporter(context, { viewport, hasTouch: true });
+  await user.picture('export-small');
+  await slide(user, handle(user, 'Quantity', 5), -190);
+  await handle(user, 'Quantity', 1).waitFor();
+  await slide(user, handle(user, 'Item', 2), 95);
+  await handle(user, 'Item', 4).waitFor();
+
+  const totals = user.role('switch', 'Add a totals sheet');
+  const footer = await user.role('button', 'Generate').boundingBox();
+  await slide(user, user.role('switch', 'Total'), -330);
+  assert.ok((await centreOf(totals)).y < footer.y, 'The list did not scroll');
+  await user.picture('export-small-scrolled');
+  assert.deepEqual((await generate(user))[0], [
+    'Quantity',
+    'SKU',
+    'Barcode',
+    'Item',
+    'Price',
+    'Total',
+  ]);
+});
+
+test('a handle that is pressed and let go leaves the list working', async context => {
+  const user = await exporter(context, { hasTouch: true });
+  await handle(user, 'SKU', 2).tap();
+  await handle(user, 'Price', 4).click();
+  await handle(user, 'Barcode', 3).press('Enter');
+  await slide(user, handle(user, 'Total', 6), -235);
+  await handle(user, 'Total', 1).waitFor();
+  await user.tap('SKU', 'switch');
+  assert.deepEqual((await generate(user))[0], [
+    'Total',
+    'Item',
+    'Barcode',
+    'Price',
+    'Quantity',
+  ]);
+});
+
+test('the arrow keys move a column, and the choice is there after a reload', async context => {
+  const user = await exporter(context, { online: true });
+  await handle(user, 'Item', 1).focus();
+  const keys = ['ArrowUp', 'ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowUp'];
+  for (const [index, place] of [1, 2, 3, 4, 3].entries()) {
+    await user.page.keyboard.press(keys[index]);
+    await handle(user, 'Item', place).waitFor();
+  }
+  await user.tap('SKU', 'switch');
+  await user.tap('Include items not counted', 'switch');
+  await user.sees(/^2 rows · /);
+
+  await user.page.reload();
+  await user.tap('Inventories', 'tab');
+  await user.tapText('Bodega enero');
+  await user.tap('Export');
+  await handle(user, 'SKU', 1).waitFor();
+  await user.sees(/^2 rows · /);
+  await user.picture('export-remembered');
+  const { name, bytes } = await downloadFrom(user, 'Save to…');
+  await user.sees('File saved');
+  await user.picture('export-saved');
+  assert.match(name, /^Bodega enero \d{4}-\d\d-\d\d\.xlsx$/);
+  assert.deepEqual((await readWorkbook(bytes))[0].rows.slice(0, 2), [
+    ['Barcode', 'Item', 'Price', 'Quantity', 'Total'],
+    ['036000291452', 'Brocha 2 pulgadas', 2190, null, null],
+  ]);
+});
+
+test('Export all data downloads the zip with no network', async context => {
+  const user = await exporter(context);
+  await user.tap('Back');
+  await user.tap('Back');
+  await user.tap('Settings', 'tab');
+  const { name, bytes } = await downloadFrom(user, 'Export all data');
+  await user.picture('export-all');
+  assert.match(name, /\.zip$/);
+  const rowCounts = [];
+  for (const file of (await JSZip.loadAsync(bytes)).file(/\.xlsx$/)) {
+    const [{ rows }] = await readWorkbook(await file.async('uint8array'));
+    rowCounts.push(rows.length - 1);
+  }
+  assert.deepEqual(rowCounts, [2, 1]);
+  assert.deepEqual(user.requests, []);
+});
