@@ -41,9 +41,11 @@ function autolinking(command, platform) {
 
 /** The dependencies that have native code for the platform. */
 function nativeDependencies(platform) {
-  const { dependencies } = readJson(path.join(root, 'package.json'));
-  return Object.keys(dependencies).filter(
+  const { devDependencies } = readJson(path.join(root, 'package.json'));
+  return Object.keys(devDependencies).filter(
     name =>
+      // Its `android` folder holds a Jest preset.
+      name !== 'jest-expo' &&
       fs.existsSync(path.join(folderOf(name), 'android')) &&
       (platform === 'android' || name !== ANDROID_ONLY),
   );

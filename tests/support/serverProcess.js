@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-function addressPrintedBy(child) {
+export function addressPrintedBy(child) {
   return new Promise((resolve, reject) => {
     let output = '';
     child.stdout.on('data', text => {

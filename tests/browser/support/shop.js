@@ -9,11 +9,15 @@ import { launchOptions } from './launchOptions.js';
 /** Starts the real server and Chromium for one test. `film` is what the camera sees, on a loop. */
 export async function openShop(
   test,
-  { film = [{ ms: 100 }], cameraAllowed = true } = {},
+  {
+    film = [{ ms: 100 }],
+    cameraAllowed = true,
+    startServer = startServerProcess,
+  } = {},
 ) {
   const folder = mkdtempSync(`${tmpdir()}/stock-count-`);
   writeFilm(`${folder}/film.y4m`, film);
-  const { url, stop } = await startServerProcess({ web: true });
+  const { url, stop } = await startServer({ web: true });
   const browser = await chromium.launch(
     launchOptions(`${folder}/film.y4m`, cameraAllowed),
   );
