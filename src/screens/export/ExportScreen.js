@@ -99,7 +99,8 @@ export default function ExportScreen({ route }) {
         keyExtractor={column => column}
         renderItem={renderColumn}
         onDragEnd={({ data: order }) => choose({ ...preset, order })}
-        activationDistance={8}
+        // Further than a scroll needs to start, or on iOS the drag would take every swipe.
+        activationDistance={20}
         ListFooterComponent={below}
         containerStyle={layout.fill}
         style={layout.fill}
