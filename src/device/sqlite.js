@@ -3,10 +3,12 @@ import { removeIfPresent } from './support/localFiles.js';
 import { openExpoDriver } from './support/openExpoDriver.js';
 
 // FULL syncs the log at every commit, so a saved count survives a flat battery.
+// On iOS only fullfsync gets it past the drive's own cache.
 // Android gives SQLite no folder for temporary files, which large sorts need.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
   PRAGMA temp_store = MEMORY;`;
 
 export const openDriver = fileName => openExpoDriver(fileName, PRAGMAS);

@@ -16,6 +16,7 @@ test('every commit is synced to a write-ahead log', async () => {
     { journal_mode: 'wal' },
   ]);
   expect(await driver.all('PRAGMA synchronous')).toEqual([{ synchronous: 2 }]);
+  expect(await driver.all('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
 });
 
 test('rows written with a reused statement are there after a restart', async () => {
