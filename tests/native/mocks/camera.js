@@ -82,7 +82,7 @@ function Camera({ ref, ...props }) {
   latest.current = props;
 
   useImperativeHandle(ref, () => ({
-    controller,
+    controller: cameraState.present ? controller : undefined,
     convertScannedObjectCoordinatesToViewCoordinates: object => ({
       ...object,
       boundingBox: toViewBox(object.boundingBox),

@@ -2,14 +2,23 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { Platform } from 'react-native';
 import { folders, nativeError, state } from '../state.js';
 
 const WRITES_NOTHING = /^\s*(BEGIN|COMMIT|ROLLBACK|SAVEPOINT|RELEASE|PRAGMA)/i;
 
 const openDatabases = new Set();
 
+// SQLite's own words come last, after Expo's.
 const sqliteError = message =>
-  nativeError('ERR_INTERNAL_SQLITE_ERROR', message);
+  nativeError(
+    'ERR_INTERNAL_SQLITE_ERROR',
+    `Call to function has been rejected.\n→ Caused by: ${message}`,
+  );
+
+// Android binds a whole number as INTEGER. iOS, like better-sqlite3, binds it as REAL.
+const asBound = value =>
+  Platform.OS === 'android' && Number.isInteger(value) ? BigInt(value) : value;
 
 class NativeDatabase {
   constructor(file) {
@@ -65,7 +74,7 @@ class NativeDatabase {
 class NativeStatement {
   async runAsync(database, params) {
     const { prepared } = this;
-    const values = Object.values(params);
+    const values = Object.values(params).map(asBound);
     this.error = null;
     try {
       this.rows = database.use(() => {
