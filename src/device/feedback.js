@@ -7,6 +7,7 @@ import {
 import { useKeepAwake as useExpoKeepAwake } from 'expo-keep-awake';
 import countedSound from '../assets/sounds/counted.wav';
 import failedSound from '../assets/sounds/failed.wav';
+import foundSound from '../assets/sounds/found.wav';
 import unknownSound from '../assets/sounds/unknown.wav';
 import { loadSound } from './sound';
 import { ignoreFailure } from './support/deviceError.js';
@@ -24,6 +25,11 @@ const SIGNALS = {
   failed: {
     play: loadSound(failedSound),
     vibrate: () => notificationAsync(NotificationFeedbackType.Error),
+  },
+  // A mere click: nothing is saved yet, so it must not pass for a count.
+  found: {
+    play: loadSound(foundSound),
+    vibrate: () => impactAsync(ImpactFeedbackStyle.Light),
   },
 };
 

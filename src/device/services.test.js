@@ -16,13 +16,14 @@ import { openSystemSettings } from './systemSettings';
 
 describe('feedback', () => {
   test('each kind has its own sound and vibration, and can repeat', async () => {
-    for (const kind of ['counted', 'counted', 'unknown', 'failed']) {
+    const kinds = ['counted', 'counted', 'found', 'unknown', 'failed'];
+    for (const kind of kinds) {
       signal(kind, { sound: true });
       await Promise.resolve();
     }
     expect(phone.signals).toEqual({
-      sounds: ['counted', 'counted', 'unknown', 'failed'],
-      haptics: ['heavy', 'heavy', 'warning', 'error'],
+      sounds: kinds,
+      haptics: ['heavy', 'heavy', 'light', 'warning', 'error'],
     });
   });
 

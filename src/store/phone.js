@@ -4,6 +4,6 @@ import { signal } from '../device/feedback';
 export { useKeepAwake } from '../device/feedback';
 export { openSystemSettings } from '../device/systemSettings';
 
-/** A beep and a vibration: 'counted', 'unknown' or 'failed'. */
+/** A beep and a vibration: 'counted', 'found', 'unknown' or 'failed'. */
 export const signalScan = kind => (dispatch, getState) =>
   signal(kind, { sound: getState().workspace.settings.sound });

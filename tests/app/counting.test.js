@@ -59,6 +59,19 @@ test('after a quick-create with the torch on, it scans again and torch and butto
   await waitFor(() => expect(phone.camera.isRunning).toBe(false), WAIT);
 });
 
+test('only a scan that was saved sounds like a count', async () => {
+  await startCount();
+  await typeCode(HAMMER);
+  await sees('+10');
+  await tapLabel('Close');
+  await gone('+10');
+  expect(phone.signals.sounds).toEqual(['found']);
+  await switchOnContinuous();
+  await typeCode(HAMMER);
+  await labelled('Units: 1');
+  expect(phone.signals.sounds).toEqual(['found', 'counted']);
+});
+
 test('rows hold still while they are tapped, and a scan brings its line to the top', async () => {
   await startCount();
   await switchOnContinuous();

@@ -59,6 +59,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // Metro turns each sound into an asset id; here its name serves as one.
 jest.mock('../../src/assets/sounds/counted.wav', () => 'counted');
+jest.mock('../../src/assets/sounds/found.wav', () => 'found');
 jest.mock('../../src/assets/sounds/unknown.wav', () => 'unknown');
 jest.mock('../../src/assets/sounds/failed.wav', () => 'failed');
 

@@ -12,7 +12,7 @@ export default function FieldScannerScreen({ navigation, route }) {
   const take = raw =>
     attempt(dispatch => {
       const scanned = { field, code: ITEM_FIELDS[field](raw) };
-      dispatch(signalScan('counted'));
+      dispatch(signalScan('found'));
       navigation.popTo('ItemForm', { scanned }, { merge: true });
     });
 

@@ -30,7 +30,7 @@ export default function useCatalogueScan(go) {
 
   async function follow(code) {
     const items = await dispatch(findItems(code));
-    dispatch(signalScan(items.length ? 'counted' : 'unknown'));
+    dispatch(signalScan(items.length ? 'found' : 'unknown'));
     if (items.length === 0) {
       if (await open(close => <UnknownCodePanel code={code} close={close} />)) {
         go('ItemForm', { barcode: code });

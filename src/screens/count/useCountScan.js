@@ -92,10 +92,10 @@ export default function useCountScan(inventoryId, { onTyped } = {}) {
       const { change, items } = await dispatch(
         scanIntoCount(inventoryId, code),
       );
-      dispatch(
-        signalScan(change || items.length === 1 ? 'counted' : 'unknown'),
-      );
-      if (!change) {
+      if (change) {
+        dispatch(signalScan('counted'));
+      } else {
+        dispatch(signalScan(items.length === 1 ? 'found' : 'unknown'));
         await questions.run(() => settle(code));
       }
     });

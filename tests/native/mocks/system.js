@@ -100,7 +100,7 @@ async function vibrate(kind) {
 }
 
 export const haptics = {
-  ImpactFeedbackStyle: { Heavy: 'heavy' },
+  ImpactFeedbackStyle: { Heavy: 'heavy', Light: 'light' },
   NotificationFeedbackType: { Warning: 'warning', Error: 'error' },
   impactAsync: vibrate,
   notificationAsync: vibrate,
