@@ -9,11 +9,11 @@ import IconButton from './IconButton.js';
 import { MinusIcon, PlusIcon } from './icons.js';
 import Tap from './Tap.js';
 
-/** Outlined at zero and filled above it. A null quantity is not counted, and shows a dash. */
+/** Outlined at zero and filled above it. Null is not counted: a dash would pass for the minus. */
 export default function Stepper({ name, quantity, onAdd, onEdit, locked }) {
   const filled = quantity > 0;
   const tone = filled ? 'onDark' : 'slate';
-  const shown = quantity === null ? '—' : formatQuantity(quantity);
+  const shown = quantity === null ? '?' : formatQuantity(quantity);
   return (
     <View style={[layout.row, styles.stepper, filled && styles.filled]}>
       {!locked && (
