@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/index.js';
+import { createBurstWatch } from '../rules/keyBurst.js';
 import { GUTTER } from '../theme/index.js';
 import Field, { VERBATIM } from './Field.js';
 import IconButton from './IconButton.js';
@@ -11,8 +12,8 @@ import useCodeInput from './useCodeInput.js';
 const PAUSE_MS = 50;
 
 /**
- * Searches as the user types. With `onEnter`, Enter hands over the text as a code and empties the
- * field. The ref has `focus()`, `clear()` and `restore(text)`.
+ * Searches as the user types. With `onEnter`, Enter empties the field and hands over its text and
+ * the part that a scanner typed. The ref has `focus()`, `clear()` and `restore(text)`.
  */
 export default function SearchField({
   ref,
@@ -22,6 +23,7 @@ export default function SearchField({
   onScan,
 }) {
   const timer = useRef(null);
+  const [keys] = useState(createBurstWatch);
   const [searching, setSearching] = useState(initial !== '');
   const [restored, setRestored] = useState({ key: 0, text: initial });
 
@@ -30,7 +32,12 @@ export default function SearchField({
     setSearching(text !== '');
     onSearch(text);
   }
+  function startOver(text) {
+    keys.changed(text, Date.now());
+    search(text);
+  }
   function searchSoon(text) {
+    keys.changed(text, Date.now());
     clearTimeout(timer.current);
     timer.current = setTimeout(() => search(text), PAUSE_MS);
   }
@@ -39,14 +46,15 @@ export default function SearchField({
   const codeInput = useCodeInput({
     onChange: searchSoon,
     onEnter: text => {
-      search('');
-      onEnter(text);
+      const burst = keys.burstIn(text, Date.now());
+      startOver('');
+      onEnter(text, burst);
     },
   });
   const input = codeInput.ref;
   function clear() {
     input.current?.clear();
-    search('');
+    startOver('');
   }
 
   useImperativeHandle(ref, () => ({
@@ -55,7 +63,7 @@ export default function SearchField({
     // A new input is the one way to give an uncontrolled field text on phones and browsers alike.
     restore: text => {
       setRestored(({ key }) => ({ key: key + 1, text }));
-      search(text);
+      startOver(text);
     },
   }));
 

@@ -1,5 +1,4 @@
 import { bestMatches, codeKey } from '../rules/codes.js';
-import { fold, searchWords } from '../rules/text.js';
 import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
 
 const ITEM = 'items.id, name, price, barcode, sku, photoLocalPath';
@@ -30,18 +29,6 @@ export async function findItemsByCode(tx, code) {
     [key, key],
   );
   return bestMatches(code, candidates);
-}
-
-/** Whether text that ended with Enter is a person's search by name, and so not a scanned code. */
-export async function hasItemNamed(tx, text) {
-  if (!/\p{L}/u.test(text) || (await findItemsByCode(tx, text)).length) {
-    return false;
-  }
-  const words = searchWords(text);
-  const matches = await listItems(tx, { query: text, limit: 20 });
-  return matches.some(({ name }) =>
-    words.every(word => fold(name).includes(word)),
-  );
 }
 
 /** The name of another item with this barcode or an equivalent, or null. */

@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { readEnteredCode } from '../db/enteredCode.js';
 import {
   findBarcodeOwner,
   findItemsByCode,
@@ -38,6 +39,9 @@ export function useItem(id) {
 }
 
 export const findItems = code => read(tx => findItemsByCode(tx, code));
+
+export const enteredCode = (text, burst) =>
+  read(tx => readEnteredCode(tx, text, burst));
 
 export const barcodeOwner = (barcode, exceptId) =>
   read(tx => findBarcodeOwner(tx, barcode, exceptId));

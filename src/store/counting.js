@@ -6,7 +6,6 @@ import {
   setCount,
 } from '../db/countWrites.js';
 import { getInventory } from '../db/inventoryReads.js';
-import { hasItemNamed } from '../db/itemReads.js';
 import { createItem, updateItem } from '../db/itemWrites.js';
 import { assertOpen } from '../db/lineEditing.js';
 import { getCountRows } from '../db/lineReads.js';
@@ -57,8 +56,6 @@ export const scanIntoCount = (inventoryId, code) => (dispatch, getState) =>
       return { items };
     }),
   );
-
-export const namesAnItem = text => read(tx => hasItemNamed(tx, text));
 
 export const createAndCount = (inventoryId, values) =>
   write(async tx =>

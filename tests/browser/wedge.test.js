@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openShop } from './support/shop.js';
 import {
@@ -44,4 +45,22 @@ test('a typing scanner loses no code to an open sheet', async context => {
   await scan(HAMMER);
   await user.seesFigure('Units: 46');
   await user.role('button', 'Candado: 2').waitFor();
+});
+
+test('a search and a typing scanner share the field', async context => {
+  const user = await (await openShop(context)).newDevice();
+  const typeByHand = keys => user.page.keyboard.type(keys, { delay: 120 });
+  await stockCatalogue(user);
+  await startCount(user);
+  await switchOnContinuous(user);
+  await user.field('Search').click();
+  await typeByHand('0031\n');
+  await user.tap('One more Brocha 2 pulgadas');
+  assert.equal(await user.field('Search').inputValue(), '0031');
+
+  await user.field('Search').click();
+  await user.page.waitForTimeout(2000);
+  await typeAsScanner(user.page, [HAMMER]);
+  await user.role('button', 'Martillo 16oz: 1').waitFor();
+  await user.seesFigure('Units: 2');
 });
