@@ -4,7 +4,7 @@ import { readMeta, writeMeta } from './meta.js';
 import { MIGRATIONS } from './migrations/index.js';
 
 /** The most that SQLite keeps in memory. Its own 2 MB is less than one index of a large shop. */
-const CACHE_KB = 16_000;
+const CACHE_KB = 32_000;
 
 async function inTransaction(tx, work) {
   try {

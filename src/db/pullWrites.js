@@ -7,17 +7,6 @@ import { addToSyncLog, findLoggedRivals } from './syncLog.js';
 import { saveProgress } from './syncProgress.js';
 import { PUT, getRecords } from './syncTables.js';
 
-const WIDE_CACHE_KB = 32_000;
-
-/** Makes room for the index pages that a long download keeps returning to. Returns the undoing. */
-export async function widenCache(tx) {
-  const [{ cache_size: usual }] = await tx.all(
-    'SELECT * FROM pragma_cache_size',
-  );
-  await tx.exec(`PRAGMA cache_size = -${WIDE_CACHE_KB}`);
-  return later => later.exec(`PRAGMA cache_size = ${usual}`);
-}
-
 /** A file that waits to be uploaded outlives a pull; any other goes when its address does. */
 function withPhoto(pulled, local) {
   if (!local || pulled.deletedAt !== null) {

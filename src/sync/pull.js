@@ -1,4 +1,4 @@
-import { savePulledPage, widenCache } from '../db/pullWrites.js';
+import { savePulledPage } from '../db/pullWrites.js';
 import { readProgress, saveClockOffset } from '../db/syncProgress.js';
 import { savePulledMoney } from './money.js';
 
@@ -59,22 +59,12 @@ async function saveBatch({ db, settings, device, noteChange }, batch) {
 
 /** Fetches and saves pages until none is left. */
 export async function pullChanges(run) {
-  let restoreCache = null;
   let batch;
-  try {
-    do {
-      batch = await fetchBatch(run);
-      if (batch.pages.length > 1) {
-        restoreCache ??= await run.db.read(widenCache);
-      }
-      await saveBatch(run, batch);
-      if (batch.failure) {
-        throw batch.failure;
-      }
-    } while (batch.more);
-  } finally {
-    if (restoreCache) {
-      await run.db.read(restoreCache);
+  do {
+    batch = await fetchBatch(run);
+    await saveBatch(run, batch);
+    if (batch.failure) {
+      throw batch.failure;
     }
-  }
+  } while (batch.more);
 }
