@@ -1,0 +1,22 @@
+import { RECORD_KINDS, travellingPart } from '../../src/rules/syncProtocol.js';
+import { startPhone } from './testPhone.js';
+
+export const OWNER = 'rosa@shop.example';
+
+/** What a new phone gets by signing in as the owner of the server's fixtures. */
+export async function downloadAccount(serverUrl) {
+  const phone = await startPhone(serverUrl);
+  await phone.signIn(OWNER);
+  const account = {
+    money: phone.workspace.settings.get().money,
+    photos: [...phone.device.stored.photos.values()].map(bytes =>
+      bytes.toString('hex'),
+    ),
+  };
+  for (const kind of RECORD_KINDS) {
+    const rows = await phone.rows(kind);
+    account[kind] = rows.map(row => travellingPart(kind, row));
+  }
+  await phone.stop();
+  return account;
+}
