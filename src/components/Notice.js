@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     flexBasis: 150,
     gap: 6,
     paddingVertical: 8,
+    paddingRight: 6,
   },
   icon: { flexShrink: 0 },
   actions: { flexWrap: 'wrap', marginLeft: 'auto', maxWidth: '100%' },

@@ -1,5 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, surfaces } from '../theme/index.js';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { BAR_FONT_SCALE, colors, surfaces } from '../theme/index.js';
 import AppText from './AppText.js';
 
 /**
@@ -7,6 +12,7 @@ import AppText from './AppText.js';
  * those keys to text, or has an `error` that replaces every cell but the first.
  */
 export default function Table({ label, columns, rows }) {
+  const scale = Math.min(useWindowDimensions().fontScale, BAR_FONT_SCALE);
   const cell = ({ key, width, numeric }, text, header) => (
     <AppText
       key={key}
@@ -15,7 +21,7 @@ export default function Table({ label, columns, rows }) {
       numberOfLines={1}
       style={[
         styles.cell,
-        { width, flexGrow: width },
+        { width: width * scale, flexGrow: width },
         numeric && styles.numeric,
         header && styles.bold,
       ]}
