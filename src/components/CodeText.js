@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '../i18n/index.js';
 import { shorten } from '../utils/format.js';
 import AppText from './AppText.js';
@@ -16,6 +17,7 @@ export default function CodeText({ code, ...text }) {
       aria-expanded={whole}
       accessibilityHint={t('item.showWholeCode')}
       onPress={() => setWhole(!whole)}
+      style={styles.code}
     >
       <AppText {...text} tone={whole ? text.tone : 'link'}>
         {whole ? code : short}
@@ -23,3 +25,6 @@ export default function CodeText({ code, ...text }) {
     </Tap>
   );
 }
+
+// Centred by its parent, a code with no spaces would run off both sides.
+const styles = StyleSheet.create({ code: { alignSelf: 'stretch' } });

@@ -4,6 +4,7 @@ import { openShop } from './support/shop.js';
 import {
   generate,
   HAMMER,
+  importFile,
   setQuantity,
   startCount,
   stockCatalogue,
@@ -192,4 +193,18 @@ test('an unknown code is linked to an item, once its old barcode is given up', a
   await user.tap('Replace');
   await user.tap('+1');
   await user.sees('1 product · 1 unit · $8,990.00');
+});
+
+test('a long code is cut short in the quantity sheet, and a tap shows it within the screen', async context => {
+  const code = 'Q1'.repeat(150);
+  const user = await (await openShop(context)).newDevice();
+  await importFile(user, 'a.csv', Buffer.from(`name,barcode\nCaja,${code}`));
+  await user.tap('Done');
+  await startCount(user);
+  await user.tap('Not counted 1', 'radio');
+  await user.tap('Caja: Not counted');
+  await user.tap(`${code.slice(0, 24)}…`);
+  const { x, width } = await user.role('button', code).boundingBox();
+  await user.picture('long-code');
+  assert.ok(x >= 0 && x + width <= user.page.viewportSize().width);
 });

@@ -48,7 +48,6 @@ export default function QuantitySheet({ inventoryId, itemId, onSaved, close }) {
   const money = useMoney();
   const typing = useKeyboardOpen();
   const closing = useTask();
-  // Shown in the sheet: on a phone a toast would be behind it.
   const [failure, setFailure] = useState(null);
 
   async function perform(thunk) {
