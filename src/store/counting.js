@@ -13,7 +13,7 @@ import { keepSnapshots, updateSnapshots } from '../db/priceWrites.js';
 import { undoLastChange } from '../db/undo.js';
 import { ONE } from '../rules/quantity.js';
 import { lineChanged } from './slices.js';
-import { read, write } from './workspace.js';
+import { write } from './workspace.js';
 
 /** A write to one line. Screens patch that row and the totals, and read nothing else again. */
 const changeLine =
