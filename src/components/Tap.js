@@ -12,18 +12,21 @@ export default function Tap({
   onPress,
   ...props
 }) {
-  const mouseDownX = useRef(0);
+  const mouseDown = useRef({ x: 0, y: 0 });
 
   function onMouseDown(event) {
     // A clicked button would take the focus, and a barcode scanner's Enter would press it again.
     event.preventDefault();
-    mouseDownX.current = event.clientX;
+    mouseDown.current = { x: event.clientX, y: event.clientY };
   }
 
-  // A swiped row moves with the mouse, so the browser ends the swipe with a click on its button.
+  // Gestures capture the mouse, so the browser ends a swipe with a click on the button where it began.
   const endsDrag = event =>
     event?.detail > 0 &&
-    Math.abs(event.clientX - mouseDownX.current) > DRAG_DISTANCE;
+    Math.hypot(
+      event.clientX - mouseDown.current.x,
+      event.clientY - mouseDown.current.y,
+    ) > DRAG_DISTANCE;
 
   return (
     <Pressable

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -32,7 +33,7 @@ const columnOrder = () =>
   screen
     .getAllByLabelText(/^Move /)
     .map(handle => handle.props.accessibilityLabel.match(/^Move (\w+)/)[1]);
-const act = async (label, actionName) =>
+const perform = async (label, actionName) =>
   fireEvent(await labelled(label), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
@@ -75,8 +76,8 @@ test('the preview and the file follow the columns and both switches', async () =
     await tapLabel(label);
   }
   await tapLabel('Add a totals sheet');
-  await act('Move Item, column 1', 'moveDown');
-  await act('Total', 'moveUp');
+  await perform('Move Item, column 1', 'moveDown');
+  await perform('Total', 'moveUp');
   const summary = (await sees(/^2 rows · /)).props.children;
   expect(await labelled('Preview')).toHaveTextContent(
     'ItemPriceTotalQuantityBrocha1,234.50Martillo 16oz8,990.0026,970.003',
@@ -95,14 +96,31 @@ test('the preview and the file follow the columns and both switches', async () =
   expect(totals.rows).toContainEqual(['Value', 26970]);
 });
 
+test('the switches work again after a press on a handle that was no drag', async () => {
+  await openExport();
+  const handle = await labelled('Move SKU, column 2');
+  const { onPressOut } = screen.UNSAFE_getAllByProps({
+    label: 'Move SKU, column 2',
+  })[0].props;
+  fireEvent(handle, 'pressIn', { nativeEvent: {} });
+  await tapLabel('Price');
+  expect(await labelled('Price')).toBeChecked();
+
+  // fireEvent skips a held row, but a phone ends the touch on the view where it began.
+  act(onPressOut);
+  await waitFor(() => expect(handle).not.toBeOnTheScreen(), WAIT);
+  await tapLabel('Price');
+  expect(await labelled('Price')).not.toBeChecked();
+});
+
 test('the choice is there after a restart, with the place of a column that is off', async () => {
   const app = await openExport();
   const actionsOf = async label =>
     (await labelled(label)).props.accessibilityActions.map(a => a.label);
   expect(await actionsOf('Item')).toEqual(['Move down']);
   expect(await actionsOf('Notes')).toEqual(['Move up']);
-  await act('Notes', 'moveUp');
-  await act('Item', 'moveDown');
+  await perform('Notes', 'moveUp');
+  await perform('Item', 'moveDown');
   await tapLabel('Barcode');
   await tapLabel('Add a totals sheet');
   const [before] = await generate();

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import JSZip from 'jszip';
 import { readWorkbook } from '../support/readWorkbook.js';
+import { centreOf, slide } from './support/finger.js';
 import { openShop } from './support/shop.js';
 import {
   generate,
@@ -10,6 +11,8 @@ import {
   startCount,
   stockCatalogue,
 } from './support/steps.js';
+
+const ROW = 45;
 
 async function exporter(context, device) {
   const user = await (await openShop(context)).newDevice(device);
@@ -23,26 +26,6 @@ async function exporter(context, device) {
 
 const handle = (user, name, place) =>
   user.role('button', `Move ${name}, column ${place}`);
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Puts a finger on `from`, slides it `dy` pixels down, and lifts it. */
-async function slide({ page }, from, dy) {
-  const { x, y } = await centreOf(from);
-  const session = await page.context().newCDPSession(page);
-  const touch = async (type, ...touchPoints) => {
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await page.waitForTimeout(30);
-  };
-  await touch('touchStart', { x, y });
-  for (let step = 1; step <= 20; step++) {
-    await touch('touchMove', { x, y: y + (dy * step) / 20 });
-  }
-  await touch('touchEnd');
-}
 
 async function downloadFrom(user, button) {
   const started = user.page.waitForEvent('download');
@@ -76,20 +59,55 @@ test('on a small screen, a finger drags the columns and scrolls to the switches'
   ]);
 });
 
+test('a column lands where it is dropped when the screen is scrolled', async context => {
+  const user = await exporter(context, { hasTouch: true });
+  await user.role('switch', 'Total').hover();
+  await user.page.mouse.wheel(0, 2 * ROW);
+  for (const place of [6, 5, 4]) {
+    await slide(user, handle(user, 'Total', place), -ROW);
+  }
+  await slide(user, handle(user, 'Quantity', 6), -ROW);
+  await handle(user, 'Quantity', 5).waitFor();
+  assert.deepEqual((await generate(user))[0], [
+    'Item',
+    'SKU',
+    'Total',
+    'Barcode',
+    'Quantity',
+    'Price',
+  ]);
+});
+
 test('a handle that is pressed and let go leaves the list working', async context => {
   const user = await exporter(context, { hasTouch: true });
-  await handle(user, 'SKU', 2).tap();
-  await handle(user, 'Price', 4).click();
-  await handle(user, 'Barcode', 3).press('Enter');
-  await slide(user, handle(user, 'Total', 6), -235);
-  await handle(user, 'Total', 1).waitFor();
+  const item = handle(user, 'Item', 1);
+  const presses = {
+    'a tap': () => item.tap(),
+    'a click': () => item.click(),
+    Enter: () => item.press('Enter'),
+    'a touch that the system cancels': () =>
+      slide(user, item, 0, 'touchCancel'),
+    'a click after a swipe over the switches': async () => {
+      await user
+        .role('switch', 'SKU')
+        .dragTo(user.role('switch', 'Price'), { steps: 10 });
+      await item.click();
+    },
+  };
+  for (const [name, press] of Object.entries(presses)) {
+    context.diagnostic(name);
+    await press();
+    await slide(user, handle(user, 'Total', 6), -2 * ROW);
+    await slide(user, handle(user, 'Total', 4), 2 * ROW);
+    await handle(user, 'Total', 6).waitFor();
+  }
   await user.tap('SKU', 'switch');
   assert.deepEqual((await generate(user))[0], [
-    'Total',
     'Item',
     'Barcode',
     'Price',
     'Quantity',
+    'Total',
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import { GripVerticalIcon } from '../../components/icons.js';
@@ -6,6 +7,8 @@ import { t } from '../../i18n/index.js';
 import { colors, GUTTER, layout, surfaces } from '../../theme/index.js';
 
 const MOVES = { moveUp: -1, moveDown: 1, ArrowUp: -1, ArrowDown: 1 };
+// On a phone the press also ends when the list's pan takes over, which needs a moment to show.
+const HANDOVER_MS = 150;
 
 /** One column: dragged by its handle, or moved by a screen reader's actions or the arrow keys. */
 export default function ColumnRow({
@@ -15,9 +18,26 @@ export default function ColumnRow({
   chosen,
   dragging,
   onDrag,
+  onLetGo,
   onMove,
   onToggle,
 }) {
+  const [pressed, setPressed] = useState(false);
+  useEffect(() => {
+    if (dragging && !pressed) {
+      const timer = setTimeout(onLetGo, HANDOVER_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [dragging, pressed, onLetGo]);
+
+  function grab(event) {
+    // Enter and the space bar press a button too, and cannot drag it.
+    if (!event.key) {
+      setPressed(true);
+      onDrag();
+    }
+  }
+
   const name = t(`columns.${column}`);
   const move = command => MOVES[command] && onMove(place + MOVES[command]);
   const screenReader = {
@@ -41,7 +61,8 @@ export default function ColumnRow({
         tone="muted"
         size={20}
         label={t('export.move', { name, place: place + 1 })}
-        onPressIn={onDrag}
+        onPressIn={grab}
+        onPressOut={() => setPressed(false)}
         onKeyDown={event => move(event.key)}
         delayPressIn={0}
         style={styles.handle}
@@ -61,7 +82,7 @@ export default function ColumnRow({
 
 const styles = StyleSheet.create({
   // Otherwise a browser takes a finger on the handle for a scroll, and cancels the drag.
-  handle: { touchAction: 'none' },
+  handle: { touchAction: 'none', alignSelf: 'stretch' },
   row: {
     paddingRight: GUTTER,
     backgroundColor: colors.card,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Card from '../../components/Card.js';
 import Footer from '../../components/Footer.js';
@@ -9,17 +8,13 @@ import { showToast } from '../../components/toasts.js';
 import Toggle from '../../components/Toggle.js';
 import useTask from '../../components/useTask.js';
 import { t } from '../../i18n/index.js';
-import {
-  chosenColumns,
-  moveColumn,
-  toggleColumn,
-} from '../../rules/exportPreset.js';
+import { chosenColumns } from '../../rules/exportPreset.js';
 import { exportSpreadsheet } from '../../store/spreadsheets.js';
 import { saveSettings, useSettings } from '../../store/workspace.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
-import ColumnRow from './ColumnRow.js';
+import ColumnList from './ColumnList.js';
 import ExportPreview from './ExportPreview.js';
 
 const SWITCHES = ['includeNotCounted', 'totalsSheet'];
@@ -54,58 +49,30 @@ export default function ExportScreen({ route }) {
       }),
   });
 
-  const renderColumn = ({ item: column, drag, isActive }) => {
-    const place = preset.order.indexOf(column);
-    return (
-      <ColumnRow
-        column={column}
-        place={place}
-        isLast={place === preset.order.length - 1}
-        chosen={columns.includes(column)}
-        dragging={isActive}
-        onDrag={drag}
-        onMove={to => choose(moveColumn(preset, place, to))}
-        onToggle={() => choose(toggleColumn(preset, column))}
-      />
-    );
-  };
-
-  const below = (
-    <View style={styles.below}>
-      <ExportPreview
-        inventoryId={inventoryId}
-        columns={columns}
-        includeNotCounted={preset.includeNotCounted}
-      />
-      {inventoryId !== null && (
-        <Card>
-          {SWITCHES.map(key => (
-            <Toggle
-              key={key}
-              label={t(`export.${key}`)}
-              value={preset[key]}
-              onChange={on => choose({ ...preset, [key]: on })}
-            />
-          ))}
-        </Card>
-      )}
-    </View>
-  );
-
   return (
     <Page title={`${t('export.title')} · ${name}`}>
-      <DraggableFlatList
-        data={preset.order}
-        keyExtractor={column => column}
-        renderItem={renderColumn}
-        onDragEnd={({ data: order }) => choose({ ...preset, order })}
-        // Further than a scroll needs to start, or on iOS the drag would take every swipe.
-        activationDistance={20}
-        ListFooterComponent={below}
-        containerStyle={layout.fill}
-        style={layout.fill}
-        contentContainerStyle={styles.content}
-      />
+      <ScrollView style={layout.fill}>
+        <ColumnList preset={preset} onChange={choose} />
+        <View style={styles.below}>
+          <ExportPreview
+            inventoryId={inventoryId}
+            columns={columns}
+            includeNotCounted={preset.includeNotCounted}
+          />
+          {inventoryId !== null && (
+            <Card>
+              {SWITCHES.map(key => (
+                <Toggle
+                  key={key}
+                  label={t(`export.${key}`)}
+                  value={preset[key]}
+                  onChange={on => choose({ ...preset, [key]: on })}
+                />
+              ))}
+            </Card>
+          )}
+        </View>
+      </ScrollView>
       <Footer error={task.error}>
         <Pill look="outlined" title={t('export.saveTo')} {...deliver('save')} />
         <Pill title={t('export.generate')} {...deliver('share')} />
@@ -115,6 +82,5 @@ export default function ExportScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER },
-  below: { paddingTop: GUTTER, gap: GUTTER },
+  below: { padding: GUTTER, paddingTop: 0, gap: GUTTER },
 });
