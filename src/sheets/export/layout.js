@@ -1,5 +1,13 @@
+import {
+  isomorphicDecode,
+  isomorphicEncode,
+} from '@exodus/bytes/encoding-lite.js';
+
 // SheetJS's free edition writes no fonts, alignment, frozen panes or page setup.
 // They are added here, to the XML that it wrote.
+
+/** A sheet's settings and header row lie within this many bytes of its ends. */
+const EDGE = 4096;
 
 const BOLD_FONT =
   '<font><b/><sz val="12"/><color theme="1"/><name val="Calibri"/><family val="2"/><scheme val="minor"/></font>';
@@ -18,7 +26,20 @@ const ADDED_STYLES = [
   boldStyle('horizontal="right" indent="2"'),
 ];
 
-const edit = (parts, path, change) => parts.set(path, change(parts.get(path)));
+/** Rewrites a part, or one stretch of it, so that megabytes of rows are never turned into text. */
+function edit(parts, path, change, { start = 0, end = Infinity } = {}) {
+  const bytes = parts.get(path);
+  const before = bytes.subarray(0, start);
+  const changed = isomorphicEncode(
+    change(isomorphicDecode(bytes.subarray(start, end))),
+  );
+  const after = bytes.subarray(end);
+  const joined = new Uint8Array(before.length + changed.length + after.length);
+  joined.set(before);
+  joined.set(changed, before.length);
+  joined.set(after, before.length + changed.length);
+  parts.set(path, joined);
+}
 
 /** Returns the numbers of the styles that it adds. */
 function addStyles(parts) {
@@ -38,20 +59,16 @@ function layOutTable(parts, styles, alignsRight) {
   let column = 0;
   const headerStyle = () =>
     alignsRight[column++] ? styles.boldRight : styles.bold;
-  // Only the two ends are searched, since a large sheet has megabytes of rows between them.
-  edit(parts, 'xl/worksheets/sheet1.xml', xml => {
-    const headerEnd = xml.indexOf('</row>');
-    const rowsEnd = xml.lastIndexOf('</sheetData>');
-    const start = xml
-      .slice(0, headerEnd)
+  const path = 'xl/worksheets/sheet1.xml';
+  const changeStart = xml =>
+    xml
       .replace('<dimension', `${FIT_TO_PAGE}$&`)
       .replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_HEADER}</sheetView>`)
-      .replace(/<c r="\w+"/g, tag => `${tag} s="${headerStyle()}"`);
-    const end = xml
-      .slice(rowsEnd)
-      .replace('<ignoredErrors', `${RULED_ONE_PAGE_WIDE}$&`);
-    return start + xml.slice(headerEnd, rowsEnd) + end;
-  });
+      .replace(/<c r="[A-Z]1"/g, tag => `${tag} s="${headerStyle()}"`);
+  const changeEnd = xml =>
+    xml.replace('<ignoredErrors', `${RULED_ONE_PAGE_WIDE}$&`);
+  edit(parts, path, changeStart, { end: EDGE });
+  edit(parts, path, changeEnd, { start: -EDGE });
 }
 
 function layOutTotals(parts, styles) {
@@ -74,7 +91,7 @@ function completeWorkbook(parts) {
 }
 
 /**
- * `parts` maps each path in the file to its XML. `alignsRight` says for each column whether its
+ * `parts` maps each path in the file to its bytes. `alignsRight` says for each column whether its
  * header stands over numbers.
  */
 export function addLayout(parts, { alignsRight, hasTotals }) {

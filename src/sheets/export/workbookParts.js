@@ -5,6 +5,9 @@ import { numberRepeats, sheetName } from './names.js';
 import { holdsAmounts, tableSheet } from './tableSheet.js';
 import { totalsSheet } from './totalsSheet.js';
 
+// CFB also lists the root, and a marker entry of its own.
+const XML_PART = /\.(xml|rels)$/;
+
 function buildWorkbook({ title, rows, columns, money, totalsOf }, t) {
   const workbook = utils.book_new();
   const unique = numberRepeats();
@@ -23,23 +26,18 @@ function buildWorkbook({ title, rows, columns, money, totalsOf }, t) {
   return workbook;
 }
 
-/**
- * The XML that SheetJS writes, by path. It has no option for that, but it fills any zip that has
- * JSZip's methods, so it is lent one. Its own would encode the text in a slow JavaScript loop.
- */
-function writeXml(workbook) {
-  const parts = new Map();
-  const { cfb_new: newZip } = CFB.utils;
-  CFB.utils.cfb_new = () => ({
-    file: (path, xml) => parts.set(path, xml),
-    generate: () => parts,
-  });
-  try {
-    // iPhone previews are reported to show only text that is in the shared string table.
-    return writeXLSX(workbook, { type: 'buffer', bookSST: true });
-  } finally {
-    CFB.utils.cfb_new = newZip;
-  }
+/** The bytes of each part that SheetJS writes, by path. */
+function writeParts(workbook) {
+  // iPhone previews are reported to show only text that is in the shared string table.
+  const file = writeXLSX(workbook, { type: 'buffer', bookSST: true });
+  const { FullPaths, FileIndex } = CFB.read(file, { type: 'buffer' });
+  const [root] = FullPaths;
+  return new Map(
+    FullPaths.map((path, index) => [
+      path.slice(root.length),
+      FileIndex[index].content,
+    ]).filter(([path]) => XML_PART.test(path)),
+  );
 }
 
 /**
@@ -47,14 +45,10 @@ function writeXml(workbook) {
  * totalsOf }`, where `totalsOf` is the inventory for a second sheet, if one is wanted. `t` translates.
  */
 export function workbookParts(content, t) {
-  const parts = writeXml(buildWorkbook(content, t));
+  const parts = writeParts(buildWorkbook(content, t));
   addLayout(parts, {
     alignsRight: content.columns.map(holdsAmounts),
     hasTotals: Boolean(content.totalsOf),
   });
-  const encoder = new TextEncoder();
-  return Array.from(parts, ([path, xml]) => ({
-    path,
-    bytes: encoder.encode(xml),
-  }));
+  return Array.from(parts, ([path, bytes]) => ({ path, bytes }));
 }
