@@ -30,7 +30,7 @@ function buildWorkbook({ title, rows, columns, money, totalsOf }, t) {
 function writeParts(workbook) {
   // iPhone previews are reported to show only text that is in the shared string table.
   const file = writeXLSX(workbook, { type: 'buffer', bookSST: true });
-  const { FullPaths, FileIndex } = CFB.read(file, { type: 'buffer' });
+  const { FullPaths, FileIndex } = CFB.read(file, { type: 'array' });
   const [root] = FullPaths;
   return new Map(
     FullPaths.map((path, index) => [

@@ -40,9 +40,11 @@ async function withSheetXml(change) {
   );
 }
 
-/** The sample workbook, with its directory declaring another size for the sheet. */
-function withDeclaredSize(size) {
-  const bytes = Buffer.from(fixture('number-cells.xlsx'));
+/** The sample workbook, with a sheet large enough to be 201 MB packed, and a false size for it. */
+async function withDeclaredSize(size) {
+  const noise = Array.from({ length: 50000 }, (_, index) => Math.sin(index));
+  const file = await withSheetXml(xml => `${xml}<!--${noise}-->`);
+  const bytes = Buffer.from(await file.read());
   bytes.writeUInt32LE(size, bytes.lastIndexOf(SHEET) - 22);
   return pickedFile('items.xlsx', bytes);
 }
@@ -181,8 +183,8 @@ describe('refusals', () => {
       () => withDeclaredSize(201 * MB),
     ],
     [
-      'a sheet of 3 GB',
-      'fileUnpacksTooLarge',
+      'a small sheet that declares 3 GB',
+      'fileDamaged',
       () => withDeclaredSize(3000 * MB),
     ],
     ['an .xls', 'fileOldExcel', () => sheetJsFile([['Name'], ['x']], 'xls')],

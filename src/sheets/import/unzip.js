@@ -1,58 +1,71 @@
-import { crc32 } from '@exodus/bytes/crc.js';
+import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import { AppError } from '../../rules/AppError.js';
 import { checkUnpackedSize } from './limits.js';
 
 // SheetJS's own unzip checks neither sizes nor checksums, and can loop for ever on a damaged file.
+// JSZip checks checksums, and fflate gives sizes without inflating. Neither does both.
 
-/** JSZip reads sizes and checksums as signed numbers. */
-const unsigned = (number = 0) => (number < 0 ? number + 2 ** 32 : number);
+/** The unpacked size that the zip's directory declares. */
+function declaredSize(bytes) {
+  let size = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
 
-/** Stops at the size that the zip declares, so a false one cannot fill the memory. */
-function inflate(entry) {
-  const { uncompressedSize = 0, crc32: checksum } = entry._data;
-  const bytes = new Uint8Array(uncompressedSize);
+/** Gives the stretch of `room` that it fills. A false size cannot make it fill more. */
+function inflateInto(room, entry) {
   let length = 0;
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
-    const fail = cause => reject(new AppError('fileDamaged', {}, { cause }));
-    stream.on('error', fail);
+    stream.on('error', reject);
     stream.on('data', chunk => {
-      if (length + chunk.length > bytes.length) {
+      if (length + chunk.length > room.length) {
         stream.pause();
-        fail();
+        reject(new AppError('fileDamaged'));
         return;
       }
-      bytes.set(chunk, length);
+      room.set(chunk, length);
       length += chunk.length;
     });
-    stream.on('end', () =>
-      crc32(bytes) === unsigned(checksum) ? resolve(bytes) : fail(),
-    );
+    stream.on('end', () => resolve(room.subarray(0, length)));
     stream.resume();
   });
 }
 
-/** A workbook's XML parts, as a map from path to bytes. Pictures stay packed. */
-export async function unzipWorkbook(bytes) {
-  const zip = await JSZip.loadAsync(bytes).catch(cause => {
-    const code = /encrypted/i.test(cause.message)
-      ? 'fileProtected'
-      : 'fileDamaged';
-    throw new AppError(code, {}, { cause });
-  });
+async function readParts(bytes) {
+  const zip = await JSZip.loadAsync(bytes);
   const entries = zip.filter((_, entry) => !entry.dir);
   if (!entries.some(({ name }) => /^\/?xl[\\/]workbook\d*\.xml$/i.test(name))) {
     throw new AppError('fileKind');
   }
-  // JSZip has no public way to give sizes before inflating.
-  const sizes = entries.map(entry => unsigned(entry._data.uncompressedSize));
-  checkUnpackedSize(sizes.reduce((sum, size) => sum + size, 0));
+  const size = declaredSize(bytes);
+  checkUnpackedSize(size);
+  let room = new Uint8Array(size);
   const parts = new Map();
   for (const entry of entries) {
+    const part = await inflateInto(room, entry);
+    room = room.subarray(part.length);
     if (/\.(xml|rels)$/i.test(entry.name)) {
-      parts.set(entry.name.replaceAll('\\', '/'), await inflate(entry));
+      parts.set(entry.name.replaceAll('\\', '/'), part);
     }
   }
+  // This inflates with no bound, so it waits until the sizes are known to be true.
+  await JSZip.loadAsync(bytes, { checkCRC32: true });
   return parts;
+}
+
+/** A workbook's XML parts, as a map from path to bytes. */
+export function unzipWorkbook(bytes) {
+  return readParts(bytes).catch(cause => {
+    const code = /encrypted/i.test(cause.message)
+      ? 'fileProtected'
+      : 'fileDamaged';
+    throw cause instanceof AppError ? cause : new AppError(code, {}, { cause });
+  });
 }

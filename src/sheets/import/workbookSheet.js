@@ -2,7 +2,7 @@ import {
   isomorphicDecode,
   isomorphicEncode,
 } from '@exodus/bytes/encoding-lite.js';
-import { CFB, parse_zip as parseParts } from 'xlsx';
+import { CFB, read } from 'xlsx';
 import { AppError } from '../../rules/AppError.js';
 import { storable } from '../../rules/text.js';
 import { AUTHOR } from '../author.js';
@@ -16,6 +16,7 @@ const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
 const STRINGS_PART = /sharedStrings\.xml$/i;
 const DAYS_FROM_1900_TO_1904 = 1462;
 const READ_OPTIONS = {
+  type: 'array',
   dense: true,
   cellNF: true,
   cellText: false,
@@ -28,7 +29,8 @@ function parse(parts, options) {
   for (const [path, xml] of parts) {
     CFB.utils.cfb_add(zip, path, isomorphicEncode(xml), { unsafe: true });
   }
-  return parseParts(zip, { ...READ_OPTIONS, ...options });
+  const file = CFB.write(zip, { fileType: 'zip' });
+  return read(file, { ...READ_OPTIONS, ...options });
 }
 
 /** A sheet's filled rows. SheetJS leaves out, without a word, a sheet that it could not read. */
@@ -62,9 +64,9 @@ function pathOf(parts, id) {
   return paths.find(path => SHEET_PART.test(path) && path.endsWith(`/${file}`));
 }
 
-function asDamaged(read) {
+function asDamaged(work) {
   try {
-    return read();
+    return work();
   } catch (cause) {
     throw new AppError('fileDamaged', {}, { cause });
   }
