@@ -3,12 +3,12 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Overlays } from './src/components/Overlays.js';
-import { Toasts } from './src/components/toasts.js';
+import { Overlays } from './src/components/overlays/Overlays.js';
+import { Toasts } from './src/components/feedback/toasts.js';
 import Navigation from './src/navigation/Navigation.js';
 import StartScreen from './src/screens/StartScreen.js';
-import { createAppStore } from './src/store/createAppStore.js';
-import { closeApp, openApp, useIsOpen } from './src/store/workspace.js';
+import { createAppStore } from './src/store/app/createAppStore.js';
+import { closeApp, openApp, useIsOpen } from './src/store/app/workspace.js';
 
 function Content() {
   return useIsOpen() ? (

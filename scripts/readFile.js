@@ -4,7 +4,10 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { errorText } from '../src/i18n/index.js';
 import { AppError } from '../src/rules/AppError.js';
-import { openImport, prepareRows } from '../src/store/importFiles.js';
+import {
+  openImport,
+  prepareRows,
+} from '../src/store/spreadsheets/importFiles.js';
 
 async function readItemsAt(path) {
   const source = await openImport({

@@ -1,13 +1,20 @@
 // Writes a database in today's format, and what it holds, for later releases to open in their tests.
 import { existsSync, writeFileSync } from 'node:fs';
-import { savePick } from '../src/db/codePicks.js';
-import { addToCount, removeLine, setCount } from '../src/db/countWrites.js';
-import { closeInventory, createInventory } from '../src/db/inventoryWrites.js';
-import { deleteItem, updateItem } from '../src/db/itemWrites.js';
+import { savePick } from '../src/db/count/codePicks.js';
+import {
+  addToCount,
+  removeLine,
+  setCount,
+} from '../src/db/count/countWrites.js';
+import {
+  closeInventory,
+  createInventory,
+} from '../src/db/inventories/inventoryWrites.js';
+import { deleteItem, updateItem } from '../src/db/catalogue/itemWrites.js';
 import { MIGRATIONS } from '../src/db/migrations/index.js';
-import { keepSnapshots } from '../src/db/priceWrites.js';
-import { addToSyncLog } from '../src/db/syncLog.js';
-import { undoLastChange } from '../src/db/undo.js';
+import { keepSnapshots } from '../src/db/count/priceWrites.js';
+import { addToSyncLog } from '../src/db/syncing/syncLog.js';
+import { undoLastChange } from '../src/db/count/undo.js';
 import { stockShop } from '../tests/support/shopData.js';
 import { readStoredData, SHARED_CODE } from '../tests/support/storedData.js';
 import { openTestDatabase } from '../tests/support/testDatabase.js';

@@ -4,7 +4,7 @@ import {
   editCount,
   editRecord,
   lineIdOf,
-} from '../src/rules/records.js';
+} from '../src/rules/records/edits.js';
 import { PASSWORD, jpegOf, newEmail } from '../tests/support/testPhone.js';
 import { startTestServer } from '../tests/support/testServer.js';
 import { hashPassword, passwordMatches } from './passwords.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { blankRecord, editRecord } from '../src/rules/records.js';
+import { blankRecord, editRecord } from '../src/rules/records/edits.js';
 import { connect } from '../src/sync/connection.js';
 import { startServerProcess } from '../tests/support/serverProcess.js';
 import { shopItems } from '../tests/support/shopData.js';

@@ -1,5 +1,5 @@
-import { PAGE_ROWS, fitPage } from '../src/rules/syncProtocol.js';
-import { listChanges } from './storage/records.js';
+import { PAGE_ROWS, fitPage } from '../src/rules/records/protocol.js';
+import { listChanges } from './storage/syncedRows.js';
 import { assertIssued } from './storage/syncTimes.js';
 
 const jsonList = bodies => `[${bodies.join()}]`;

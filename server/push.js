@@ -1,13 +1,17 @@
 import { AppError } from '../src/rules/AppError.js';
-import { mergeLine, mergeRecord, mergeSettings } from '../src/rules/merge.js';
+import {
+  mergeLine,
+  mergeRecord,
+  mergeSettings,
+} from '../src/rules/records/merge.js';
 import {
   RECORD_KINDS,
   readPushedRow,
   readPushedSettings,
-} from '../src/rules/syncProtocol.js';
+} from '../src/rules/records/protocol.js';
 import { writeToAccount } from './storage/accounts.js';
-import { settlePhotos } from './storage/photos.js';
-import { keyOf, readRecords, writeRecords } from './storage/records.js';
+import { keepUsedPhotos } from './storage/photos.js';
+import { keyOf, readRecords, writeRecords } from './storage/syncedRows.js';
 import { assertIssued } from './storage/syncTimes.js';
 
 const SETTINGS_KEY = keyOf('settings', 'money');
@@ -104,7 +108,7 @@ export function push(db, accountId, body) {
     return {
       rejected,
       ...events,
-      missingPhotos: await settlePhotos(tx, accountId, photos),
+      missingPhotos: await keepUsedPhotos(tx, accountId, photos),
       seen: changed.size
         ? await writeRecords(tx, accountId, changed)
         : body.seen,

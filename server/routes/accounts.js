@@ -7,7 +7,7 @@ import {
   deleteAccount,
   findAccount,
 } from '../storage/accounts.js';
-import { hasData } from '../storage/records.js';
+import { hasData } from '../storage/syncedRows.js';
 import { endSession, startSession } from '../storage/sessions.js';
 
 const schema = {

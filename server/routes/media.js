@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { AppError } from '../../src/rules/AppError.js';
-import { isPhotoUrl, photoUrlOf } from '../../src/rules/syncProtocol.js';
+import { isPhotoUrl, photoUrlOf } from '../../src/rules/records/protocol.js';
 import { readPhoto, savePhoto } from '../storage/photos.js';
 
 const MAX_MEGABYTES = 5;

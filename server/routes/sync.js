@@ -2,7 +2,7 @@ import {
   PAGE_CHARACTERS,
   PAGE_ROWS,
   RECORD_KINDS,
-} from '../../src/rules/syncProtocol.js';
+} from '../../src/rules/records/protocol.js';
 import { pull } from '../pull.js';
 import { push } from '../push.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { photoIdOf, photoUrlOf } from '../../src/rules/syncProtocol.js';
+import { photoIdOf, photoUrlOf } from '../../src/rules/records/protocol.js';
 import { writeToAccount } from './accounts.js';
 
 /** An upload that no item ever names, because its reply was lost, is kept this long. */
@@ -26,7 +26,7 @@ export async function readPhoto(db, accountId, url) {
 }
 
 /** Deletes the `dropped` photos and keeps the `used` ones. Returns the used ones that are missing. */
-export async function settlePhotos(tx, accountId, { used, dropped }) {
+export async function keepUsedPhotos(tx, accountId, { used, dropped }) {
   if (!used.length && !dropped.length) {
     return [];
   }

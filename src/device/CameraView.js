@@ -7,19 +7,19 @@ import { ignoreFailure } from './support/deviceError.js';
 import { useIsInForeground } from './support/foreground.js';
 
 /** Asks once. Android would allow a second question straight after a refusal. */
-function usePermission(isWanted) {
+function usePermission(isNeeded) {
   const { hasPermission, canRequestPermission, requestPermission } =
     useCameraPermission();
   const [hasAsked, setAsked] = useState(false);
   const mustAsk = canRequestPermission && !hasAsked;
 
   useEffect(() => {
-    if (isWanted && mustAsk) {
+    if (isNeeded && mustAsk) {
       requestPermission()
         .catch(ignoreFailure)
         .then(() => setAsked(true));
     }
-  }, [isWanted, mustAsk, requestPermission]);
+  }, [isNeeded, mustAsk, requestPermission]);
 
   return { hasPermission, isDenied: !hasPermission && !mustAsk };
 }

@@ -5,13 +5,13 @@ import {
   ClipboardListIcon,
   PackageIcon,
   SettingsIcon,
-} from '../components/icons.js';
-import { useOverlayShowing } from '../components/Overlays.js';
+} from '../components/display/icons.js';
+import { useOverlayShowing } from '../components/overlays/Overlays.js';
 import { t } from '../i18n/index.js';
 import CatalogueScreen from '../screens/catalogue/CatalogueScreen.js';
 import InventoriesScreen from '../screens/inventories/InventoriesScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
-import { useSavedState } from '../store/account.js';
+import { useSavedState } from '../store/account/account.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();

@@ -1,12 +1,12 @@
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import AppText from '../components/AppText.js';
-import EmptyState from '../components/EmptyState.js';
-import { DatabaseZapIcon } from '../components/icons.js';
-import Pill from '../components/Pill.js';
-import useTask from '../components/useTask.js';
+import AppText from '../components/display/AppText.js';
+import EmptyState from '../components/feedback/EmptyState.js';
+import { DatabaseZapIcon } from '../components/display/icons.js';
+import Pill from '../components/controls/Pill.js';
+import useTask from '../components/forms/useTask.js';
 import { t } from '../i18n/index.js';
-import { openApp, useOpenFailure } from '../store/workspace.js';
+import { openApp, useOpenFailure } from '../store/app/workspace.js';
 import { colors, layout, surfaces } from '../theme/index.js';
 
 /** Shows while the database opens, and explains why if it cannot. */

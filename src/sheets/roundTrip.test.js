@@ -12,8 +12,8 @@ import { cleanCode } from '../rules/codes.js';
 import { EXPORT_COLUMNS } from '../rules/exportPreset.js';
 import { MAX_PRICE } from '../rules/limits.js';
 import { cleanText } from '../rules/text.js';
-import * as exportFiles from '../store/exportFiles.js';
-import * as importFiles from '../store/importFiles.js';
+import * as exportFiles from '../store/spreadsheets/exportFiles.js';
+import * as importFiles from '../store/spreadsheets/importFiles.js';
 import { writeWorkbook } from './export/writeWorkbook.js';
 
 const withBuffer = { ...exportFiles, ...importFiles };

@@ -1,5 +1,9 @@
-import { readProgress } from '../db/syncProgress.js';
-import { GUEST, openWorkspace, visitWorkspace } from '../db/workspace.js';
+import { readProgress } from '../db/syncing/syncProgress.js';
+import {
+  GUEST,
+  openWorkspace,
+  visitWorkspace,
+} from '../db/storage/workspace.js';
 import { AppError } from '../rules/AppError.js';
 import { CREDENTIAL_FIELDS } from '../rules/credentials.js';
 import { createQueue } from '../rules/queue.js';

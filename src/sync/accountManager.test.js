@@ -8,9 +8,9 @@ import {
   jpegOf,
   newEmail,
 } from '../../tests/support/testPhone.js';
-import { setCount } from '../db/countWrites.js';
-import { createItem, updateItem } from '../db/itemWrites.js';
-import { undoLastChange } from '../db/undo.js';
+import { setCount } from '../db/count/countWrites.js';
+import { createItem, updateItem } from '../db/catalogue/itemWrites.js';
+import { undoLastChange } from '../db/count/undo.js';
 import { connect } from './connection.js';
 
 const world = setUpSync();

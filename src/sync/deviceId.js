@@ -1,4 +1,4 @@
-import { saveDeviceId } from '../db/syncProgress.js';
+import { saveDeviceId } from '../db/syncing/syncProgress.js';
 
 const keyOf = userId => `stock-count.device.${userId}`;
 

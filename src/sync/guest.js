@@ -1,7 +1,11 @@
-import { copyGuestRows, countContents } from '../db/guestCopy.js';
-import { listPhotoFiles } from '../db/photoQueue.js';
-import { editMoney } from '../db/settings.js';
-import { GUEST, eraseWorkspace, visitWorkspace } from '../db/workspace.js';
+import { copyGuestRows, countContents } from '../db/syncing/guestCopy.js';
+import { listPhotoFiles } from '../db/syncing/photoQueue.js';
+import { editMoney } from '../db/storage/settings.js';
+import {
+  GUEST,
+  eraseWorkspace,
+  visitWorkspace,
+} from '../db/storage/workspace.js';
 import { exchangeRows } from './run.js';
 
 /**

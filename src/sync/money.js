@@ -1,4 +1,4 @@
-import { editMoney } from '../db/settings.js';
+import { editMoney } from '../db/storage/settings.js';
 
 // The currency and decimals live in the settings, outside the database, and sync as one record.
 

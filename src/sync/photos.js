@@ -2,9 +2,9 @@ import {
   attachDownload,
   listDownloads,
   listUploads,
-  settleUpload,
-} from '../db/photoQueue.js';
-import { addToSyncLog, rejection } from '../db/syncLog.js';
+  finishUpload,
+} from '../db/syncing/photoQueue.js';
+import { addToSyncLog, rejection } from '../db/syncing/syncLog.js';
 
 /** Rows are exchanged again after this many, so a backlog of photos never holds up a count. */
 const PHOTOS_PER_TURN = 20;
@@ -13,13 +13,13 @@ const REFUSALS = ['photoTooLarge', 'photoNotJpeg', 'requestTooLarge'];
 async function upload({ db, server, device, noteChange }, item) {
   const part = await device.photoFormPart(item.photoLocalPath);
   if (!part) {
-    await db.write(tx => settleUpload(tx, item, { photoLocalPath: null }));
+    await db.write(tx => finishUpload(tx, item, { photoLocalPath: null }));
     noteChange();
     return;
   }
   try {
     const { url } = await server.uploadPhoto(part);
-    await db.write(tx => settleUpload(tx, item, { photoRemoteUrl: url }));
+    await db.write(tx => finishUpload(tx, item, { photoRemoteUrl: url }));
   } catch (error) {
     if (!REFUSALS.includes(error.code)) {
       throw error;

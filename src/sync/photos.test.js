@@ -1,6 +1,6 @@
 import { setUpSync, syncInTurn } from '../../tests/support/syncShop.js';
 import { jpegOf } from '../../tests/support/testPhone.js';
-import { deleteItem, updateItem } from '../db/itemWrites.js';
+import { deleteItem, updateItem } from '../db/catalogue/itemWrites.js';
 
 const world = setUpSync();
 

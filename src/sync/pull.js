@@ -1,5 +1,5 @@
-import { savePulledPage } from '../db/pullWrites.js';
-import { readProgress, saveClockOffset } from '../db/syncProgress.js';
+import { savePulledPage } from '../db/syncing/pullWrites.js';
+import { readProgress, saveClockOffset } from '../db/syncing/syncProgress.js';
 import { savePulledMoney } from './money.js';
 
 // A page's rows land all over the indexes, so committing each page would rewrite most of them each
@@ -43,7 +43,7 @@ async function saveBatch({ db, settings, device, noteChange }, batch) {
       const results = [];
       do {
         results.push(await savePulledPage(tx, unsaved.shift()));
-      } while (unsaved.length && !db.isWanted());
+      } while (unsaved.length && !db.hasWaitingWork());
       return results;
     });
     if (saved.some(result => result.changed)) {

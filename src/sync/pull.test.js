@@ -1,7 +1,7 @@
 import { shopItems, stockShop } from '../../tests/support/shopData.js';
 import { setUpSync } from '../../tests/support/syncShop.js';
 import { createTestDevice } from '../../tests/support/testPhone.js';
-import { PAGE_ROWS } from '../rules/syncProtocol.js';
+import { PAGE_ROWS } from '../rules/records/protocol.js';
 
 const world = setUpSync();
 const FIRST_ITEMS = 3;

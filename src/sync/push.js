@@ -1,14 +1,14 @@
-import { listUnsent, settlePush } from '../db/pushQueue.js';
-import { readProgress } from '../db/syncProgress.js';
+import { listUnsent, savePushAnswer } from '../db/syncing/pushQueue.js';
+import { readProgress } from '../db/syncing/syncProgress.js';
 import {
   RECORD_KINDS,
   fitPage,
-  travellingPart,
-} from '../rules/syncProtocol.js';
+  toSyncedRow,
+} from '../rules/records/protocol.js';
 import { markMoneySent, unsentMoney } from './money.js';
 
 const rowOf = ({ kind, record }) => ({
-  ...travellingPart(kind, record),
+  ...toSyncedRow(kind, record),
   version: record.version,
 });
 
@@ -37,7 +37,7 @@ export async function pushChanges({ db, settings, server, noteChange }) {
       settings: money,
       seen,
     });
-    if (await db.write(tx => settlePush(tx, page, answer))) {
+    if (await db.write(tx => savePushAnswer(tx, page, answer))) {
       noteChange();
     }
     if (money && !answer.rejected.some(row => row.kind === 'settings')) {

@@ -1,16 +1,16 @@
 import { shopItems, stockShop } from '../../tests/support/shopData.js';
 import { setUpSync, syncInTurn } from '../../tests/support/syncShop.js';
 import { createTestDevice, jpegOf } from '../../tests/support/testPhone.js';
-import { dismissRival, removeLine } from '../db/countWrites.js';
-import { getInventory } from '../db/inventoryReads.js';
+import { dismissRival, removeLine } from '../db/count/countWrites.js';
+import { getInventory } from '../db/inventories/inventoryReads.js';
 import {
   closeInventory,
   deleteInventory,
   reopenInventory,
-} from '../db/inventoryWrites.js';
-import { getItem } from '../db/itemReads.js';
-import { createItem, updateItem } from '../db/itemWrites.js';
-import { editMoney } from '../db/settings.js';
+} from '../db/inventories/inventoryWrites.js';
+import { getItem } from '../db/catalogue/itemReads.js';
+import { createItem, updateItem } from '../db/catalogue/itemWrites.js';
+import { editMoney } from '../db/storage/settings.js';
 
 const world = setUpSync();
 const lineOn = async phone => (await phone.rows('countLines'))[0];

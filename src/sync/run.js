@@ -1,5 +1,5 @@
-import { markUnsent, saveProgress } from '../db/syncProgress.js';
-import { PAGE_ROWS, RECORD_KINDS } from '../rules/syncProtocol.js';
+import { markUnsent, saveProgress } from '../db/syncing/syncProgress.js';
+import { PAGE_ROWS, RECORD_KINDS } from '../rules/records/protocol.js';
 import { markMoneyUnsent, proposeMoney } from './money.js';
 import { photoDownloads, photoUploads } from './photos.js';
 import { pullChanges } from './pull.js';

@@ -1,4 +1,4 @@
-import { eraseWorkspace } from '../db/workspace.js';
+import { eraseWorkspace } from '../db/storage/workspace.js';
 import { forgetDeviceId } from './deviceId.js';
 import { copyGuest, eraseGuest } from './guest.js';
 import { forgetLogin, readAccount, saveAccount } from './savedAccount.js';

@@ -9,7 +9,10 @@ import { pathToFileURL } from 'node:url';
 import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { FIRST_EXPORT_PRESET } from '../../src/rules/exportPreset.js';
-import { buildArchive, buildExport } from '../../src/store/exportFiles.js';
+import {
+  buildArchive,
+  buildExport,
+} from '../../src/store/spreadsheets/exportFiles.js';
 import { loadWorkbook, readWorkbook } from '../support/readWorkbook.js';
 import { stockShop } from '../support/shopData.js';
 import { fullItem, readItemsOf } from '../support/spreadsheets.js';

@@ -1,6 +1,6 @@
-import { setCount } from '../../src/db/countWrites.js';
+import { setCount } from '../../src/db/count/countWrites.js';
 import { FIRST_EXPORT_PRESET } from '../../src/rules/exportPreset.js';
-import { buildExport } from '../../src/store/exportFiles.js';
+import { buildExport } from '../../src/store/spreadsheets/exportFiles.js';
 import { readWorkbook } from './readWorkbook.js';
 import { stockShop } from './shopData.js';
 import { openShop } from './testShop.js';

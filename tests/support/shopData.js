@@ -1,11 +1,11 @@
-import { createInventory } from '../../src/db/inventoryWrites.js';
-import { putItems, putLines } from '../../src/db/records.js';
+import { createInventory } from '../../src/db/inventories/inventoryWrites.js';
+import { putItems, putLines } from '../../src/db/storage/tables.js';
 import {
   blankRecord,
   editCount,
   editRecord,
   lineIdOf,
-} from '../../src/rules/records.js';
+} from '../../src/rules/records/edits.js';
 
 const KINDS =
   'Martillo Cañería Brocha Candado Tornillo Jabón Azúcar Café Pañales Bisagra Alicate Cable Ampolleta Pintura Arroz Aceite Galletas Cuaderno Lápiz Detergente'.split(

@@ -1,5 +1,8 @@
 import ExcelJS from 'exceljs';
-import { openImport, prepareRows } from '../../src/store/importFiles.js';
+import {
+  openImport,
+  prepareRows,
+} from '../../src/store/spreadsheets/importFiles.js';
 import { pickedFile } from './testShop.js';
 
 export const csvFile = (text, encoding) =>
@@ -65,8 +68,8 @@ export function loadWithoutBuffer() {
       global.Buffer = Buffer;
     }
     loaded = {
-      ...require('../../src/store/exportFiles.js'),
-      ...require('../../src/store/importFiles.js'),
+      ...require('../../src/store/spreadsheets/exportFiles.js'),
+      ...require('../../src/store/spreadsheets/importFiles.js'),
       xlsx: require('xlsx'),
     };
   });

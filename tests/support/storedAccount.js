@@ -1,4 +1,4 @@
-import { RECORD_KINDS, travellingPart } from '../../src/rules/syncProtocol.js';
+import { RECORD_KINDS, toSyncedRow } from '../../src/rules/records/protocol.js';
 import { startPhone } from './testPhone.js';
 
 export const OWNER = 'rosa@shop.example';
@@ -15,7 +15,7 @@ export async function downloadAccount(serverUrl) {
   };
   for (const kind of RECORD_KINDS) {
     const rows = await phone.rows(kind);
-    account[kind] = rows.map(row => travellingPart(kind, row));
+    account[kind] = rows.map(row => toSyncedRow(kind, row));
   }
   await phone.stop();
   return account;

@@ -1,9 +1,10 @@
-import { findItemsInCount } from '../../src/db/codePicks.js';
-import { listHistory } from '../../src/db/history.js';
-import { listInventories } from '../../src/db/inventoryReads.js';
-import { getItem, listItems } from '../../src/db/itemReads.js';
-import { listCountView } from '../../src/db/lineReads.js';
-import { countPending, listSyncLog } from '../../src/db/syncReads.js';
+import { findItemsInCount } from '../../src/db/count/codePicks.js';
+import { listHistory } from '../../src/db/count/history.js';
+import { listInventories } from '../../src/db/inventories/inventoryReads.js';
+import { getItem, listItems } from '../../src/db/catalogue/itemReads.js';
+import { listCountView } from '../../src/db/count/lineReads.js';
+import { countPending } from '../../src/db/syncing/pushQueue.js';
+import { listSyncLog } from '../../src/db/syncing/syncLog.js';
 
 const ALL = { limit: 1000 };
 export const SHARED_CODE = '036000291452';

@@ -1,4 +1,4 @@
-import { setCount } from '../../src/db/countWrites.js';
+import { setCount } from '../../src/db/count/countWrites.js';
 import { shopItems, stockShop } from './shopData.js';
 import { createTestDevice, newEmail, startPhone } from './testPhone.js';
 import { startTestServer } from './testServer.js';

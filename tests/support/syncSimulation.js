@@ -1,15 +1,22 @@
 import assert from 'node:assert/strict';
-import { removeLine, setCount } from '../../src/db/countWrites.js';
+import { removeLine, setCount } from '../../src/db/count/countWrites.js';
 import {
   closeInventory,
   createInventory,
   reopenInventory,
-} from '../../src/db/inventoryWrites.js';
-import { createItem, deleteItem, updateItem } from '../../src/db/itemWrites.js';
-import { keepSnapshots, updateSnapshots } from '../../src/db/priceWrites.js';
-import { toRecord } from '../../src/db/records.js';
-import { editMoney } from '../../src/db/settings.js';
-import { RECORD_KINDS, travellingPart } from '../../src/rules/syncProtocol.js';
+} from '../../src/db/inventories/inventoryWrites.js';
+import {
+  createItem,
+  deleteItem,
+  updateItem,
+} from '../../src/db/catalogue/itemWrites.js';
+import {
+  keepSnapshots,
+  updateSnapshots,
+} from '../../src/db/count/priceWrites.js';
+import { toRecord } from '../../src/db/storage/tables.js';
+import { editMoney } from '../../src/db/storage/settings.js';
+import { RECORD_KINDS, toSyncedRow } from '../../src/rules/records/protocol.js';
 import { ean13, seededRandom } from './shopData.js';
 import {
   PASSWORD,
@@ -98,7 +105,7 @@ async function visibleState(phone) {
   };
   for (const kind of RECORD_KINDS) {
     state[kind] = (await phone.rows(kind)).map(row => ({
-      ...travellingPart(kind, toRecord(row)),
+      ...toSyncedRow(kind, toRecord(row)),
       photo: phone.device.stored.photos.get(row.photoLocalPath)?.toString(),
     }));
   }

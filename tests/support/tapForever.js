@@ -1,6 +1,6 @@
 // Counts until it is killed, printing the units after each change that is reported as saved.
 import { writeSync } from 'node:fs';
-import { addToCount } from '../../src/db/countWrites.js';
+import { addToCount } from '../../src/db/count/countWrites.js';
 import { openTestDatabase } from './testDatabase.js';
 
 const [path, inventoryId, ...itemIds] = process.argv.slice(2);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { countPending, listSyncLog } from '../../src/db/syncReads.js';
+import { countPending } from '../../src/db/syncing/pushQueue.js';
+import { listSyncLog } from '../../src/db/syncing/syncLog.js';
 import { createAccountManager } from '../../src/sync/accountManager.js';
 import { openNodeDriver } from './nodeDriver.js';
 

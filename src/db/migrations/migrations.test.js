@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { openNodeDriver } from '../../../tests/support/nodeDriver.js';
 import { readStoredData } from '../../../tests/support/storedData.js';
 import { openTestDatabase } from '../../../tests/support/testDatabase.js';
-import { getInventory } from '../inventoryReads.js';
-import { listItems } from '../itemReads.js';
-import { refreshSearchBlocks } from '../searchBlocks.js';
-import { undoLastChange } from '../undo.js';
+import { getInventory } from '../inventories/inventoryReads.js';
+import { listItems } from '../catalogue/itemReads.js';
+import { refreshSearchBlocks } from '../catalogue/searchBlocks.js';
+import { undoLastChange } from '../count/undo.js';
 import { MIGRATIONS } from './index.js';
 
 const folder = mkdtempSync(`${tmpdir()}/stock-count-`);

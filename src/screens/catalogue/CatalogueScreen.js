@@ -1,19 +1,19 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
 import {
   FileDownIcon,
   PackageIcon,
   ShareIcon,
-} from '../../components/icons.js';
-import PagedList from '../../components/PagedList.js';
-import Pill from '../../components/Pill.js';
+} from '../../components/display/icons.js';
+import PagedList from '../../components/lists/PagedList.js';
+import Pill from '../../components/controls/Pill.js';
 import RoundButton, {
   ROUND_BUTTON_SPACE,
-} from '../../components/RoundButton.js';
-import SearchField from '../../components/SearchField.js';
+} from '../../components/controls/RoundButton.js';
+import SearchField from '../../components/forms/SearchField.js';
 import { t } from '../../i18n/index.js';
-import { useCatalogue } from '../../store/catalogue.js';
+import { useCatalogue } from '../../store/catalogue/items.js';
 import { layout } from '../../theme/index.js';
 import ItemRow from '../common/ItemRow.js';
 import NoMatches from '../common/NoMatches.js';

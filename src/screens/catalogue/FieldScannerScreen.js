@@ -1,6 +1,6 @@
 import { t } from '../../i18n/index.js';
 import { ITEM_FIELDS } from '../../rules/fields.js';
-import { signalScan } from '../../store/phone.js';
+import { signalScan } from '../../store/app/phone.js';
 import Scanner from '../scanner/Scanner.js';
 import useAttempt from '../common/useAttempt.js';
 

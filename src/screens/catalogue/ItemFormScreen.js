@@ -1,15 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { VERBATIM } from '../../components/Field.js';
-import Footer from '../../components/Footer.js';
-import FormField from '../../components/FormField.js';
-import IconButton from '../../components/IconButton.js';
-import { ScanBarcodeIcon, TrashIcon } from '../../components/icons.js';
-import Pill from '../../components/Pill.js';
-import PriceField from '../../components/PriceField.js';
-import ScrollBody from '../../components/ScrollBody.js';
-import useConfirm from '../../components/useConfirm.js';
-import useFieldsForm from '../../components/useFieldsForm.js';
+import { VERBATIM } from '../../components/forms/Field.js';
+import Footer from '../../components/page/Footer.js';
+import FormField from '../../components/forms/FormField.js';
+import IconButton from '../../components/controls/IconButton.js';
+import { ScanBarcodeIcon, TrashIcon } from '../../components/display/icons.js';
+import Pill from '../../components/controls/Pill.js';
+import PriceField from '../../components/forms/PriceField.js';
+import ScrollBody from '../../components/page/ScrollBody.js';
+import useConfirm from '../../components/overlays/useConfirm.js';
+import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import { t } from '../../i18n/index.js';
 import { ITEM_FIELDS } from '../../rules/fields.js';
 import {
@@ -17,9 +17,9 @@ import {
   removeItem,
   saveItem,
   useItem,
-} from '../../store/catalogue.js';
-import { usePhotoDraft } from '../../store/photos.js';
-import { useMoney } from '../../store/workspace.js';
+} from '../../store/catalogue/items.js';
+import { usePhotoDraft } from '../../store/catalogue/photos.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { priceToText } from '../../utils/format.js';
 import AbsentPage from '../common/AbsentPage.js';
 import Page from '../common/Page.js';

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { CameraIcon, ImagesIcon, TrashIcon } from '../../components/icons.js';
-import Message from '../../components/Message.js';
-import Photo from '../../components/Photo.js';
-import TextButton from '../../components/TextButton.js';
-import useTask from '../../components/useTask.js';
+import {
+  CameraIcon,
+  ImagesIcon,
+  TrashIcon,
+} from '../../components/display/icons.js';
+import Message from '../../components/feedback/Message.js';
+import Photo from '../../components/display/Photo.js';
+import TextButton from '../../components/controls/TextButton.js';
+import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
-import { usePhotoUri } from '../../store/photos.js';
+import { usePhotoUri } from '../../store/catalogue/photos.js';
 import { layout } from '../../theme/index.js';
 
 /** `photo` is a `usePhotoDraft`; `item` has the photo that is stored now, if any. */

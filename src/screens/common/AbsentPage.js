@@ -1,6 +1,6 @@
-import EmptyState from '../../components/EmptyState.js';
-import { TrashIcon } from '../../components/icons.js';
-import Waiting from '../../components/Waiting.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import { TrashIcon } from '../../components/display/icons.js';
+import Waiting from '../../components/feedback/Waiting.js';
 import Page from './Page.js';
 
 /** Stands in for a screen whose record is loading, unreadable, or deleted (`data` is null). */

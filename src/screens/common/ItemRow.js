@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import ItemCard from '../../components/ItemCard.js';
-import { usePhotoUri } from '../../store/photos.js';
-import { useMoney } from '../../store/workspace.js';
+import ItemCard from '../../components/lists/ItemCard.js';
+import { usePhotoUri } from '../../store/catalogue/photos.js';
+import { useMoney } from '../../store/app/workspace.js';
 
 function ItemRow({ item, onChoose }) {
   const photoUri = usePhotoUri(item.photoLocalPath);

@@ -1,4 +1,4 @@
-import EmptyState from '../../components/EmptyState.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
 import { t } from '../../i18n/index.js';
 
 export default function NoMatches() {

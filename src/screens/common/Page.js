@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import BrandBand from '../../components/BrandBand.js';
-import StrayKeys from '../../components/StrayKeys.js';
-import TitleBand from '../../components/TitleBand.js';
-import { useKeyboardSpace } from '../../components/useKeyboardOpen.js';
-import useTightSpace from '../../components/useTightSpace.js';
+import BrandBand from '../../components/page/BrandBand.js';
+import StrayKeys from '../../components/scanning/StrayKeys.js';
+import TitleBand from '../../components/page/TitleBand.js';
+import { useKeyboardSpace } from '../../components/page/useKeyboardOpen.js';
+import useTightSpace from '../../components/page/useTightSpace.js';
 import { t } from '../../i18n/index.js';
-import { useSavedState } from '../../store/account.js';
+import { useSavedState } from '../../store/account/account.js';
 import { colors } from '../../theme/index.js';
 
 function SavedStateBand() {

@@ -1,5 +1,5 @@
-import AppText from '../../components/AppText.js';
-import Panel from '../../components/Panel.js';
+import AppText from '../../components/display/AppText.js';
+import Panel from '../../components/overlays/Panel.js';
 import { t } from '../../i18n/index.js';
 import ItemRow from './ItemRow.js';
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { showFailure, withdrawUndo } from '../../components/toasts.js';
-import { signalScan } from '../../store/phone.js';
+import { showFailure, withdrawUndo } from '../../components/feedback/toasts.js';
+import { signalScan } from '../../store/app/phone.js';
 
 /**
  * Dispatches a thunk. If it fails, the user sees, hears and feels that, and the promise resolves

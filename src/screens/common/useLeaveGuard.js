@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import useConfirm from '../../components/useConfirm.js';
+import useConfirm from '../../components/overlays/useConfirm.js';
 import { t } from '../../i18n/index.js';
 
 /** Asks before unsaved changes are left behind. Returns a function that lifts the guard. */

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { enteredCode } from '../../store/catalogue.js';
+import { enteredCode } from '../../store/catalogue/items.js';
 import useAttempt from './useAttempt.js';
 
 /** The `ref` and `onEnter` of a SearchField that takes scans from a Bluetooth or USB scanner. */

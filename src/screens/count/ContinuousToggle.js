@@ -1,5 +1,5 @@
-import Toggle from '../../components/Toggle.js';
-import { saveSettings, useSettings } from '../../store/workspace.js';
+import Toggle from '../../components/controls/Toggle.js';
+import { saveSettings, useSettings } from '../../store/app/workspace.js';
 import useAttempt from '../common/useAttempt.js';
 
 export default function ContinuousToggle(props) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import { LockIcon, TagIcon } from '../../components/icons.js';
-import Notice from '../../components/Notice.js';
-import RadioRow from '../../components/RadioRow.js';
+import AppText from '../../components/display/AppText.js';
+import { LockIcon, TagIcon } from '../../components/display/icons.js';
+import Notice from '../../components/feedback/Notice.js';
+import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
-import { keepPrices, updatePrices } from '../../store/counting.js';
+import { keepPrices, updatePrices } from '../../store/count/counting.js';
 import { colors, GUTTER, layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
 import { formatNumber } from '../../utils/format.js';

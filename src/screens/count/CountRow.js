@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Details from '../../components/Details.js';
+import AppText from '../../components/display/AppText.js';
+import Details from '../../components/display/Details.js';
 import {
   PencilIcon,
   TrashIcon,
   TriangleAlertIcon,
-} from '../../components/icons.js';
-import Notice from '../../components/Notice.js';
-import Stepper from '../../components/Stepper.js';
-import SwipeRow from '../../components/SwipeRow.js';
-import Tap from '../../components/Tap.js';
+} from '../../components/display/icons.js';
+import Notice from '../../components/feedback/Notice.js';
+import Stepper from '../../components/count/Stepper.js';
+import SwipeRow from '../../components/lists/SwipeRow.js';
+import Tap from '../../components/controls/Tap.js';
 import { t } from '../../i18n/index.js';
 import { colors, layout, NAME_LINES, surfaces } from '../../theme/index.js';
 import { nameOf } from '../../utils/describe.js';

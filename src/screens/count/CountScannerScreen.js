@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import FeedbackCard from '../../components/FeedbackCard.js';
-import TotalsHeader from '../../components/TotalsHeader.js';
+import FeedbackCard from '../../components/feedback/FeedbackCard.js';
+import TotalsHeader from '../../components/count/TotalsHeader.js';
 import { t } from '../../i18n/index.js';
-import { useLastChange } from '../../store/countLists.js';
-import { useInventory } from '../../store/inventories.js';
-import { useMoney } from '../../store/workspace.js';
+import { useLastChange } from '../../store/count/countLists.js';
+import { useInventory } from '../../store/inventories/inventories.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { describeChange, nameOf } from '../../utils/describe.js';
 import Scanner from '../scanner/Scanner.js';
 import AbsentPage from '../common/AbsentPage.js';

@@ -1,26 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState.js';
-import Footer from '../../components/Footer.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import Footer from '../../components/page/Footer.js';
 import {
   MenuIcon,
   ScanBarcodeIcon,
   ShareIcon,
   UndoIcon,
-} from '../../components/icons.js';
-import PagedList from '../../components/PagedList.js';
-import Pill from '../../components/Pill.js';
-import SearchField from '../../components/SearchField.js';
-import { withdrawUndo } from '../../components/toasts.js';
-import TotalsHeader from '../../components/TotalsHeader.js';
-import useKeyboardOpen from '../../components/useKeyboardOpen.js';
-import useTightSpace from '../../components/useTightSpace.js';
+} from '../../components/display/icons.js';
+import PagedList from '../../components/lists/PagedList.js';
+import Pill from '../../components/controls/Pill.js';
+import SearchField from '../../components/forms/SearchField.js';
+import { withdrawUndo } from '../../components/feedback/toasts.js';
+import TotalsHeader from '../../components/count/TotalsHeader.js';
+import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
+import useTightSpace from '../../components/page/useTightSpace.js';
 import { t } from '../../i18n/index.js';
-import { useCountList, useLastChange } from '../../store/countLists.js';
-import { useInventory } from '../../store/inventories.js';
-import { useKeepAwake } from '../../store/phone.js';
-import { useMoney } from '../../store/workspace.js';
+import { useCountList, useLastChange } from '../../store/count/countLists.js';
+import { useInventory } from '../../store/inventories/inventories.js';
+import { useKeepAwake } from '../../store/app/phone.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { layout } from '../../theme/index.js';
 import AbsentPage from '../common/AbsentPage.js';
 import NoMatches from '../common/NoMatches.js';

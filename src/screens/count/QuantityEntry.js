@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Field from '../../components/Field.js';
-import Pill from '../../components/Pill.js';
-import PillRow from '../../components/PillRow.js';
-import Tap from '../../components/Tap.js';
-import useAnnouncement from '../../components/useAnnouncement.js';
+import AppText from '../../components/display/AppText.js';
+import Field from '../../components/forms/Field.js';
+import Pill from '../../components/controls/Pill.js';
+import PillRow from '../../components/controls/PillRow.js';
+import Tap from '../../components/controls/Tap.js';
+import useAnnouncement from '../../components/feedback/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { parseQuantity } from '../../rules/quantity.js';
 import { colors, layout } from '../../theme/index.js';

@@ -1,30 +1,30 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import AppText from '../../components/AppText.js';
-import CodeText from '../../components/CodeText.js';
-import { TrashIcon } from '../../components/icons.js';
-import Message from '../../components/Message.js';
-import Notice from '../../components/Notice.js';
-import Panel from '../../components/Panel.js';
-import Pill from '../../components/Pill.js';
-import PillRow from '../../components/PillRow.js';
-import TextButton from '../../components/TextButton.js';
-import { withdrawUndo } from '../../components/toasts.js';
-import useAnnouncement from '../../components/useAnnouncement.js';
-import useKeyboardOpen from '../../components/useKeyboardOpen.js';
-import useTask from '../../components/useTask.js';
-import Waiting from '../../components/Waiting.js';
+import AppText from '../../components/display/AppText.js';
+import CodeText from '../../components/display/CodeText.js';
+import { TrashIcon } from '../../components/display/icons.js';
+import Message from '../../components/feedback/Message.js';
+import Notice from '../../components/feedback/Notice.js';
+import Panel from '../../components/overlays/Panel.js';
+import Pill from '../../components/controls/Pill.js';
+import PillRow from '../../components/controls/PillRow.js';
+import TextButton from '../../components/controls/TextButton.js';
+import { withdrawUndo } from '../../components/feedback/toasts.js';
+import useAnnouncement from '../../components/feedback/useAnnouncement.js';
+import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
+import useTask from '../../components/forms/useTask.js';
+import Waiting from '../../components/feedback/Waiting.js';
 import { errorText, t } from '../../i18n/index.js';
 import { ONE } from '../../rules/quantity.js';
 import {
   addQuantity,
   removeFromCount,
   setQuantity,
-} from '../../store/counting.js';
-import { useCountRow } from '../../store/countLists.js';
-import { signalScan } from '../../store/phone.js';
-import { useMoney } from '../../store/workspace.js';
+} from '../../store/count/counting.js';
+import { useCountRow } from '../../store/count/countLists.js';
+import { signalScan } from '../../store/app/phone.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { layout } from '../../theme/index.js';
 import {
   describePrice,

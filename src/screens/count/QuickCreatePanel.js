@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { VERBATIM } from '../../components/Field.js';
-import FormField from '../../components/FormField.js';
-import Message from '../../components/Message.js';
-import Panel from '../../components/Panel.js';
-import Pill from '../../components/Pill.js';
-import PriceField from '../../components/PriceField.js';
-import useFieldsForm from '../../components/useFieldsForm.js';
+import { VERBATIM } from '../../components/forms/Field.js';
+import FormField from '../../components/forms/FormField.js';
+import Message from '../../components/feedback/Message.js';
+import Panel from '../../components/overlays/Panel.js';
+import Pill from '../../components/controls/Pill.js';
+import PriceField from '../../components/forms/PriceField.js';
+import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import { t } from '../../i18n/index.js';
 import { ITEM_FIELDS } from '../../rules/fields.js';
-import { createAndCount } from '../../store/counting.js';
-import { useMoney } from '../../store/workspace.js';
+import { createAndCount } from '../../store/count/counting.js';
+import { useMoney } from '../../store/app/workspace.js';
 import LinkItemPanel from './LinkItemPanel.js';
 
 const { name, price, barcode } = ITEM_FIELDS;

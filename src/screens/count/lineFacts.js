@@ -1,11 +1,11 @@
-import { FlagIcon, TagIcon } from '../../components/icons.js';
+import { FlagIcon, TagIcon } from '../../components/display/icons.js';
 import { t } from '../../i18n/index.js';
 import { lineTotal } from '../../rules/money.js';
 import {
   dismissOtherCount,
   keepPrices,
   updatePrices,
-} from '../../store/counting.js';
+} from '../../store/count/counting.js';
 import { formatMoney, formatQuantity } from '../../utils/format.js';
 
 // What a row of the count and its quantity sheet both say.

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useOverlay } from '../../components/Overlays.js';
-import ScanCatcher from '../../components/ScanCatcher.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import ScanCatcher from '../../components/scanning/ScanCatcher.js';
 import { t } from '../../i18n/index.js';
 import { cleanCode } from '../../rules/codes.js';
 import { createQueue } from '../../rules/queue.js';
-import { pickItem, scanIntoCount } from '../../store/counting.js';
-import { signalScan } from '../../store/phone.js';
+import { pickItem, scanIntoCount } from '../../store/count/counting.js';
+import { signalScan } from '../../store/app/phone.js';
 import PickItemPanel from '../common/PickItemPanel.js';
 import useAttempt from '../common/useAttempt.js';
 import QuantitySheet from './QuantitySheet.js';

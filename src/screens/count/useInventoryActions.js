@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { HistoryIcon, PencilIcon, TrashIcon } from '../../components/icons.js';
-import MenuRow from '../../components/MenuRow.js';
-import { useOverlay } from '../../components/Overlays.js';
-import Panel from '../../components/Panel.js';
-import useConfirm from '../../components/useConfirm.js';
+import {
+  HistoryIcon,
+  PencilIcon,
+  TrashIcon,
+} from '../../components/display/icons.js';
+import MenuRow from '../../components/controls/MenuRow.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import Panel from '../../components/overlays/Panel.js';
+import useConfirm from '../../components/overlays/useConfirm.js';
 import { t } from '../../i18n/index.js';
 import {
   closeInventory,
   deleteInventory,
   reopenInventory,
-} from '../../store/inventories.js';
+} from '../../store/inventories/inventories.js';
 import { counting } from '../../utils/describe.js';
 import InventoryFormPanel from '../inventories/InventoryFormPanel.js';
 import useAttempt from '../common/useAttempt.js';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import useConfirm from '../../components/useConfirm.js';
+import useConfirm from '../../components/overlays/useConfirm.js';
 import { t } from '../../i18n/index.js';
-import { reopenInventory } from '../../store/inventories.js';
+import { reopenInventory } from '../../store/inventories/inventories.js';
 import useAttempt from '../common/useAttempt.js';
 
 /** Says that the inventory is closed. Resolves to true if the user then reopened it. */

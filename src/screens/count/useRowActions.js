@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useOverlay } from '../../components/Overlays.js';
-import { showToast } from '../../components/toasts.js';
-import { announce } from '../../components/useAnnouncement.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import { showToast } from '../../components/feedback/toasts.js';
+import { announce } from '../../components/feedback/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
-import { addQuantity, removeFromCount } from '../../store/counting.js';
+import { addQuantity, removeFromCount } from '../../store/count/counting.js';
 import { describeQuantity, nameOf } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
 import QuantitySheet from './QuantitySheet.js';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { showToast } from '../../components/toasts.js';
+import { showToast } from '../../components/feedback/toasts.js';
 import { t } from '../../i18n/index.js';
-import { undo } from '../../store/counting.js';
+import { undo } from '../../store/count/counting.js';
 import { describeUndone, nameOf } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
 

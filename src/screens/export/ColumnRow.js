@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../../components/IconButton.js';
-import { GripVerticalIcon } from '../../components/icons.js';
-import Toggle from '../../components/Toggle.js';
+import IconButton from '../../components/controls/IconButton.js';
+import { GripVerticalIcon } from '../../components/display/icons.js';
+import Toggle from '../../components/controls/Toggle.js';
 import { t } from '../../i18n/index.js';
 import { colors, GUTTER, layout, surfaces } from '../../theme/index.js';
 

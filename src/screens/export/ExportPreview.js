@@ -1,9 +1,9 @@
-import AppText from '../../components/AppText.js';
-import Table from '../../components/Table.js';
-import Waiting from '../../components/Waiting.js';
+import AppText from '../../components/display/AppText.js';
+import Table from '../../components/display/Table.js';
+import Waiting from '../../components/feedback/Waiting.js';
 import { t } from '../../i18n/index.js';
-import { useExportPreview } from '../../store/spreadsheets.js';
-import { useMoney } from '../../store/workspace.js';
+import { useExportPreview } from '../../store/spreadsheets/exporting.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { counting } from '../../utils/describe.js';
 import { formatAmount, formatQuantity } from '../../utils/format.js';
 

@@ -1,9 +1,9 @@
-import AppText from '../../components/AppText.js';
-import Table from '../../components/Table.js';
-import Waiting from '../../components/Waiting.js';
+import AppText from '../../components/display/AppText.js';
+import Table from '../../components/display/Table.js';
+import Waiting from '../../components/feedback/Waiting.js';
 import { errorText, t } from '../../i18n/index.js';
-import { useImportPreview } from '../../store/spreadsheets.js';
-import { useMoney } from '../../store/workspace.js';
+import { useImportPreview } from '../../store/spreadsheets/importing.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { formatMoney } from '../../utils/format.js';
 
 const WIDTHS = { name: 160, price: 106, barcode: 130, sku: 92, notes: 160 };

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import Fact from '../../components/Fact.js';
-import Footer from '../../components/Footer.js';
-import PagedList from '../../components/PagedList.js';
-import Pill from '../../components/Pill.js';
+import AppText from '../../components/display/AppText.js';
+import Card from '../../components/display/Card.js';
+import Fact from '../../components/display/Fact.js';
+import Footer from '../../components/page/Footer.js';
+import PagedList from '../../components/lists/PagedList.js';
+import Pill from '../../components/controls/Pill.js';
 import { errorText, t } from '../../i18n/index.js';
 import { GUTTER, layout, surfaces } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';

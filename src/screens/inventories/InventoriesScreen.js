@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState.js';
-import { ClipboardListIcon } from '../../components/icons.js';
-import InventoryCard from '../../components/InventoryCard.js';
-import { useOverlay } from '../../components/Overlays.js';
-import PagedList from '../../components/PagedList.js';
-import Pill from '../../components/Pill.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import { ClipboardListIcon } from '../../components/display/icons.js';
+import InventoryCard from '../../components/lists/InventoryCard.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import PagedList from '../../components/lists/PagedList.js';
+import Pill from '../../components/controls/Pill.js';
 import RoundButton, {
   ROUND_BUTTON_SPACE,
-} from '../../components/RoundButton.js';
+} from '../../components/controls/RoundButton.js';
 import { t } from '../../i18n/index.js';
-import { useInventories } from '../../store/inventories.js';
-import { useMoney } from '../../store/workspace.js';
+import { useInventories } from '../../store/inventories/inventories.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import InventoryFormPanel from './InventoryFormPanel.js';

@@ -1,12 +1,15 @@
 import { useDispatch } from 'react-redux';
-import FormField from '../../components/FormField.js';
-import Message from '../../components/Message.js';
-import Panel from '../../components/Panel.js';
-import Pill from '../../components/Pill.js';
-import useFieldsForm from '../../components/useFieldsForm.js';
+import FormField from '../../components/forms/FormField.js';
+import Message from '../../components/feedback/Message.js';
+import Panel from '../../components/overlays/Panel.js';
+import Pill from '../../components/controls/Pill.js';
+import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import { t } from '../../i18n/index.js';
 import { INVENTORY_FIELDS } from '../../rules/fields.js';
-import { addInventory, editInventory } from '../../store/inventories.js';
+import {
+  addInventory,
+  editInventory,
+} from '../../store/inventories/inventories.js';
 
 /** Renames `inventory`, or with none makes a new one and closes with its id. */
 export default function InventoryFormPanel({ inventory, close }) {

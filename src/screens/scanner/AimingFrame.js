@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
+import AppText from '../../components/display/AppText.js';
 import { t } from '../../i18n/index.js';
-import { AIM } from '../../rules/scanGate.js';
+import { AIM } from '../../rules/scanning/cameraGate.js';
 import { colors } from '../../theme/index.js';
 
 const percent = fraction => `${fraction * 100}%`;

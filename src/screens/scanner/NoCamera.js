@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import EmptyState from '../../components/EmptyState.js';
-import { CameraOffIcon } from '../../components/icons.js';
-import Pill from '../../components/Pill.js';
+import AppText from '../../components/display/AppText.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import { CameraOffIcon } from '../../components/display/icons.js';
+import Pill from '../../components/controls/Pill.js';
 import { t } from '../../i18n/index.js';
-import { openSystemSettings } from '../../store/phone.js';
+import { openSystemSettings } from '../../store/app/phone.js';
 import { colors, layout } from '../../theme/index.js';
 
 /** Explains a camera that is 'denied' or 'unavailable'. */

@@ -2,13 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardIcon, ZapIcon, ZapOffIcon } from '../../components/icons.js';
-import { useOverlayShowing } from '../../components/Overlays.js';
-import TextButton from '../../components/TextButton.js';
-import useKeyboardOpen from '../../components/useKeyboardOpen.js';
+import {
+  KeyboardIcon,
+  ZapIcon,
+  ZapOffIcon,
+} from '../../components/display/icons.js';
+import { useOverlayShowing } from '../../components/overlays/Overlays.js';
+import TextButton from '../../components/controls/TextButton.js';
+import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
 import CameraView from '../../device/CameraView';
 import { t } from '../../i18n/index.js';
-import { createScanGate } from '../../rules/scanGate.js';
+import { createScanGate } from '../../rules/scanning/cameraGate.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import AimingFrame from './AimingFrame.js';

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import Field, { VERBATIM } from '../../components/Field.js';
-import IconButton from '../../components/IconButton.js';
-import { CheckIcon } from '../../components/icons.js';
-import useCodeInput from '../../components/useCodeInput.js';
+import Field, { VERBATIM } from '../../components/forms/Field.js';
+import IconButton from '../../components/controls/IconButton.js';
+import { CheckIcon } from '../../components/display/icons.js';
+import useCodeInput from '../../components/scanning/useCodeInput.js';
 import { t } from '../../i18n/index.js';
 
 export default function TypedCodeField({ onCode, autoFocus }) {

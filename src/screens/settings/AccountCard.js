@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import Fact from '../../components/Fact.js';
-import MenuRow from '../../components/MenuRow.js';
-import Message from '../../components/Message.js';
-import { useOverlay } from '../../components/Overlays.js';
-import Pill from '../../components/Pill.js';
-import PillRow from '../../components/PillRow.js';
-import { showToast } from '../../components/toasts.js';
+import AppText from '../../components/display/AppText.js';
+import Card from '../../components/display/Card.js';
+import Fact from '../../components/display/Fact.js';
+import MenuRow from '../../components/controls/MenuRow.js';
+import Message from '../../components/feedback/Message.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import Pill from '../../components/controls/Pill.js';
+import PillRow from '../../components/controls/PillRow.js';
+import { showToast } from '../../components/feedback/toasts.js';
 import { errorText, t } from '../../i18n/index.js';
 import {
   signOut,
   syncNow,
   useAccount,
   usePendingChanges,
-} from '../../store/account.js';
+} from '../../store/account/account.js';
 import { formatDateTime, formatNumber } from '../../utils/format.js';
 import useAttempt from '../common/useAttempt.js';
 import DeleteAccountPanel from './DeleteAccountPanel.js';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import AppText from '../../components/AppText.js';
-import Field from '../../components/Field.js';
-import Message from '../../components/Message.js';
-import Panel from '../../components/Panel.js';
-import Pill from '../../components/Pill.js';
-import useTask from '../../components/useTask.js';
+import AppText from '../../components/display/AppText.js';
+import Field from '../../components/forms/Field.js';
+import Message from '../../components/feedback/Message.js';
+import Panel from '../../components/overlays/Panel.js';
+import Pill from '../../components/controls/Pill.js';
+import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
 import { AppError } from '../../rules/AppError.js';
-import { deleteAccount } from '../../store/account.js';
+import { deleteAccount } from '../../store/account/account.js';
 
 function explainOffline(error) {
   throw error.code === 'serverUnreachable'

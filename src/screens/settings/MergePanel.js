@@ -1,6 +1,6 @@
-import AppText from '../../components/AppText.js';
-import Panel from '../../components/Panel.js';
-import Pill from '../../components/Pill.js';
+import AppText from '../../components/display/AppText.js';
+import Panel from '../../components/overlays/Panel.js';
+import Pill from '../../components/controls/Pill.js';
 import { t } from '../../i18n/index.js';
 import { counting } from '../../utils/describe.js';
 

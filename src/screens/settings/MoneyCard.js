@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import Field from '../../components/Field.js';
-import RadioRow from '../../components/RadioRow.js';
+import AppText from '../../components/display/AppText.js';
+import Card from '../../components/display/Card.js';
+import Field from '../../components/forms/Field.js';
+import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
 import { readCurrencyCode } from '../../rules/fields.js';
 import { DECIMAL_CHOICES } from '../../rules/money.js';
-import { saveMoney, useMoney } from '../../store/workspace.js';
+import { saveMoney, useMoney } from '../../store/app/workspace.js';
 import { formatMoney } from '../../utils/format.js';
 import { tryReading } from '../../utils/formSchema.js';
 import useAttempt from '../common/useAttempt.js';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
-import AppText from '../../components/AppText.js';
-import { VERBATIM } from '../../components/Field.js';
-import FormField from '../../components/FormField.js';
-import IconButton from '../../components/IconButton.js';
+import AppText from '../../components/display/AppText.js';
+import { VERBATIM } from '../../components/forms/Field.js';
+import FormField from '../../components/forms/FormField.js';
+import IconButton from '../../components/controls/IconButton.js';
 import {
   EyeIcon,
   EyeOffIcon,
@@ -13,15 +13,19 @@ import {
   MailIcon,
   ScanBarcodeIcon,
   ServerIcon,
-} from '../../components/icons.js';
-import Message from '../../components/Message.js';
-import { useOverlay } from '../../components/Overlays.js';
-import Pill from '../../components/Pill.js';
-import TextButton from '../../components/TextButton.js';
-import useFieldsForm from '../../components/useFieldsForm.js';
+} from '../../components/display/icons.js';
+import Message from '../../components/feedback/Message.js';
+import { useOverlay } from '../../components/overlays/Overlays.js';
+import Pill from '../../components/controls/Pill.js';
+import TextButton from '../../components/controls/TextButton.js';
+import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import { t } from '../../i18n/index.js';
 import { CREDENTIAL_FIELDS } from '../../rules/credentials.js';
-import { DEFAULT_SERVER_URL, signIn, useAccount } from '../../store/account.js';
+import {
+  DEFAULT_SERVER_URL,
+  signIn,
+  useAccount,
+} from '../../store/account/account.js';
 import { colors, GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import MergePanel from './MergePanel.js';

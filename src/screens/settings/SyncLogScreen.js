@@ -1,10 +1,10 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import EmptyState from '../../components/EmptyState.js';
-import { CheckIcon } from '../../components/icons.js';
-import LogEntry from '../../components/LogEntry.js';
-import PagedList from '../../components/PagedList.js';
+import EmptyState from '../../components/feedback/EmptyState.js';
+import { CheckIcon } from '../../components/display/icons.js';
+import LogEntry from '../../components/lists/LogEntry.js';
+import PagedList from '../../components/lists/PagedList.js';
 import { errorText, t } from '../../i18n/index.js';
-import { useSyncLog } from '../../store/account.js';
+import { useSyncLog } from '../../store/account/account.js';
 import { GUTTER } from '../../theme/index.js';
 import { formatQuantity } from '../../utils/format.js';
 import Page from '../common/Page.js';

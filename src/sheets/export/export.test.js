@@ -3,21 +3,21 @@ import { countedShop, presetOf } from '../../../tests/support/countedShop.js';
 import { readWorkbook } from '../../../tests/support/readWorkbook.js';
 import { shopItems, stockShop } from '../../../tests/support/shopData.js';
 import { openShop } from '../../../tests/support/testShop.js';
-import { removeLine, setCount } from '../../db/countWrites.js';
-import { getInventory } from '../../db/inventoryReads.js';
+import { removeLine, setCount } from '../../db/count/countWrites.js';
+import { getInventory } from '../../db/inventories/inventoryReads.js';
 import {
   closeInventory,
   createInventory,
   deleteInventory,
-} from '../../db/inventoryWrites.js';
-import { deleteItem, updateItem } from '../../db/itemWrites.js';
+} from '../../db/inventories/inventoryWrites.js';
+import { deleteItem, updateItem } from '../../db/catalogue/itemWrites.js';
 import { setLocale } from '../../i18n/index.js';
 import { EXPORT_COLUMNS } from '../../rules/exportPreset.js';
 import {
   buildArchive,
   buildExport,
   previewExport,
-} from '../../store/exportFiles.js';
+} from '../../store/spreadsheets/exportFiles.js';
 
 afterEach(() => setLocale({ languageTag: 'en', languageCodes: ['en'] }));
 

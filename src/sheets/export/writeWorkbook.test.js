@@ -6,9 +6,9 @@ import {
 } from '../../../tests/support/readWorkbook.js';
 import { shopItems, stockShop } from '../../../tests/support/shopData.js';
 import { openShop } from '../../../tests/support/testShop.js';
-import { deleteInventory } from '../../db/inventoryWrites.js';
+import { deleteInventory } from '../../db/inventories/inventoryWrites.js';
 import { EXPORT_COLUMNS } from '../../rules/exportPreset.js';
-import { buildExport } from '../../store/exportFiles.js';
+import { buildExport } from '../../store/spreadsheets/exportFiles.js';
 
 describe('the workbook', () => {
   const firstSheet = async file =>

@@ -3,7 +3,10 @@ import {
   readItemsOf,
   xlsxFile,
 } from '../../../tests/support/spreadsheets.js';
-import { openImport, previewImport } from '../../store/importFiles.js';
+import {
+  openImport,
+  previewImport,
+} from '../../store/spreadsheets/importFiles.js';
 
 /** Each cell's stored value or error code, in a workbook with that one field beside the name. */
 async function column(field, cells, decimals = 2) {

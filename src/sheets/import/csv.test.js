@@ -5,7 +5,7 @@ import {
   fullItem,
   readItemsOf,
 } from '../../../tests/support/spreadsheets.js';
-import { openImport } from '../../store/importFiles.js';
+import { openImport } from '../../store/spreadsheets/importFiles.js';
 
 const read = (text, encoding) => readItemsOf(csvFile(text, encoding));
 const CLEAN =

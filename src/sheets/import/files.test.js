@@ -11,7 +11,10 @@ import {
 } from '../../../tests/support/spreadsheets.js';
 import { pickedFile } from '../../../tests/support/testShop.js';
 import { AppError } from '../../rules/AppError.js';
-import { openImport, previewImport } from '../../store/importFiles.js';
+import {
+  openImport,
+  previewImport,
+} from '../../store/spreadsheets/importFiles.js';
 
 const fixture = name =>
   new Uint8Array(readFileSync(`tests/fixtures/import/${name}`));

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n/index.js';
+import { colors, layout, TARGET } from '../../theme/index.js';
+import AppText from '../display/AppText.js';
+import IconButton from '../controls/IconButton.js';
+import { XIcon } from '../display/icons.js';
+import ScrollBody from '../page/ScrollBody.js';
+import useTightSpace from '../page/useTightSpace.js';
+
+/** The inside of a sheet or dialog: a tinted title band over content that scrolls. */
+export default function Panel({ title, onClose, scrolls = true, children }) {
+  const tight = useTightSpace();
+  return (
+    <>
+      <View style={[layout.row, styles.band]}>
+        <AppText
+          kind="title"
+          role="heading"
+          inBar
+          numberOfLines={tight ? 2 : 5}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <IconButton
+          icon={XIcon}
+          label={t('common.close')}
+          onPress={() => onClose()}
+        />
+      </View>
+      {scrolls ? (
+        <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { padding: 4, backgroundColor: colors.band },
+  title: { flex: 1, minWidth: 0, marginLeft: TARGET, textAlign: 'center' },
+  body: { padding: 16 },
+});

@@ -1,0 +1,43 @@
+import { AppError } from '../../rules/AppError.js';
+import {
+  blankRecord,
+  changedFields,
+  editRecord,
+} from '../../rules/records/edits.js';
+import { getRecord, putItems } from '../storage/tables.js';
+
+export async function createItem(tx, values) {
+  const item = editRecord(
+    'items',
+    blankRecord({ id: tx.newId() }),
+    values,
+    tx.clock,
+  );
+  await putItems(tx, [item]);
+  return item.id;
+}
+
+/**
+ * Stamps only the fields that differ, so another device's edits to the others survive.
+ * Returns the item as it was.
+ */
+export async function updateItem(tx, id, values) {
+  const item = await getRecord(tx, 'items', id);
+  if (!item || item.deletedAt) {
+    throw new AppError('itemGone');
+  }
+  const changes = changedFields(item, values);
+  if (changes) {
+    await putItems(tx, [editRecord('items', item, changes, tx.clock)]);
+  }
+  return item;
+}
+
+/** The item leaves the catalogue; the lines that counted it stay. */
+export function deleteItem(tx, id) {
+  return updateItem(tx, id, {
+    deletedAt: tx.clock.now(),
+    photoLocalPath: null,
+    photoRemoteUrl: null,
+  });
+}

@@ -1,0 +1,15 @@
+export default {
+  scanner: {
+    aim: 'Aim at one code',
+    starting: 'Starting the camera…',
+    torch: 'Torch',
+    deniedTitle: 'Camera access is off',
+    deniedText:
+      'Stock Count needs the camera to read barcodes. Allow it in the settings, or type the code below.',
+    openSettings: 'Open settings',
+    browserSteps:
+      'In a browser, tap the icon beside the address, allow the camera and open the scanner again.',
+    unavailableTitle: 'No camera available',
+    unavailableText: 'Type the code below, or use a Bluetooth or USB scanner.',
+  },
+};

@@ -1,0 +1,31 @@
+export default {
+  inventories: {
+    emptyTitle: 'No inventories yet',
+    emptyText: 'Start one for each warehouse, branch or date that you count.',
+    new: 'New inventory',
+    nameExample: 'Back room, January',
+    location: 'Location (optional)',
+    start: 'Start counting',
+    status: 'Status',
+    open: 'Open',
+    closed: 'Closed',
+    lines: 'Lines',
+    date: 'Date',
+    progress: '{{counted}} of {{all}} items counted',
+    rename: 'Rename',
+    delete: 'Delete inventory',
+    deleteTitle: 'Delete this inventory?',
+    deleteText:
+      '“{{name}}” and all its counts will be deleted. This cannot be undone.',
+  },
+  count: {
+    closeTitle: 'Close this inventory?',
+    closeText: 'It becomes read-only until you reopen it.',
+    keepCounting: 'Keep counting',
+    closeAllCounted: 'Every item is counted.',
+    closeNotCounted_one: '{{number}} item is not counted.',
+    closeNotCounted_other: '{{number}} items are not counted.',
+    closeUnpriced_one: '{{number}} line has no price.',
+    closeUnpriced_other: '{{number}} lines have no price.',
+  },
+};

@@ -1,0 +1,31 @@
+export default {
+  inventories: {
+    emptyTitle: 'Aún no hay inventarios',
+    emptyText: 'Crea uno por cada bodega, sucursal o fecha que cuentes.',
+    new: 'Nuevo inventario',
+    nameExample: 'Bodega enero',
+    location: 'Ubicación (opcional)',
+    start: 'Empezar a contar',
+    status: 'Estado',
+    open: 'Abierto',
+    closed: 'Cerrado',
+    lines: 'Líneas',
+    date: 'Fecha',
+    progress: '{{counted}} de {{all}} artículos contados',
+    rename: 'Cambiar el nombre',
+    delete: 'Eliminar inventario',
+    deleteTitle: '¿Eliminar este inventario?',
+    deleteText:
+      'Se eliminará «{{name}}» con todo su conteo. No se puede deshacer.',
+  },
+  count: {
+    closeTitle: '¿Cerrar este inventario?',
+    closeText: 'Quedará de solo lectura hasta que lo reabras.',
+    keepCounting: 'Seguir contando',
+    closeAllCounted: 'Todos los artículos están contados.',
+    closeNotCounted_one: 'Queda {{number}} artículo sin contar.',
+    closeNotCounted_other: 'Quedan {{number}} artículos sin contar.',
+    closeUnpriced_one: '{{number}} línea no tiene precio.',
+    closeUnpriced_other: '{{number}} líneas no tienen precio.',
+  },
+};
