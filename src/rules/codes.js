@@ -1,4 +1,5 @@
 import { AppError } from './AppError.js';
+import { gtinOfDigits, gtinOfIsbn10, gtinOfLabel, isGtin14 } from './gtin.js';
 import { MAX_LENGTH } from './limits.js';
 import { storable } from './text.js';
 
@@ -6,6 +7,10 @@ const SYMBOLOGY_PREFIX = /^\][A-Za-z][0-9A-Za-z]/;
 const GROUP_SEPARATOR = '\x1d';
 const CODE_39_LETTERS = /^[A-Za-z0-9 $%+./-]+$/;
 const GTIN_DIGITS = /^\d{7,14}$/;
+const STARTS_LIKE_RETAIL = /^(?:[\d(]|http)/i;
+const PRINTED_NUMBER = /^\d[\d -]{7,24}[\dX]$/i;
+// An ISSN, an ISBN or, in North America, a UPC-A; then the issue or the price.
+const WITH_ADD_ON = /^(97[7-9]\d{10}|0?\d{12})(\d{2}|\d{5})$/;
 
 /** A code as it is stored: exactly as read, less trailing newlines. Null when blank. */
 export function cleanCode(raw, max = MAX_LENGTH.barcode) {
@@ -20,59 +25,65 @@ export function cleanCode(raw, max = MAX_LENGTH.barcode) {
   return code.trim() ? code : null;
 }
 
-function hasValidCheckDigit(gtin14) {
-  let sum = 0;
-  for (let i = 0; i < 14; i++) {
-    sum += (gtin14.charCodeAt(i) - 48) * (i % 2 ? 1 : 3);
-  }
-  return sum % 10 === 0;
+const keyOfDigits = digits =>
+  gtinOfDigits(digits) ?? gtinOfIsbn10(digits) ?? keyWithAddOn(digits);
+
+function keyWithAddOn(digits) {
+  const [, main, addOn] = WITH_ADD_ON.exec(digits) ?? [];
+  const gtin = main && gtinOfDigits(main);
+  return gtin ? `${gtin}+${addOn}` : null;
 }
 
-/** UPC-E leaves out a run of zeros; its seventh digit says where. */
-function expandUpcE(code) {
-  const place = Number(code[6]);
-  if (place <= 2) {
-    return `${code.slice(0, 3)}${place}0000${code.slice(3, 6)}${code[7]}`;
+/** Digits in groups. Short ones with hyphens are left alone: `1234-5670` is a shop's own code. */
+function keyOfPrintedNumber(text) {
+  if (!PRINTED_NUMBER.test(text)) {
+    return null;
   }
-  if (place <= 4) {
-    return `${code.slice(0, place + 1)}00000${code.slice(place + 1, 6)}${code[7]}`;
-  }
-  return `${code.slice(0, 6)}0000${code.slice(6)}`;
+  const digits = text.replace(/[ -]/g, '').toUpperCase();
+  return /^\d{12,14}$/.test(digits) || /^(?:\d *){8}$/.test(text)
+    ? keyOfDigits(digits)
+    : (gtinOfIsbn10(digits) ?? keyWithAddOn(digits));
 }
 
-function asGtin14(digits) {
-  const short = digits.padStart(8, '0');
-  if (short.length === 8 && short[0] <= '1') {
-    const expanded = `00${expandUpcE(short)}`;
-    if (hasValidCheckDigit(expanded)) {
-      return expanded;
-    }
-  }
-  const padded = digits.padStart(14, '0');
-  return digits.length >= 8 && hasValidCheckDigit(padded) ? padded : null;
-}
+const gtinAfterSeparator = code =>
+  code.trim().split(GROUP_SEPARATOR).slice(1).map(gtinOfLabel).find(Boolean);
+
+/** A code without what scanners put around and inside it. */
+export const bareCode = code =>
+  code.trim().replace(SYMBOLOGY_PREFIX, '').replaceAll(GROUP_SEPARATOR, '');
 
 /**
- * Equivalent codes share a key: one GTIN at any length, with or without a symbology prefix, GS
- * characters or padding, and in either case where Code 39 could carry it. Keys are stored, so a
- * change here needs a migration.
+ * Equivalent codes share a key. Whatever spells a GTIN has its 14 digits as the key, followed by
+ * `+` and the add-on if there is one. Other codes lose their case where Code 39 could carry them.
+ * Keys are stored, and ids are derived from them, so a change here needs a migration.
  */
 export function codeKey(code) {
   if (!code) {
     return null;
   }
   if (GTIN_DIGITS.test(code)) {
-    return asGtin14(code) ?? code;
+    return keyOfDigits(code) ?? code;
   }
-  const bare = code
-    .trim()
-    .replace(SYMBOLOGY_PREFIX, '')
-    .replaceAll(GROUP_SEPARATOR, '');
+  const bare = bareCode(code);
   if (GTIN_DIGITS.test(bare)) {
     return codeKey(bare);
   }
-  return CODE_39_LETTERS.test(bare) ? bare.toUpperCase() : bare || code;
+  const retailKey = STARTS_LIKE_RETAIL.test(bare)
+    ? (gtinOfLabel(bare) ??
+      gtinAfterSeparator(code) ??
+      keyOfPrintedNumber(bare))
+    : null;
+  return (
+    retailKey ??
+    (CODE_39_LETTERS.test(bare) ? bare.toUpperCase() : bare || code)
+  );
 }
+
+/** Whether a code spells a GTIN with a valid check digit, in any way that `codeKey` knows. */
+export const isGtin = code => isGtin14(codeKey(code) ?? '');
+
+/** A GTIN-14 that starts with 1 to 8 is on a case of several units. */
+export const isCaseCode = code => isGtin(code) && /^[1-8]/.test(codeKey(code));
 
 /** The items that a code means: by exact barcode, exact SKU, then their equivalents. */
 export function bestMatches(code, items) {

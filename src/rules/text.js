@@ -2,10 +2,12 @@ const NOT_ASCII = /[\u0080-\uffff]/;
 const SURROGATE = /[\ud800-\udfff]/;
 const LONE_SURROGATE = /\p{Surrogate}/gu;
 
-/** Lower case without accents: the form in which text is searched and sorted. */
+/** Lower case, with straight quotes and no accents: the form in which text is searched and sorted. */
 export function fold(text) {
   return NOT_ASCII.test(text)
     ? text
+        .replace(/[‘’‚‛′´ʼ]/g, "'")
+        .replace(/[“”„‟″]/g, '"')
         .normalize('NFKD')
         .replace(/\p{M}/gu, '')
         .replace(/⁄/g, '/')
