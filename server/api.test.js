@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   blankRecord,
   editCount,
   editRecord,
   lineIdOf,
 } from '../src/rules/records/edits.js';
+import { apiCalls, credentials } from '../tests/support/apiCalls.js';
 import { PASSWORD, jpegOf, newEmail } from '../tests/support/testPhone.js';
 import { startTestServer } from '../tests/support/testServer.js';
 import { hashPassword, passwordMatches } from './passwords.js';
@@ -16,34 +19,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function call(route, { token, body, headers, url = server.url } = {}) {
-  const [method, path] = route.split(' ');
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(url + path, {
-    method,
-    body: isJson ? JSON.stringify(body) : body,
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(isJson && { 'content-type': 'application/json' }),
-      ...headers,
-    },
-  });
-  const answer = await response.json().catch(() => ({}));
-  return { status: response.status, ...answer };
-}
-
-const credentials = (email = newEmail()) => ({
-  body: { email, password: PASSWORD },
-});
-const signUp = email => call('POST /auth/signup', credentials(email));
-const push = ({ token }, body) => call('POST /sync/push', { token, body });
-const pull = ({ token }, since = 0) =>
-  call(`GET /sync/pull?since=${since}`, { token });
-function upload({ token }, bytes) {
-  const body = new FormData();
-  body.append('file', new Blob([bytes]), 'photo.jpg');
-  return call('POST /media', { token, body });
-}
+const { call, signUp, push, pull, upload } = apiCalls(() => server);
 
 const clock = { deviceId: 'a1', now: Date.now };
 const item = (values, id = randomUUID()) =>
@@ -191,6 +167,33 @@ test('media must be a JPEG of at most 5 MB', async () => {
   expect(
     (await call('GET /media/nonsense', { token: user.token })).status,
   ).toBe(404);
+});
+
+test('a photo whose one byte too many arrives alone is refused', async () => {
+  const { token, userId } = await signUp();
+  const reading = new Promise(resolve => (server.interfere = resolve));
+  async function* form() {
+    yield Buffer.from(
+      '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n',
+    );
+    await reading;
+    yield jpegOf('x'.repeat(5 * 2 ** 20 - 3));
+    for (let turn = 0; turn < 10; turn++) {
+      await nextTurn();
+    }
+    yield Buffer.from('x\r\n--edge--\r\n');
+  }
+  const { statusCode } = await server.app.inject({
+    method: 'POST',
+    url: '/media',
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+    payload: Readable.from(form()),
+  });
+  expect(statusCode).toBe(413);
+  expect(await server.db('photos').where({ accountId: userId })).toEqual([]);
 });
 
 test('each invalid row is rejected alone, with its reason', async () => {

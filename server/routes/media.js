@@ -6,15 +6,22 @@ import { readPhoto, savePhoto } from '../storage/photos.js';
 const MAX_MEGABYTES = 5;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
+async function readFilePart(request) {
+  const part = await request.file({ throwFileSizeLimit: false });
+  return part?.fieldname === 'file'
+    ? { bytes: await part.toBuffer(), isCut: part.file.truncated }
+    : {};
+}
+
+/** The library's own size error is missed when the limit falls between two chunks. */
 async function readUpload(request) {
-  try {
-    const part = await request.file();
-    return part?.fieldname === 'file' ? await part.toBuffer() : null;
-  } catch (error) {
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE'
-      ? new AppError('photoTooLarge', { max: MAX_MEGABYTES })
-      : new AppError('requestInvalid', { detail: error.message });
+  const { bytes, isCut } = await readFilePart(request).catch(error => {
+    throw new AppError('requestInvalid', { detail: error.message });
+  });
+  if (isCut) {
+    throw new AppError('photoTooLarge', { max: MAX_MEGABYTES });
   }
+  return bytes;
 }
 
 export async function mediaRoutes(app, { db }) {

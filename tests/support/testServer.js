@@ -20,7 +20,7 @@ export async function createPostgresDatabase() {
 }
 
 /**
- * The real server on a free loopback port, in memory. Returns `{ url, db, stop, interfere }`.
+ * The real server on a free loopback port, in memory. Returns `{ url, app, db, stop, interfere }`.
  * Set `interfere` to a function of `(stage, request)` to act while a call is under way: the stage
  * is 'request' or 'reply', and returning 'drop' cuts the connection there.
  */
@@ -31,7 +31,7 @@ export async function startTestServer(settings = {}) {
     passwordCost: CHEAP_PASSWORDS,
     ...settings,
   });
-  const server = { db, interfere: null, stop: () => app.close() };
+  const server = { app, db, interfere: null, stop: () => app.close() };
   const at = stage => async (request, reply) => {
     if ((await server.interfere?.(stage, request)) === 'drop') {
       request.raw.socket.destroy();
