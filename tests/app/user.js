@@ -30,7 +30,7 @@ export const type = async (label, text) =>
   fireEvent.changeText(await labelled(label), text);
 export const gone = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), WAIT);
-export const show = code => phone.camera.show({ value: code, y: 0.43 });
+export const show = code => phone.camera.show(code);
 
 export async function startCount() {
   phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };

@@ -6,7 +6,7 @@
  *   phone.camera.answer           what the user says when asked; timesAsked counts the questions
  *   phone.camera.present          false for a device with no camera; also hasTorch
  *   phone.camera.torch            whether the torch is lit; isRunning, whether the camera is on
- *   phone.camera.show(codes, { ms = 250 })
+ *   phone.camera.show(codes, { ms = 400 })
  *                                 waits for the camera, then holds codes in view at 20 frames a
  *                                 second, on a clock that jumps. A code is a string (centred), or
  *                                 { value, format, x, y } with its centre in fractions of the view
@@ -88,7 +88,7 @@ async function film(codes, ms) {
 }
 
 const camera = Object.assign(cameraState, {
-  async show(codes, { ms = 250 } = {}) {
+  async show(codes, { ms = 400 } = {}) {
     await waitFor(() => {
       if (!camera.isRunning) {
         throw new Error('The camera is not running');

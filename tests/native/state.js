@@ -43,6 +43,8 @@ export function resetState() {
     present: true,
     hasTorch: true,
     torch: false,
+    zoom: 1,
+    maxZoom: 8,
     reader: 'android',
     session: null,
   });
