@@ -27,8 +27,13 @@ export default function createPager() {
   async function readWanted() {
     if (wanted.delete('restart')) {
       wanted.clear();
+      const source = readPage;
       const rows = await fetchRows(null, PAGE);
-      publish({ rows, loading: false, error: null, starts: state.starts + 1 });
+      // The latest query wins: rows for an older one are not worth drawing.
+      if (source === readPage) {
+        const starts = state.starts + 1;
+        publish({ rows, loading: false, error: null, starts });
+      }
     } else if (wanted.delete('reload')) {
       publish({
         rows: await fetchRows(null, Math.max(PAGE, state.rows.length)),
