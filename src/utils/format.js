@@ -37,6 +37,14 @@ export function formatAmount(amount, { decimals }) {
 export const formatNumber = number =>
   formatter(Intl.NumberFormat, { maximumFractionDigits: 3 }).format(number);
 
+/** What the locale writes before decimals, and between thousands. Only `.` and `,` can be confused. */
+export function numberMarks() {
+  return {
+    decimalMark: formatNumber(0.5).includes(',') ? ',' : '.',
+    groupMark: formatNumber(1e6).match(/[.,]/)?.[0] ?? ' ',
+  };
+}
+
 export const formatQuantity = quantity => formatNumber(quantity / ONE);
 
 export const formatDifference = difference =>
@@ -48,7 +56,7 @@ export function priceToText(price, decimals) {
     return '';
   }
   const text = (price / 100).toFixed(decimalsToShow(price, decimals));
-  return formatNumber(0.5).includes(',') ? text.replace('.', ',') : text;
+  return text.replace('.', numberMarks().decimalMark);
 }
 
 const DATE = { day: '2-digit', month: '2-digit', year: 'numeric' };
