@@ -80,13 +80,17 @@ describe('accounts', () => {
     ]);
   });
 
-  test('a currency alone is not data', async () => {
+  test('neither a currency nor a deleted item is data', async () => {
     const email = newEmail();
     const user = await signUp(email);
     const hasData = async () =>
       (await call('POST /auth/signin', credentials(email))).hasData;
     await push(user, {
       settings: { currencyCode: 'CLP', decimals: 0, stamp: item().stamps.name },
+    });
+    await push(user, {
+      items: [item({ deletedAt: 1, notes: '"deletedAt":null' })],
+      countLines: [line({ deletedAt: null })],
     });
     expect(await hasData()).toBe(false);
     await push(user, { items: [item()] });
@@ -121,6 +125,8 @@ describe('accounts', () => {
 
 test.each([
   'POST /auth/signout',
+  'GET /account',
+  'POST /account/password',
   'DELETE /account',
   'POST /sync/push',
   'GET /sync/pull',
@@ -255,5 +261,8 @@ test('malformed and oversized requests are refused', async () => {
 test('a bad setting is named', () => {
   expect(() => readSettings({ PORT: 'eighty' })).toThrow(
     'PORT must be a whole number',
+  );
+  expect(() => readSettings({ SIGN_UP: 'no' })).toThrow(
+    'SIGN_UP must be open or closed',
   );
 });

@@ -3,12 +3,17 @@ import { AppError } from '../src/rules/AppError.js';
 const STATUS_OF = {
   sessionExpired: 401,
   wrongCredentials: 401,
+  wrongPassword: 403,
+  signUpClosed: 403,
   photoNotFound: 404,
   emailTaken: 409,
   serverRestored: 409,
+  accountGone: 410,
   photoTooLarge: 413,
   photoNotJpeg: 415,
   tooManyAttempts: 429,
+  tooManyUploads: 429,
+  serverFull: 507,
 };
 
 /** Every failure is answered as `{ code, params }`, which the app words in its own language. */

@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
 
+const MOST_MEGABYTES = 1_000_000_000;
+
 function wholeNumber(env, name, fallback, max) {
   const text = env[name];
   if (!text) {
@@ -13,6 +15,15 @@ function wholeNumber(env, name, fallback, max) {
   return Number(text);
 }
 
+/** The first choice is the default. */
+function choice(env, name, choices) {
+  const text = env[name] || choices[0];
+  if (!choices.includes(text)) {
+    throw new Error(`${name} must be ${choices.join(' or ')}, not "${text}".`);
+  }
+  return text;
+}
+
 /** The server's settings, from environment variables. docs/server.md describes each. */
 export function readSettings(env) {
   return {
@@ -22,5 +33,8 @@ export function readSettings(env) {
     dataDir: resolve(env.DATA_DIR || 'data'),
     trustProxy: env.TRUST_PROXY || 'loopback',
     signInsPerMinute: wholeNumber(env, 'SIGN_INS_PER_MINUTE', 20, 1_000_000),
+    signUp: choice(env, 'SIGN_UP', ['open', 'closed']),
+    reserveMegabytes: wholeNumber(env, 'RESERVE_MB', 500, MOST_MEGABYTES),
+    postgresMegabytes: wholeNumber(env, 'POSTGRES_MB', null, MOST_MEGABYTES),
   };
 }

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import { AppError } from '../../src/rules/AppError.js';
 import { isPhotoUrl, photoUrlOf } from '../../src/rules/records/protocol.js';
 import { readPhoto, savePhoto } from '../storage/photos.js';
+import { MEGABYTE } from '../storage/reserve.js';
 
 const MAX_MEGABYTES = 5;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -24,9 +25,9 @@ async function readUpload(request) {
   return bytes;
 }
 
-export async function mediaRoutes(app, { db }) {
+export async function mediaRoutes(app, { db, settings }) {
   await app.register(multipart, {
-    limits: { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 0 },
+    limits: { fileSize: MAX_MEGABYTES * MEGABYTE, files: 1, fields: 0 },
   });
 
   app.post('/media', async request => {
@@ -34,7 +35,8 @@ export async function mediaRoutes(app, { db }) {
     if (!bytes?.subarray(0, JPEG_START.length).equals(JPEG_START)) {
       throw new AppError('photoNotJpeg');
     }
-    return { url: await savePhoto(db, request.session.accountId, bytes) };
+    const { accountId } = request.session;
+    return { url: await savePhoto(db, accountId, bytes, settings) };
   });
 
   app.get(photoUrlOf(':id'), async (request, reply) => {

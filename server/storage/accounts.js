@@ -6,30 +6,32 @@ export async function createAccount(db, email, passwordHash) {
     .insert({ id: randomUUID(), email, passwordHash })
     .onConflict('email')
     .ignore()
-    .returning('id');
+    .returning('*');
   if (!account) {
     throw new AppError('emailTaken');
   }
-  return account.id;
+  return account;
 }
 
-export const findAccount = (db, email) =>
-  db('accounts').where({ email }).first();
-
-export async function deleteAccount(db, id) {
-  await db('accounts').where({ id }).delete();
-  // Until a checkpoint, SQLite's file and its log still hold the pages that were zeroed.
-  if (db.client.dialect === 'sqlite3') {
-    await db.raw('PRAGMA wal_checkpoint(TRUNCATE)');
-  }
-}
+/** `match` is an `{ id }` or an `{ email }`. With none, any account will do. */
+export const findAccount = (db, match = {}) =>
+  db('accounts').where(match).whereNull('deletedAt').first();
 
 /** One transaction that holds the account's lock, so its writers take turns across processes. */
 export function writeToAccount(db, id, work) {
   return db.transaction(async tx => {
-    if (!(await tx('accounts').where({ id }).forUpdate().first('id'))) {
-      throw new AppError('sessionExpired');
+    const account = await findAccount(tx, { id }).forUpdate();
+    if (!account) {
+      throw new AppError('accountGone');
     }
-    return work(tx);
+    return work(tx, account);
+  });
+}
+
+/** Signs out every device but that of the session `tokenHash`. */
+export function setPassword(db, { accountId, tokenHash = '' }, passwordHash) {
+  return db.transaction(async tx => {
+    await tx('accounts').where({ id: accountId }).update({ passwordHash });
+    await tx('sessions').where({ accountId }).whereNot({ tokenHash }).delete();
   });
 }

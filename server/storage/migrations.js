@@ -40,6 +40,12 @@ const MIGRATIONS = {
         table.binary('bytes').notNullable();
         table.index(['accountId', 'unusedSince']);
       }),
+  '002-stocktake': async db => {
+    await db.schema
+      .alterTable('accounts', table => table.bigInteger('deletedAt'))
+      .alterTable('sessions', table => table.bigInteger('usedAt'));
+    await db('sessions').update({ usedAt: Date.now() });
+  },
 };
 
 export const migrationSource = {

@@ -18,9 +18,13 @@ const PRAGMAS = `
 /** Any number will do, so long as every server process takes the same lock. */
 const MIGRATION_LOCK = 20270106;
 
+export const sqliteFileIn = dataDir => join(dataDir, 'stock-count.db');
+
+export const isSqlite = db => db.client.dialect === 'sqlite3';
+
 function sqliteFile(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return join(dataDir, 'stock-count.db');
+  return sqliteFileIn(dataDir);
 }
 
 const sqliteConfig = dataDir => ({
@@ -62,4 +66,14 @@ export async function openStore({ databaseUrl, dataDir }) {
     throw error;
   }
   return db;
+}
+
+/** Opens a store for as long as `work` takes. */
+export async function visitStore(place, work) {
+  const db = await openStore(place);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }

@@ -47,8 +47,17 @@ export async function listChanges(db, accountId, since, limit) {
   }));
 }
 
-/** Whether the account ever held an item or an inventory. Its currency alone does not count. */
+/** Whether the account holds an item or an inventory that is not deleted. */
 export async function hasData(db, accountId) {
-  const changes = await listChanges(db, accountId, 0, 2);
-  return changes.some(change => change.kind !== 'settings');
+  const record = await db('records')
+    .where({ accountId })
+    .where(kinds =>
+      kinds
+        .where('key', 'like', keyOf('items', '%'))
+        .orWhere('key', 'like', keyOf('inventories', '%')),
+    )
+    // Quotes are escaped inside JSON strings, so no name or note can match.
+    .where('body', 'like', '%"deletedAt":null%')
+    .first('key');
+  return Boolean(record);
 }

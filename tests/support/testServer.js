@@ -20,18 +20,25 @@ export async function createPostgresDatabase() {
 }
 
 /**
- * The real server on a free loopback port, in memory. Returns `{ url, app, db, stop, interfere }`.
+ * The real server on a free loopback port, in memory. Returns `{ url, app, db, settings, stop }`.
  * Set `interfere` to a function of `(stage, request)` to act while a call is under way: the stage
  * is 'request' or 'reply', and returning 'drop' cuts the connection there.
  */
-export async function startTestServer(settings = {}) {
+export async function startTestServer(overrides = {}) {
   const db = await openStore({ databaseUrl: await createPostgresDatabase() });
-  const app = buildApp(db, {
-    ...readSettings({ SIGN_INS_PER_MINUTE: '1000000' }),
+  const settings = {
+    ...readSettings({ SIGN_INS_PER_MINUTE: '1000000', RESERVE_MB: '0' }),
     passwordCost: CHEAP_PASSWORDS,
-    ...settings,
-  });
-  const server = { app, db, interfere: null, stop: () => app.close() };
+    ...overrides,
+  };
+  const app = buildApp(db, settings);
+  const server = {
+    app,
+    db,
+    settings,
+    interfere: null,
+    stop: () => app.close(),
+  };
   const at = stage => async (request, reply) => {
     if ((await server.interfere?.(stage, request)) === 'drop') {
       request.raw.socket.destroy();
