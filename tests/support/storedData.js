@@ -32,3 +32,38 @@ export async function readStoredData(tx) {
     pending: await countPending(tx),
   };
 }
+
+const pick = (record, fields) =>
+  Object.fromEntries(fields.split(' ').map(field => [field, record[field]]));
+
+const shownRow = row => ({
+  ...pick(row, 'id name itemDeleted quantity unitPriceSnapshot repriced'),
+  otherCounts: row.rivalQuantity === null ? [] : [row.rivalQuantity],
+});
+
+const shownInventory = inventory => ({
+  ...pick(inventory, 'id name location status createdAt closedAt'),
+  ...pick(inventory, 'lines products units notCounted unpriced repriced'),
+  ...pick(inventory, 'value0 value1 value2'),
+  rows: inventory.rows.map(shownRow),
+  history: inventory.history.map(entry =>
+    pick(entry, 'name at kind difference result undone'),
+  ),
+  sharedCodeMeans: inventory.sharedCodeMeans.map(item => item.name),
+});
+
+/**
+ * The part of `readStoredData`'s answer that a user sees, whichever release gave that answer.
+ * Columns that only the code reads are free to change.
+ */
+export const shownPart = stored => ({
+  ...stored,
+  items: stored.items.map(item => ({
+    ...pick(item, 'id name price barcode sku notes'),
+    hasPhoto: item.photoLocalPath !== null,
+  })),
+  inventories: stored.inventories.map(shownInventory),
+  syncLog: stored.syncLog.map(entry =>
+    pick(entry, 'at kind itemName inventoryName lostQuantity keptQuantity'),
+  ),
+});
