@@ -1,7 +1,25 @@
 import ExcelJS from 'exceljs';
+import JSZip from 'jszip';
+import { SaxesParser } from 'saxes';
+
+/** The XML of each part, by path. Throws on a wrong checksum, or a part that is not well-formed. */
+export async function soundParts(bytes) {
+  const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  const parts = {};
+  for (const file of zip.file(/./)) {
+    parts[file.name] = await file.async('string');
+    new SaxesParser({ xmlns: true, fileName: file.name })
+      .write(parts[file.name])
+      .close();
+  }
+  return parts;
+}
 
 /** An .xlsx file as exceljs sees it. SheetJS is no judge, since it accepts its own broken files. */
-export const loadWorkbook = bytes => new ExcelJS.Workbook().xlsx.load(bytes);
+export async function loadWorkbook(bytes) {
+  await soundParts(bytes);
+  return new ExcelJS.Workbook().xlsx.load(bytes);
+}
 
 /** `[{ name, rows }]`, each row an array of plain values with null for a blank. */
 export async function readWorkbook(bytes) {

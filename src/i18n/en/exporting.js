@@ -40,5 +40,7 @@ export default {
   },
   errors: {
     noColumns: 'Choose at least one column.',
+    exportUnsound:
+      'The spreadsheet came out damaged, so no file was made. Your data is safe. Restart the app and try again.',
   },
 };

@@ -40,5 +40,7 @@ export default {
   },
   errors: {
     noColumns: 'Elige al menos una columna.',
+    exportUnsound:
+      'La hoja de cálculo salió dañada, así que no se creó el archivo. Tus datos están a salvo. Reinicia la app e inténtalo de nuevo.',
   },
 };

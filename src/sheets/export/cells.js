@@ -16,6 +16,7 @@ const escapeOf = character =>
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
 
 export const TEXT_FORMAT = '@';
+const DATE_FORMAT = 'yyyy-mm-dd';
 
 export function textCell(text, format) {
   const escaped = MAY_NEED_ESCAPE.test(text)
@@ -30,11 +31,25 @@ export const numberCell = (value, format) => ({ t: 'n', v: value, z: format });
 export const numberFormat = decimals =>
   decimals ? `#,##0.${'0'.repeat(decimals)}` : '#,##0';
 
+/**
+ * Every format that a cell can have, by Excel's number for it. A workbook with no table of its own
+ * gets that of the file that SheetJS last read. It is a new object, since SheetJS may add to it.
+ */
+export const formatTable = () => ({
+  0: 'General',
+  3: numberFormat(0),
+  4: numberFormat(2),
+  49: TEXT_FORMAT,
+  164: numberFormat(1),
+  165: numberFormat(3),
+  166: DATE_FORMAT,
+});
+
 /** How many decimals show a quantity in thousandths. */
 export const quantityDecimals = quantity =>
   [1000, 100, 10, 1].findIndex(step => quantity % step === 0);
 
 export function dateCell(date) {
   const days = Date.parse(localDate(date)) / MS_PER_DAY;
-  return numberCell(days + SERIAL_OF_1970, 'yyyy-mm-dd');
+  return numberCell(days + SERIAL_OF_1970, DATE_FORMAT);
 }

@@ -1,5 +1,6 @@
 import { CFB, utils, writeXLSX } from 'xlsx';
 import { AUTHOR } from '../author.js';
+import { formatTable } from './cells.js';
 import { addLayout } from './layout.js';
 import { numberRepeats, sheetName } from './names.js';
 import { holdsAmounts, tableSheet } from './tableSheet.js';
@@ -19,6 +20,7 @@ function buildWorkbook({ title, rows, columns, money, totalsOf }, t) {
     const totals = totalsSheet(totalsOf, money, t);
     utils.book_append_sheet(workbook, totals, unique(t('sheet.totals')));
   }
+  workbook.SSF = formatTable();
   workbook.Props = { Author: AUTHOR };
   workbook.Workbook = {
     Names: [{ Name: '_xlnm.Print_Titles', Sheet: 0, Ref: `'${name}'!$1:$1` }],
@@ -45,10 +47,12 @@ function writeParts(workbook) {
  * totalsOf }`, where `totalsOf` is the inventory for a second sheet, if one is wanted. `t` translates.
  */
 export function workbookParts(content, t) {
-  const parts = writeParts(buildWorkbook(content, t));
-  addLayout(parts, {
-    alignsRight: content.columns.map(holdsAmounts),
-    hasTotals: Boolean(content.totalsOf),
-  });
+  const workbook = buildWorkbook(content, t);
+  const parts = writeParts(workbook);
+  const [, ...others] = workbook.SheetNames;
+  addLayout(parts, [
+    { alignsRight: content.columns.map(holdsAmounts) },
+    ...others.map(name => ({ labels: workbook.Sheets[name]['!data'].length })),
+  ]);
   return Array.from(parts, ([path, bytes]) => ({ path, bytes }));
 }
