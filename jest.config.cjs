@@ -10,6 +10,7 @@ const untranspiled = [
   'immer',
   'react-redux',
   'uuid',
+  'entities',
   'exceljs/node_modules/uuid',
   '@exodus/bytes',
 ];
