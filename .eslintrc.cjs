@@ -19,6 +19,10 @@ const mayImport = {
   screens: [...drawing, 'store'],
   navigation: [...drawing, 'store', 'screens'],
 };
+const mayImportFromDevice = {
+  screens: ['device/CameraView'],
+  components: ['device/keys'],
+};
 const runsInPlainNode = [...core, 'i18n'];
 
 function importRule(allowed, { exceptions = [], plainNode, via = '..' }) {
@@ -51,7 +55,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
-  globals: { TextEncoder: 'readonly' },
+  globals: { TextEncoder: 'readonly', performance: 'readonly' },
   ignorePatterns: ['dist/', 'android/', 'ios/', '!.eslintrc.cjs'],
   rules: {
     'no-undef': 'error',
@@ -62,7 +66,7 @@ module.exports = {
       files: [`src/${folder}/**`],
       excludedFiles: ['*.test.js'],
       rules: importRule([folder, ...allowed], {
-        exceptions: folder === 'screens' ? ['device/CameraView'] : [],
+        exceptions: mayImportFromDevice[folder],
         plainNode: runsInPlainNode.includes(folder),
       }),
     })),

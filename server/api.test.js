@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import {
-  blankRecord,
-  editCount,
-  editRecord,
-  lineIdOf,
-} from '../src/rules/records/edits.js';
+import { editCount } from '../src/rules/records/countEdits.js';
+import { blankRecord, editRecord } from '../src/rules/records/edits.js';
+import { lineIdOf } from '../src/rules/records/kinds.js';
 import { apiCalls, credentials } from '../tests/support/apiCalls.js';
 import { PASSWORD, jpegOf, newEmail } from '../tests/support/testPhone.js';
 import { startTestServer } from '../tests/support/testServer.js';

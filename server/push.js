@@ -1,14 +1,15 @@
 import { AppError } from '../src/rules/AppError.js';
+import { retimeRecord } from '../src/rules/records/clock.js';
+import { RECORD_KINDS } from '../src/rules/records/kinds.js';
+import { mergeRecord, mergeSettings } from '../src/rules/records/merge.js';
 import {
-  mergeLine,
-  mergeRecord,
-  mergeSettings,
-} from '../src/rules/records/merge.js';
-import {
-  RECORD_KINDS,
+  PROTOCOL,
   readPushedRow,
   readPushedSettings,
 } from '../src/rules/records/protocol.js';
+import { retimeStamp } from '../src/rules/records/stamps.js';
+import { withCountsTold } from './firstProtocol.js';
+import { lateCountsOf, lostQuantitiesOf } from './lineEvents.js';
 import { writeToAccount } from './storage/accounts.js';
 import { keepUsedPhotos } from './storage/photos.js';
 import { keyOf, readRecords, writeRecords } from './storage/syncedRows.js';
@@ -20,6 +21,9 @@ const SETTINGS_KEY = keyOf('settings', 'money');
 function readBody(body) {
   const accepted = [];
   const rejected = [];
+  // A stamp from the future would beat every edit made until then.
+  const now = Date.now();
+  const notAfterNow = time => Math.min(time, now);
   const take = (kind, row, read) => {
     try {
       const record = read(row);
@@ -35,11 +39,20 @@ function readBody(body) {
   };
   for (const kind of RECORD_KINDS) {
     for (const row of body[kind]) {
-      take(kind, row, () => readPushedRow(kind, row));
+      take(kind, row, () =>
+        retimeRecord(
+          kind,
+          readPushedRow(kind, row, body.protocol),
+          notAfterNow,
+        ),
+      );
     }
   }
   if (body.settings) {
-    take('settings', body.settings, readPushedSettings);
+    take('settings', body.settings, row => {
+      const money = readPushedSettings(row);
+      return { ...money, stamp: retimeStamp(money.stamp, notAfterNow) };
+    });
   }
   return { accepted, rejected };
 }
@@ -54,26 +67,30 @@ function keysToRead(accepted) {
 }
 
 /** Every pushed row is written again, even one that lost, so that the next pull returns it. */
-function mergeAll(accepted, stored) {
+function mergeAll(accepted, stored, protocol) {
   const changed = new Map();
   const events = { lostQuantities: [], lateCounts: [] };
   const current = key => changed.get(key) ?? stored.get(key);
-  const log = (kind, event) => {
-    if (event) {
+  const log = (kind, happened) => {
+    for (const event of happened) {
       const dated = { ...event, at: Date.now() };
       events[kind].push(dated);
       changed.set(keyOf(kind, event.id), dated);
     }
   };
+  const mergeLine = (line, record) => {
+    const pushed = protocol === 1 ? withCountsTold(record, line) : record;
+    const merged = mergeRecord('countLines', line, pushed);
+    const versions = { stored: line, pushed, merged };
+    log('lostQuantities', lostQuantitiesOf(versions));
+    log('lateCounts', lateCountsOf(versions, current(inventoryKeyOf(record))));
+    return merged;
+  };
   for (const { kind, key, record } of accepted) {
     if (kind === 'settings') {
       changed.set(key, mergeSettings(current(key), record));
     } else if (kind === 'countLines') {
-      const inventory = current(inventoryKeyOf(record));
-      const merged = mergeLine(current(key), record, inventory);
-      changed.set(key, merged.line);
-      log('lostQuantities', merged.lostQuantity);
-      log('lateCounts', merged.lateCount);
+      changed.set(key, mergeLine(current(key), record));
     } else {
       changed.set(key, mergeRecord(kind, current(key), record));
     }
@@ -103,9 +120,10 @@ export function push(db, accountId, body) {
   return writeToAccount(db, accountId, async tx => {
     await assertIssued(tx, accountId, body.seen);
     const stored = await readRecords(tx, accountId, keysToRead(accepted));
-    const { changed, events } = mergeAll(accepted, stored);
+    const { changed, events } = mergeAll(accepted, stored, body.protocol);
     const photos = sortPhotos(accepted, stored, changed);
     return {
+      protocol: PROTOCOL,
       rejected,
       ...events,
       missingPhotos: await keepUsedPhotos(tx, accountId, photos),

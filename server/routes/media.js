@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { AppError } from '../../src/rules/AppError.js';
-import { isPhotoUrl, photoUrlOf } from '../../src/rules/records/protocol.js';
+import { isPhotoUrl, photoUrlOf } from '../../src/rules/records/photoUrls.js';
 import { readPhoto, savePhoto } from '../storage/photos.js';
 import { MEGABYTE } from '../storage/reserve.js';
 

@@ -1,7 +1,7 @@
+import { RECORD_KINDS } from '../../src/rules/records/kinds.js';
 import {
   PAGE_CHARACTERS,
   PAGE_ROWS,
-  RECORD_KINDS,
 } from '../../src/rules/records/protocol.js';
 import { pull } from '../pull.js';
 import { push } from '../push.js';
@@ -11,6 +11,13 @@ const syncTime = {
   minimum: 0,
   maximum: Number.MAX_SAFE_INTEGER,
   default: 0,
+};
+const protocol = { type: 'integer', minimum: 1, default: 1 };
+const limit = {
+  type: 'integer',
+  minimum: 0,
+  maximum: PAGE_ROWS,
+  default: PAGE_ROWS,
 };
 // Rows are checked one by one later, so that a bad one is rejected alone.
 const rows = { type: 'array', maxItems: PAGE_ROWS, default: [] };
@@ -23,6 +30,7 @@ const pushOptions = {
       type: 'object',
       properties: {
         seen: syncTime,
+        protocol,
         ...Object.fromEntries(RECORD_KINDS.map(kind => [kind, rows])),
       },
     },
@@ -33,7 +41,7 @@ const pullOptions = {
   schema: {
     querystring: {
       type: 'object',
-      properties: { since: syncTime, seen: syncTime },
+      properties: { since: syncTime, seen: syncTime, limit, protocol },
     },
   },
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '../../src/rules/AppError.js';
-import { photoIdOf, photoUrlOf } from '../../src/rules/records/protocol.js';
+import { photoIdOf, photoUrlOf } from '../../src/rules/records/photoUrls.js';
 import { writeToAccount } from './accounts.js';
 import { MEGABYTE, assertRoom } from './reserve.js';
 

@@ -4,6 +4,7 @@ import CatalogueScannerScreen from '../screens/catalogue/CatalogueScannerScreen.
 import FieldScannerScreen from '../screens/catalogue/FieldScannerScreen.js';
 import ItemDetailScreen from '../screens/catalogue/ItemDetailScreen.js';
 import ItemFormScreen from '../screens/catalogue/ItemFormScreen.js';
+import ConflictsScreen from '../screens/conflicts/ConflictsScreen.js';
 import CountScannerScreen from '../screens/count/CountScannerScreen.js';
 import CountScreen from '../screens/count/CountScreen.js';
 import HistoryScreen from '../screens/count/HistoryScreen.js';
@@ -25,6 +26,7 @@ const SCREENS = {
   Count: CountScreen,
   CountScanner: CountScannerScreen,
   History: HistoryScreen,
+  Conflicts: ConflictsScreen,
   Export: ExportScreen,
   SignIn: SignInScreen,
   SyncLog: SyncLogScreen,

@@ -18,3 +18,5 @@ export const MAX_QUANTITY = 10 ** (QUANTITY_WHOLE_DIGITS + 3) - 1;
 export const MAX_PRICE = 10 ** (PRICE_WHOLE_DIGITS + 2) - 1;
 /** An inventory's value in hundredths: the 15 digits that a spreadsheet cell holds exactly. */
 export const MAX_VALUE = 10 ** 15 - 1;
+/** The most units that one scan of a pack adds. */
+export const MAX_PACK_SIZE = 99_999;

@@ -1,4 +1,5 @@
 import { editMoney } from '../db/storage/settings.js';
+import { atTimeZero, retimeStamp, stampTime } from '../rules/records/stamps.js';
 
 // The currency and decimals live in the settings, outside the database, and sync as one record.
 
@@ -18,6 +19,16 @@ export const markMoneySent = (settings, sent) =>
 export const markMoneyUnsent = settings =>
   change(settings, money => ({ dirty: money.stamp !== null }));
 
+/** Passes the time of an unsent change that was made after `time` through `correct`. */
+export async function retimeMoney(settings, time, correct) {
+  const unsent = unsentMoney(settings);
+  if (unsent && stampTime(unsent.stamp) > time) {
+    await change(settings, ({ stamp }) => ({
+      stamp: retimeStamp(stamp, correct),
+    }));
+  }
+}
+
 /** Returns whether the screens now have another currency to show. */
 export async function savePulledMoney(settings, pulled) {
   const before = settings.get().money;
@@ -34,10 +45,10 @@ export async function savePulledMoney(settings, pulled) {
  * Gives an account that has no currency this device's, so that phones from two regions agree.
  * It is stamped at time zero, so any real choice beats it. Returns whether it did.
  */
-export async function proposeMoney(settings, { deviceId }) {
+export async function proposeMoney(settings, clock) {
   if (settings.get().money.stamp !== null) {
     return false;
   }
-  await settings.update(editMoney({}, { deviceId, now: () => 0 }));
+  await settings.update(editMoney({}, atTimeZero(clock)));
   return true;
 }

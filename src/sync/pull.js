@@ -1,5 +1,6 @@
 import { savePulledPage } from '../db/syncing/pullWrites.js';
-import { readProgress, saveClockOffset } from '../db/syncing/syncProgress.js';
+import { readProgress } from '../db/syncing/syncProgress.js';
+import { PROTOCOL } from '../rules/records/protocol.js';
 import { savePulledMoney } from './money.js';
 
 // A page's rows land all over the indexes, so committing each page would rewrite most of them each
@@ -15,8 +16,7 @@ async function fetchBatch({ db, server }) {
   try {
     do {
       const since = batch.pages.at(-1)?.lastSyncAt ?? lastSyncAt;
-      const page = await server.pull({ since, seen });
-      batch.offset = db.clock.offset + page.serverTime - db.clock.now();
+      const page = await server.pull({ since, seen, protocol: PROTOCOL });
       batch.pages.push(page);
       batch.more = page.more;
     } while (
@@ -39,7 +39,6 @@ async function saveBatch({ db, settings, device, noteChange }, batch) {
   }
   while (unsaved.length) {
     const saved = await db.write(async tx => {
-      await saveClockOffset(tx, batch.offset);
       const results = [];
       do {
         results.push(await savePulledPage(tx, unsaved.shift()));

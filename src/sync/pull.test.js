@@ -44,7 +44,7 @@ test('a download that is cut keeps its pages and resumes', async () => {
   const { b } = await shopAhead();
   let pulls = 0;
   world.server.interfere = stage =>
-    stage === 'request' && ++pulls === 3 ? 'drop' : null;
+    stage === 'request' && ++pulls === 4 ? 'drop' : null;
   await b.sync();
   expect(b.status.error.code).toBe('serverUnreachable');
   expect(await b.read(countItems)).toBeGreaterThan(FIRST_ITEMS + PAGE_ROWS);

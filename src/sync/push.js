@@ -1,10 +1,7 @@
 import { listUnsent, savePushAnswer } from '../db/syncing/pushQueue.js';
 import { readProgress } from '../db/syncing/syncProgress.js';
-import {
-  RECORD_KINDS,
-  fitPage,
-  toSyncedRow,
-} from '../rules/records/protocol.js';
+import { RECORD_KINDS } from '../rules/records/kinds.js';
+import { PROTOCOL, fitPage, toSyncedRow } from '../rules/records/protocol.js';
 import { markMoneySent, unsentMoney } from './money.js';
 
 const rowOf = ({ kind, record }) => ({
@@ -36,6 +33,7 @@ export async function pushChanges({ db, settings, server, noteChange }) {
       ...listsOf(page),
       settings: money,
       seen,
+      protocol: PROTOCOL,
     });
     if (await db.write(tx => savePushAnswer(tx, page, answer))) {
       noteChange();

@@ -1,5 +1,10 @@
+import { reviveNeededItems } from '../db/catalogue/scannedItems.js';
+import { countHeld } from '../db/syncing/pushQueue.js';
 import { markUnsent, saveProgress } from '../db/syncing/syncProgress.js';
-import { PAGE_ROWS, RECORD_KINDS } from '../rules/records/protocol.js';
+import { AppError } from '../rules/AppError.js';
+import { RECORD_KINDS } from '../rules/records/kinds.js';
+import { PAGE_ROWS } from '../rules/records/protocol.js';
+import { greetServer } from './greeting.js';
 import { markMoneyUnsent, proposeMoney } from './money.js';
 import { photoDownloads, photoUploads } from './photos.js';
 import { pullChanges } from './pull.js';
@@ -22,6 +27,7 @@ async function startOver({ db, settings }) {
 }
 
 async function pushThenPull(run) {
+  await greetServer(run);
   await pushChanges(run);
   await pullChanges(run);
 }
@@ -39,6 +45,14 @@ export async function exchangeRows(run) {
   }
 }
 
+async function reviveItems({ db, noteChange }) {
+  const revived = await db.write(reviveNeededItems);
+  if (revived) {
+    noteChange();
+  }
+  return revived;
+}
+
 /** One whole sync. Returns when it ended, by this device's clock. */
 export async function runSync(run) {
   const { db, settings } = run;
@@ -49,11 +63,15 @@ export async function runSync(run) {
     await exchangeRows(run);
     steps = [
       await proposeMoney(settings, db.clock),
+      await reviveItems(run),
       await upload(),
       await download(),
     ];
   } while (steps.includes(true));
 
+  if (await db.read(countHeld)) {
+    throw new AppError('serverOutdated');
+  }
   const finishedAt = db.clock.now() - db.clock.offset;
   await db.write(tx => saveProgress(tx, { finishedAt }));
   return finishedAt;

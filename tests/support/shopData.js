@@ -1,11 +1,8 @@
 import { createInventory } from '../../src/db/inventories/inventoryWrites.js';
-import { putItems, putLines } from '../../src/db/storage/tables.js';
-import {
-  blankRecord,
-  editCount,
-  editRecord,
-  lineIdOf,
-} from '../../src/rules/records/edits.js';
+import { putRecords } from '../../src/db/storage/tables.js';
+import { editCount } from '../../src/rules/records/countEdits.js';
+import { blankRecord, editRecord } from '../../src/rules/records/edits.js';
+import { lineIdOf } from '../../src/rules/records/kinds.js';
 
 const KINDS =
   'Martillo Cañería Brocha Candado Tornillo Jabón Azúcar Café Pañales Bisagra Alicate Cable Ampolleta Pintura Arroz Aceite Galletas Cuaderno Lápiz Detergente'.split(
@@ -69,7 +66,7 @@ export function stockShop(
     const items = values.map(item =>
       editRecord('items', blankRecord({ id: tx.newId() }), item, tx.clock),
     );
-    await putItems(tx, items);
+    await putRecords(tx, 'items', items);
     const inventoryId = await createInventory(tx, { name });
     const lines = items.slice(0, counted).map(({ id: itemId, price }, i) =>
       editCount(
@@ -86,7 +83,7 @@ export function stockShop(
         tx.clock,
       ),
     );
-    await putLines(tx, lines);
+    await putRecords(tx, 'countLines', lines);
     return { inventoryId, itemIds: items.map(item => item.id) };
   });
 }

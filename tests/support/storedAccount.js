@@ -1,4 +1,5 @@
-import { RECORD_KINDS, toSyncedRow } from '../../src/rules/records/protocol.js';
+import { RECORD_KINDS } from '../../src/rules/records/kinds.js';
+import { toSyncedRow } from '../../src/rules/records/protocol.js';
 import { startPhone } from './testPhone.js';
 
 export const OWNER = 'rosa@shop.example';

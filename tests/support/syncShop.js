@@ -36,6 +36,20 @@ export function setUpSync() {
         return work();
       };
     },
+    /** Backs up a phone's account on the server. Returns the function that restores it. */
+    async backUp(phone) {
+      const { db } = world.server;
+      const tables = ['records', 'syncRanges', 'photos'];
+      const own = table =>
+        db(table).where({ accountId: phone.workspace.owner });
+      const backup = await Promise.all(tables.map(own));
+      return async () => {
+        for (const [index, table] of tables.entries()) {
+          await own(table).delete();
+          await db.batchInsert(table, backup[index]);
+        }
+      };
+    },
     goOffline() {
       world.server.interfere = () => 'drop';
     },
@@ -53,6 +67,10 @@ export function setUpSync() {
   afterAll(() => world.server.stop());
   return world;
 }
+
+/** Lets the clock move on, so that the next edit is the later one. */
+export const aMomentLater = () =>
+  new Promise(resolve => setTimeout(resolve, 5));
 
 export async function syncInTurn(...phones) {
   for (const phone of phones) {

@@ -16,7 +16,8 @@ import {
 } from '../../src/db/count/priceWrites.js';
 import { toRecord } from '../../src/db/storage/tables.js';
 import { editMoney } from '../../src/db/storage/settings.js';
-import { RECORD_KINDS, toSyncedRow } from '../../src/rules/records/protocol.js';
+import { RECORD_KINDS } from '../../src/rules/records/kinds.js';
+import { toSyncedRow } from '../../src/rules/records/protocol.js';
 import { ean13, seededRandom } from './shopData.js';
 import {
   PASSWORD,
@@ -105,7 +106,7 @@ async function visibleState(phone) {
   };
   for (const kind of RECORD_KINDS) {
     state[kind] = (await phone.rows(kind)).map(row => ({
-      ...toSyncedRow(kind, toRecord(row)),
+      ...toSyncedRow(kind, toRecord(kind, row)),
       photo: phone.device.stored.photos.get(row.photoLocalPath)?.toString(),
     }));
   }

@@ -23,14 +23,14 @@ export default function InventoryCard({ inventory, money, onPress }) {
     createdAt,
     lines,
     units,
-    listed,
+    linesInCatalogue,
     notCounted,
   } = inventory;
   const { fontScale } = useWindowDimensions();
   const column = [styles.column, { flexBasis: LEAST_COLUMN_WIDTH * fontScale }];
-  const catalogue = listed + notCounted;
+  const catalogue = linesInCatalogue + notCounted;
   const progress = t('inventories.progress', {
-    counted: formatNumber(listed),
+    counted: formatNumber(linesInCatalogue),
     all: formatNumber(catalogue),
   });
   return (
@@ -62,11 +62,11 @@ export default function InventoryCard({ inventory, money, onPress }) {
           <View style={styles.progress}>
             <View style={styles.bar}>
               <ProgressBar
-                fraction={catalogue && listed / catalogue}
+                fraction={catalogue && linesInCatalogue / catalogue}
                 label={progress}
               />
             </View>
-            <AppText kind="caption">{`${Math.floor(catalogue && (100 * listed) / catalogue)}%`}</AppText>
+            <AppText kind="caption">{`${Math.floor(catalogue && (100 * linesInCatalogue) / catalogue)}%`}</AppText>
           </View>
         </View>
       </View>

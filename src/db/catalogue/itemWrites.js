@@ -4,7 +4,7 @@ import {
   changedFields,
   editRecord,
 } from '../../rules/records/edits.js';
-import { getRecord, putItems } from '../storage/tables.js';
+import { getRecord, putRecords } from '../storage/tables.js';
 
 export async function createItem(tx, values) {
   const item = editRecord(
@@ -13,7 +13,7 @@ export async function createItem(tx, values) {
     values,
     tx.clock,
   );
-  await putItems(tx, [item]);
+  await putRecords(tx, 'items', [item]);
   return item.id;
 }
 
@@ -28,7 +28,9 @@ export async function updateItem(tx, id, values) {
   }
   const changes = changedFields(item, values);
   if (changes) {
-    await putItems(tx, [editRecord('items', item, changes, tx.clock)]);
+    await putRecords(tx, 'items', [
+      editRecord('items', item, changes, tx.clock),
+    ]);
   }
   return item;
 }

@@ -1,48 +1,82 @@
-const ENTRY =
-  'step, itemId, at, kind, difference, result, openedLine, priceBefore, undone';
+// This device's changes to a count. Entries that share a step were made by one action, and are
+// undone together. `details` holds what Undo needs to know.
 
-/** Records one action, which may have changed several lines. Returns its step. */
-export async function recordStep(tx, inventoryId, entries) {
-  const [{ step }] = await tx.all(
-    `INSERT INTO history (inventoryId, step, at, itemId, kind, difference, result, openedLine, priceBefore)
-     SELECT ?, (SELECT coalesce(max(step), 0) + 1 FROM history WHERE inventoryId = ?), ?,
-       value->>'itemId', value->>'kind', value->>'difference', value->>'result',
-       value->>'openedLine', value->>'priceBefore'
+/** `undone` of an entry that Undo had to leave, because another phone's count had replaced it. */
+export const OVERTAKEN = 2;
+
+const ENTRY =
+  'step, itemId, at, kind, difference, result, wasCounted, priceBefore, undone, details';
+
+const toEntry = row => ({ ...row, details: JSON.parse(row.details) });
+
+/** Records entries as a new step, or as more of the given one. Returns the step. */
+export async function recordStep(tx, inventoryId, entries, step = null) {
+  const [recorded] = await tx.all(
+    `INSERT INTO history
+       (inventoryId, step, at, itemId, kind, difference, result, wasCounted, priceBefore, details)
+     SELECT ?, coalesce(?, (SELECT max(step) + 1 FROM history WHERE inventoryId = ?), 1), ?,
+       value->>'itemId', value->>'kind', coalesce(value->>'difference', 0),
+       coalesce(value->>'result', 0), coalesce(value->>'wasCounted', 1), value->>'priceBefore',
+       value->>'details'
      FROM json_each(?) RETURNING step`,
-    [inventoryId, inventoryId, tx.clock.now(), JSON.stringify(entries)],
+    [inventoryId, step, inventoryId, tx.clock.now(), JSON.stringify(entries)],
   );
-  return step;
+  return recorded?.step ?? step;
 }
 
-/** The entry that Undo would reverse next, with its item's name, or null. */
+/** A page of one step's entries. */
+export async function listStep(tx, inventoryId, step, { after, limit }) {
+  const rows = await tx.all(
+    `SELECT ${ENTRY} FROM history WHERE inventoryId = ? AND step = ? AND (itemId, kind) > (?, ?)
+     ORDER BY itemId, kind LIMIT ?`,
+    [inventoryId, step, after?.itemId ?? '', after?.kind ?? '', limit],
+  );
+  return rows.map(toEntry);
+}
+
+export function markUndone(tx, inventoryId, step, overtakenItemIds) {
+  return tx.run(
+    `UPDATE history SET undone = iif(itemId IN (SELECT value FROM json_each(?)), ${OVERTAKEN}, 1)
+     WHERE inventoryId = ? AND step = ?`,
+    [JSON.stringify(overtakenItemIds), inventoryId, step],
+  );
+}
+
+/**
+ * For each step that the query `steps` selects, the entry that stands for it, with its item's name
+ * and the number of `lines` in the step.
+ */
+async function describeSteps(tx, inventoryId, steps, params) {
+  const ofStep = 'FROM history WHERE inventoryId = ? AND step = wanted';
+  const rows = await tx.all(
+    `SELECT step AS id, ${ENTRY}, name, (SELECT count(DISTINCT itemId) ${ofStep}) AS lines
+     FROM (${steps}) CROSS JOIN history ON inventoryId = ? AND step = wanted AND (itemId, kind) = (
+       SELECT itemId, kind FROM (SELECT * ${ofStep} LIMIT 3) ORDER BY difference DESC)
+     LEFT JOIN items ON items.id = itemId ORDER BY step DESC`,
+    [inventoryId, ...params, inventoryId, inventoryId],
+  );
+  return rows.map(toEntry);
+}
+
+const STEPS =
+  'SELECT DISTINCT step AS wanted FROM history WHERE inventoryId = ?';
+
+/** The step that Undo would take back next, or null. */
 export async function getLastChange(tx, inventoryId) {
-  const [entry] = await tx.all(
-    `SELECT ${ENTRY}, name FROM history LEFT JOIN items ON id = itemId
-     WHERE inventoryId = ? AND NOT undone ORDER BY step DESC LIMIT 1`,
+  const [last] = await describeSteps(
+    tx,
+    inventoryId,
+    `${STEPS} AND NOT undone ORDER BY step DESC LIMIT 1`,
     [inventoryId],
   );
-  return entry ?? null;
+  return last ?? null;
 }
 
-/** Marks a step as undone and returns its entries. */
-export function takeStep(tx, inventoryId, step) {
-  return tx.all(
-    `UPDATE history SET undone = 1 WHERE inventoryId = ? AND step = ? RETURNING ${ENTRY}`,
-    [inventoryId, step],
+/** A page of this device's steps, newest first. */
+export const listHistory = (tx, inventoryId, { after, limit }) =>
+  describeSteps(
+    tx,
+    inventoryId,
+    `${STEPS} AND step < ? ORDER BY step DESC LIMIT ?`,
+    [inventoryId, after?.step ?? Number.MAX_SAFE_INTEGER, limit],
   );
-}
-
-/** A page of this device's changes, newest first. */
-export function listHistory(tx, inventoryId, { after, limit }) {
-  return tx.all(
-    `SELECT step || ':' || itemId AS id, ${ENTRY}, name FROM history
-     LEFT JOIN items ON items.id = itemId
-     WHERE inventoryId = ? AND (step, itemId) < (?, ?) ORDER BY step DESC, itemId DESC LIMIT ?`,
-    [
-      inventoryId,
-      after?.step ?? Number.MAX_SAFE_INTEGER,
-      after?.itemId ?? '',
-      limit,
-    ],
-  );
-}

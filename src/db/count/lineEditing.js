@@ -1,8 +1,9 @@
 import { AppError } from '../../rules/AppError.js';
 import { MAX_VALUE } from '../../rules/limits.js';
-import { blankRecord, editCount, lineIdOf } from '../../rules/records/edits.js';
+import { blankRecord } from '../../rules/records/edits.js';
+import { lineIdOf } from '../../rules/records/kinds.js';
 import { getInventory } from '../inventories/inventoryReads.js';
-import { putLines, toRecord } from '../storage/tables.js';
+import { putRecords, toRecord } from '../storage/tables.js';
 
 // The steps that every local change to a count shares.
 
@@ -15,11 +16,19 @@ export function assertOpen(inventory) {
   }
 }
 
+export const blankLine = (inventoryId, itemId) =>
+  blankRecord({
+    id: lineIdOf(inventoryId, itemId),
+    inventoryId,
+    itemId,
+    quantity: 0,
+  });
+
 /** Reads all that a change to one line needs, in one query. Refuses a closed inventory. */
 export async function loadLine(tx, inventoryId, itemId) {
   const [row] = await tx.all(
     `SELECT line.*, status, items.price AS currentPrice,
-       items.id IS NOT NULL AND items.deletedAt IS NULL AS inCatalogue,
+       items.id IS NOT NULL AND items.deletedAt IS NULL AS itemExists,
        (SELECT max(countedAt) FROM countLines WHERE inventoryId = inventories.id) AS latest
      FROM inventories
      LEFT JOIN countLines line ON inventoryId = inventories.id AND itemId = ?
@@ -29,42 +38,30 @@ export async function loadLine(tx, inventoryId, itemId) {
   );
   assertOpen(row);
   const line = row.id
-    ? toRecord(row)
-    : blankRecord({
-        id: lineIdOf(inventoryId, itemId),
-        inventoryId,
-        itemId,
-        quantity: 0,
-      });
+    ? toRecord('countLines', row)
+    : blankLine(inventoryId, itemId);
+  // A changed line goes to the top, even if other devices' stamps run ahead of this clock.
+  line.countedAt = (row.latest ?? 0) + 1;
   return {
     line,
-    counted: row.id !== null && row.deletedAt === null,
-    inCatalogue: Boolean(row.inCatalogue),
+    itemExists: Boolean(row.itemExists),
     currentPrice: row.currentPrice,
-    // Explicit, because clocks and stamps from other devices can run ahead of this one.
-    top: (row.latest ?? 0) + 1,
   };
 }
 
-/** A line that was not counted starts afresh, at `price`. */
-export function withQuantity(tx, { line, counted, top }, quantity, price) {
-  const opening = counted
-    ? {}
-    : { unitPriceSnapshot: price, declinedPrice: null };
-  return editCount(
-    line,
-    { quantity, deletedAt: null, countedAt: top, ...opening },
-    tx.clock,
+/** A Map of item id to line, for those items that have one, removed or not. */
+export async function loadLines(tx, inventoryId, itemIds) {
+  const rows = await tx.all(
+    `SELECT line.* FROM json_each(?)
+     CROSS JOIN countLines line ON itemId = value AND inventoryId = ?`,
+    [JSON.stringify(itemIds), inventoryId],
   );
-}
-
-export function asRemoved(tx, { line }) {
-  return editCount(line, { quantity: 0, deletedAt: tx.clock.now() }, tx.clock);
+  return new Map(rows.map(row => [row.itemId, toRecord('countLines', row)]));
 }
 
 /** Returns the inventory with its new totals. `grows` says whether its value can have risen. */
 export async function saveLines(tx, inventoryId, lines, { grows }) {
-  await putLines(tx, lines);
+  await putRecords(tx, 'countLines', lines);
   const inventory = await getInventory(tx, inventoryId);
   if (grows && inventory.value2 > MAX_VALUE) {
     throw new AppError('valueTooLarge');

@@ -3,12 +3,21 @@ import { ITEMS_BY_NAME, nameOrder } from '../catalogue/nameOrder.js';
 // A row of the count screen: an item, with a null quantity when it is not counted.
 // Its name is null when sync has brought the line but not the item yet.
 const ROW = `name, sku, barcode, price, items.deletedAt IS NOT NULL AS itemDeleted,
-  quantity, unitPriceSnapshot, repriced, rivalQuantity`;
+  quantity, unitPriceSnapshot, repriced, otherCounts`;
 const LINE_OF_ITEM =
   'itemId = items.id AND inventoryId = ? AND line.deletedAt IS NULL';
 
+async function readRows(tx, sql, params) {
+  const rows = await tx.all(sql, params);
+  return rows.map(row => ({
+    ...row,
+    otherCounts: JSON.parse(row.otherCounts),
+  }));
+}
+
 function latestLines(tx, inventoryId, { after, limit }) {
-  return tx.all(
+  return readRows(
+    tx,
     `SELECT itemId AS id, ${ROW}, countedAt FROM countLines line
      LEFT JOIN items ON items.id = itemId
      WHERE inventoryId = ? AND line.deletedAt IS NULL AND (countedAt, itemId) < (?, ?)
@@ -24,7 +33,8 @@ function latestLines(tx, inventoryId, { after, limit }) {
 
 function rowsByName(tx, inventoryId, { join, where, whereParams = [], page }) {
   const { sql, params } = nameOrder(page);
-  return tx.all(
+  return readRows(
+    tx,
     `SELECT items.id, ${ROW}, searchText FROM ${ITEMS_BY_NAME}
      ${join} countLines line ON ${LINE_OF_ITEM} WHERE ${where} AND ${sql}`,
     [inventoryId, ...whereParams, ...params],
@@ -74,9 +84,22 @@ export async function listCountView(tx, inventoryId, view, page) {
   return rows.concat(more.map(row => ({ ...row, elsewhere: true })));
 }
 
+/** A page of the lines that are in conflict, removed ones included. */
+export function listConflicts(tx, inventoryId, { after, limit }) {
+  return readRows(
+    tx,
+    `SELECT itemId AS id, name, sku, barcode, otherCounts,
+       iif(line.deletedAt IS NULL, quantity, NULL) AS quantity
+     FROM countLines line LEFT JOIN items ON items.id = itemId
+     WHERE inventoryId = ? AND otherCounts IS NOT NULL AND itemId > ? ORDER BY itemId LIMIT ?`,
+    [inventoryId, after?.id ?? '', limit],
+  );
+}
+
 /** The current rows for these items, in the same order. */
 export function getCountRows(tx, inventoryId, itemIds) {
-  return tx.all(
+  return readRows(
+    tx,
     `SELECT wanted.value AS id, ${ROW} FROM json_each(?) wanted
      LEFT JOIN items ON items.id = wanted.value
      LEFT JOIN countLines line

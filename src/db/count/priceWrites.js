@@ -1,23 +1,24 @@
-import { DECLINED_NO_PRICE, editRecord } from '../../rules/records/edits.js';
+import { editRecord } from '../../rules/records/edits.js';
+import { DECLINED_NO_PRICE } from '../../rules/records/kinds.js';
 import { recordStep } from './history.js';
 import { getInventory } from '../inventories/inventoryReads.js';
 import { assertOpen, saveLines } from './lineEditing.js';
-import { toRecord } from '../storage/tables.js';
+import { findRecords } from '../storage/tables.js';
 
 /** One item's line if its price differs, even after "keep"; with no item, every line that asks. */
 async function loadRepriced(tx, inventoryId, itemId) {
   assertOpen(await getInventory(tx, inventoryId));
-  const rows = itemId
-    ? await tx.all(
-        `SELECT * FROM countLines WHERE inventoryId = ? AND itemId = ?
-         AND deletedAt IS NULL AND listed AND itemPrice IS NOT unitPriceSnapshot`,
+  return itemId
+    ? findRecords(
+        tx,
+        'countLines',
+        `inventoryId = ? AND itemId = ?
+         AND deletedAt IS NULL AND inCatalogue AND itemPrice IS NOT unitPriceSnapshot`,
         [inventoryId, itemId],
       )
-    : await tx.all(
-        'SELECT * FROM countLines WHERE inventoryId = ? AND repriced',
-        [inventoryId],
-      );
-  return rows.map(toRecord);
+    : findRecords(tx, 'countLines', 'inventoryId = ? AND repriced', [
+        inventoryId,
+      ]);
 }
 
 /** Takes the item's current price as the line's snapshot. */
@@ -41,10 +42,9 @@ export async function updateSnapshots(tx, inventoryId, itemId) {
     lines.map(line => ({
       itemId: line.itemId,
       kind: 'price',
-      difference: 0,
       result: line.quantity,
-      openedLine: 0,
       priceBefore: line.unitPriceSnapshot,
+      details: { price: line.itemPrice },
     })),
   );
 }

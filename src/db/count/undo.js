@@ -1,51 +1,100 @@
-import { addQuantity } from '../../rules/quantity.js';
-import { editRecord } from '../../rules/records/edits.js';
+import { isCounted, undoCount } from '../../rules/records/countEdits.js';
+import { changedFields, editRecord } from '../../rules/records/edits.js';
+import { withdrawItem } from '../catalogue/scannedItems.js';
+import { getRecord, putRecords } from '../storage/tables.js';
 import { forgetPicks } from './codePicks.js';
-import { getLastChange, takeStep } from './history.js';
-import { asRemoved, loadLine, saveLines, withQuantity } from './lineEditing.js';
-import { toRecord } from '../storage/tables.js';
+import { getLastChange, listStep, markUndone } from './history.js';
+import { loadLine, loadLines, saveLines } from './lineEditing.js';
 
-async function restorePrices(tx, inventoryId, entries) {
-  const rows = await tx.all(
-    `SELECT line.*, value->>'priceBefore' AS priceBefore FROM json_each(?)
-     CROSS JOIN countLines line ON itemId = value->>'itemId' AND inventoryId = ?`,
-    [JSON.stringify(entries), inventoryId],
-  );
-  return rows.map(row =>
-    editRecord(
-      'countLines',
-      toRecord(row),
-      { unitPriceSnapshot: row.priceBefore },
-      tx.clock,
-    ),
-  );
+const BATCH = 1000;
+
+/** In steps of these kinds each line stands alone. Any other step is undone whole or not at all. */
+const LINE_BY_LINE = ['zero', 'price'];
+
+function undoPrice(line, { priceBefore, details }, clock) {
+  const stands = !details || line.unitPriceSnapshot === details.price;
+  return stands
+    ? editRecord('countLines', line, { unitPriceSnapshot: priceBefore }, clock)
+    : null;
 }
 
-/** Takes back the entry's own difference, so what another device has counted since is kept. */
-async function reverseCount(tx, loaded, entry) {
-  const quantity = addQuantity(loaded.line.quantity, -entry.difference);
-  if (!loaded.counted && quantity === 0 && entry.kind !== 'remove') {
-    return [];
+/** Takes back an edit to another record, such as a linked code, unless it was changed again. */
+async function undoEdit(tx, { kind, id, before, after }) {
+  const record = await getRecord(tx, kind, id);
+  const changes =
+    record && !changedFields(record, after) && changedFields(record, before);
+  if (changes) {
+    await putRecords(tx, kind, [editRecord(kind, record, changes, tx.clock)]);
   }
-  if (entry.openedLine && quantity === 0) {
-    await forgetPicks(tx, loaded.line.inventoryId, entry.itemId);
-    return [asRemoved(tx, loaded)];
-  }
-  return [withQuantity(tx, loaded, quantity, entry.priceBefore)];
 }
 
-/** Undoes this device's newest change that is not undone yet. Returns its entry, or null. */
+/** Puts right what went with an entry's count. */
+async function undoAround(tx, inventoryId, { itemId, kind, details }, line) {
+  for (const edit of details?.edits ?? []) {
+    await undoEdit(tx, edit);
+  }
+  if (line && !isCounted(line) && kind !== 'zero') {
+    await forgetPicks(tx, inventoryId, itemId);
+  }
+  if (details?.createdItem) {
+    await withdrawItem(tx, itemId);
+  }
+}
+
+/** Returns the ids of the items whose entries it had to leave. */
+async function undoEntries(tx, inventoryId, entries, countedAt) {
+  const itemIds = entries.map(entry => entry.itemId);
+  const lines = await loadLines(tx, inventoryId, itemIds);
+  const undone = new Map();
+  const overtaken = [];
+  for (const entry of entries.filter(({ kind }) => kind !== 'link')) {
+    const line = lines.get(entry.itemId);
+    const edited =
+      entry.kind === 'price'
+        ? undoPrice(line, entry, tx.clock)
+        : undoCount({ ...line, countedAt }, entry, tx.clock);
+    if (edited) {
+      undone.set(entry, edited);
+    } else {
+      overtaken.push(entry.itemId);
+    }
+  }
+  if (overtaken.length && !LINE_BY_LINE.includes(entries[0].kind)) {
+    return [...new Set(itemIds)];
+  }
+  await saveLines(tx, inventoryId, [...undone.values()], {
+    grows: entries.some(entry => entry.difference <= 0),
+  });
+  for (const entry of entries) {
+    await undoAround(tx, inventoryId, entry, undone.get(entry));
+  }
+  return overtaken;
+}
+
+/** Takes back a step, as far as it is still in its lines. Returns how many it had to leave. */
+export async function undoStep(tx, inventoryId, step) {
+  const entriesAfter = after =>
+    listStep(tx, inventoryId, step, { after, limit: BATCH });
+  let entries = await entriesAfter(null);
+  const { line } = await loadLine(tx, inventoryId, entries[0].itemId);
+  const overtaken = [];
+  while (entries.length) {
+    overtaken.push(
+      ...(await undoEntries(tx, inventoryId, entries, line.countedAt)),
+    );
+    entries = await entriesAfter(entries[entries.length - 1]);
+  }
+  await markUndone(tx, inventoryId, step, overtaken);
+  return overtaken.length;
+}
+
+/**
+ * Undoes this device's newest step. Returns an entry of it, with the number of lines that were
+ * `overtaken` by another phone's count, or null. The next Undo goes on to the step before.
+ */
 export async function undoLastChange(tx, inventoryId) {
-  const entry = await getLastChange(tx, inventoryId);
-  if (!entry) {
-    return null;
-  }
-  const loaded = await loadLine(tx, inventoryId, entry.itemId);
-  const entries = await takeStep(tx, inventoryId, entry.step);
-  const lines =
-    entry.kind === 'price'
-      ? await restorePrices(tx, inventoryId, entries)
-      : await reverseCount(tx, loaded, entry);
-  await saveLines(tx, inventoryId, lines, { grows: entry.difference <= 0 });
-  return entry;
+  const last = await getLastChange(tx, inventoryId);
+  return (
+    last && { ...last, overtaken: await undoStep(tx, inventoryId, last.step) }
+  );
 }

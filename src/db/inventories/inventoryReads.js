@@ -6,25 +6,35 @@ const TOTALS = [
   'value1',
   'value2',
   'unpriced',
-  'listed',
+  'linesInCatalogue',
   'repriced',
 ];
 
-// `value0` to `value2` are the value at each setting of decimals. `listed` is the number of lines
-// whose item is still in the catalogue, and `repriced` the number that ask about a new price.
+// `value0` to `value2` are the value at each setting of decimals, and `repriced` is the number of
+// lines that ask about a new price.
 const SUMMARIES = `
-  SELECT id, name, location, status, createdAt, closedAt,
+  SELECT id, name, location, status, createdAt, closedAt, closedTotals, baselineId,
+    (SELECT count(*) FROM countLines INDEXED BY linesInConflict
+     WHERE inventoryId = inventories.id AND otherCounts IS NOT NULL) AS conflicts,
     ${TOTALS.map(total => `coalesce(${total}, 0) AS ${total}`)},
-    (SELECT items FROM catalogueTotals) - coalesce(listed, 0) AS notCounted
+    (SELECT items FROM catalogueTotals) - coalesce(linesInCatalogue, 0) AS notCounted
   FROM inventories LEFT JOIN inventoryTotals ON inventoryId = id
   WHERE deletedAt IS NULL`;
 
+const toInventory = row => ({
+  ...row,
+  closedTotals: JSON.parse(row.closedTotals),
+});
+
 /** Every inventory with its totals: the open ones first, then the newest. */
-export function listInventories(tx) {
-  return tx.all(`${SUMMARIES} ORDER BY status = 'closed', createdAt DESC, id`);
+export async function listInventories(tx) {
+  const rows = await tx.all(
+    `${SUMMARIES} ORDER BY status = 'closed', createdAt DESC, id`,
+  );
+  return rows.map(toInventory);
 }
 
 export async function getInventory(tx, id) {
   const [inventory] = await tx.all(`${SUMMARIES} AND id = ?`, [id]);
-  return inventory ?? null;
+  return inventory ? toInventory(inventory) : null;
 }

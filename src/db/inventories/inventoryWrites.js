@@ -1,14 +1,16 @@
 import { AppError } from '../../rules/AppError.js';
+import { closedTotalsOf } from '../../rules/closedTotals.js';
 import {
   blankRecord,
   changedFields,
   editRecord,
 } from '../../rules/records/edits.js';
-import { getRecord, putInventories } from '../storage/tables.js';
+import { getRecord, putRecords } from '../storage/tables.js';
+import { getInventory } from './inventoryReads.js';
 
 export async function createInventory(tx, values) {
   const blank = blankRecord({ id: tx.newId() });
-  await putInventories(tx, [
+  await putRecords(tx, 'inventories', [
     editRecord('inventories', blank, { ...values, status: 'open' }, tx.clock),
   ]);
   return blank.id;
@@ -21,14 +23,18 @@ export async function updateInventory(tx, id, values) {
   }
   const changes = changedFields(inventory, values);
   if (changes) {
-    await putInventories(tx, [
+    await putRecords(tx, 'inventories', [
       editRecord('inventories', inventory, changes, tx.clock),
     ]);
   }
 }
 
-export const closeInventory = (tx, id) =>
-  updateInventory(tx, id, { status: 'closed', closedAt: tx.clock.now() });
+export async function closeInventory(tx, id) {
+  const closedAt = tx.clock.now();
+  const inventory = await getInventory(tx, id);
+  const closedTotals = closedTotalsOf({ ...inventory, closedAt });
+  await updateInventory(tx, id, { status: 'closed', closedAt, closedTotals });
+}
 
 export const reopenInventory = (tx, id) =>
   updateInventory(tx, id, { status: 'open', closedAt: null });

@@ -40,7 +40,7 @@ function namelessRows(tx, { inventoryId, decimals }, limit) {
   return tx.all(
     `SELECT ${ITEM}, ${lineColumns(decimals)}, unitPriceSnapshot AS price
      FROM countLines line LEFT JOIN items ON items.id = itemId
-     WHERE inventoryId = ? AND line.deletedAt IS NULL AND NOT listed AND items.id IS NULL
+     WHERE inventoryId = ? AND line.deletedAt IS NULL AND NOT inCatalogue AND items.id IS NULL
      ORDER BY itemId LIMIT ?`,
     [inventoryId, limit],
   );

@@ -4,7 +4,7 @@ import {
   changedFields,
   editRecord,
 } from '../../rules/records/edits.js';
-import { putItems, toRecord } from '../storage/tables.js';
+import { putRecords, toRecord } from '../storage/tables.js';
 
 const LONGEST_QUOTE = 40;
 
@@ -45,7 +45,7 @@ function storedItemLoader(tx, index) {
       if (!loaded.has(row.id)) {
         loaded.add(row.id);
         const { barcodeKey, skuKey } = row;
-        index.add({ item: toRecord(row), barcodeKey, skuKey });
+        index.add({ item: toRecord('items', row), barcodeKey, skuKey });
       }
     }
   };
@@ -104,8 +104,9 @@ export function itemImporter(tx, { duplicateRule, rowsAreDistinct }) {
     await loadStored(rows);
     const toSave = new Set();
     const results = rows.map(row => place(row, toSave));
-    await putItems(
+    await putRecords(
       tx,
+      'items',
       [...toSave].map(entry => entry.item),
     );
     return results;

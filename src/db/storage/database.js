@@ -1,7 +1,10 @@
 import { AppError } from '../../rules/AppError.js';
 import { createQueue } from '../../rules/queue.js';
-import { readMeta, writeMeta } from './meta.js';
+import { createClock } from '../../rules/records/clock.js';
 import { MIGRATIONS } from '../migrations/index.js';
+import { writeMeta } from './meta.js';
+import { resumeClock } from './storedClock.js';
+import { deriveCatalogueAgain } from './tables.js';
 
 /** The most that SQLite keeps in memory. Its own 2 MB is less than one index of a large shop. */
 const CACHE_KB = 32_000;
@@ -34,9 +37,10 @@ async function migrate(tx) {
     return;
   }
   await inTransaction(tx, async () => {
-    for (const migration of MIGRATIONS.slice(version)) {
-      await tx.exec(migration);
+    for (const step of MIGRATIONS.slice(version).flat()) {
+      await (typeof step === 'string' ? tx.exec(step) : step(tx));
     }
+    await deriveCatalogueAgain(tx);
     if (version === 0) {
       await writeMeta(tx, 'deviceId', tx.newId().slice(-12));
     }
@@ -50,7 +54,7 @@ async function migrate(tx) {
  * The work gets a `tx`: the driver's calls, the clock and `newId`.
  */
 export async function openDatabase(driver, { newId, now = Date.now }) {
-  const clock = { deviceId: null, offset: 0, now: () => now() + clock.offset };
+  const clock = createClock(now);
   const tx = {
     exec: driver.exec,
     run: driver.run,
@@ -58,11 +62,11 @@ export async function openDatabase(driver, { newId, now = Date.now }) {
     clock,
     newId,
   };
+  let saveClock;
   try {
     await tx.exec(`PRAGMA cache_size = -${CACHE_KB}`);
     await migrate(tx);
-    clock.deviceId = await readMeta(tx, 'deviceId');
-    clock.offset = (await readMeta(tx, 'clockOffset')) ?? 0;
+    saveClock = await resumeClock(tx);
   } catch (error) {
     await driver.close();
     throw error;
@@ -73,7 +77,14 @@ export async function openDatabase(driver, { newId, now = Date.now }) {
     clock,
     read: work => queue.run(() => work(tx)),
     /** Resolves only once the work is committed; if it throws, nothing is kept. */
-    write: work => queue.run(() => inTransaction(tx, work)),
+    write: work =>
+      queue.run(() =>
+        inTransaction(tx, async () => {
+          const result = await work(tx);
+          await saveClock();
+          return result;
+        }),
+      ),
     /** Lets a long write commit early, so that it does not hold up a scan. */
     hasWaitingWork: queue.hasWaiting,
     close: () => queue.run(() => driver.close()),

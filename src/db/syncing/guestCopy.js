@@ -1,14 +1,8 @@
 import { matchItems } from '../../rules/matchItems.js';
 import { mergeRecord } from '../../rules/records/merge.js';
-import { lineIdOf } from '../../rules/records/edits.js';
+import { lineIdOf } from '../../rules/records/kinds.js';
 import { readMeta, writeMeta } from '../storage/meta.js';
-import {
-  putInventories,
-  putItems,
-  putLines,
-  toRecord,
-  getRecords,
-} from '../storage/tables.js';
+import { putRecords, toRecord, getRecords } from '../storage/tables.js';
 
 const BATCH = 1000;
 
@@ -53,12 +47,15 @@ const mergeItems = (own, guest) => ({
 async function copyItems(tx, rows, matches) {
   const matchedIds = rows.flatMap(row => matches.get(row.id) ?? []);
   const matched = await getRecords(tx, 'items', matchedIds);
-  await putItems(
+  await putRecords(
     tx,
-    rows.map(toRecord).map(item => {
-      const own = matched.get(matches.get(item.id));
-      return own ? mergeItems(own, item) : item;
-    }),
+    'items',
+    rows
+      .map(row => toRecord('items', row))
+      .map(item => {
+        const own = matched.get(matches.get(item.id));
+        return own ? mergeItems(own, item) : item;
+      }),
   );
 }
 
@@ -72,7 +69,7 @@ function insertRows(tx, table, rows) {
 }
 
 const LOCAL_TABLES = {
-  history: ['inventoryId', 'step', 'itemId'],
+  history: ['inventoryId', 'step', 'itemId', 'kind'],
   codePicks: ['inventoryId', 'codeKey'],
 };
 
@@ -88,7 +85,7 @@ export async function copyGuestRows(tx, guestTx) {
     itemId: matches.get(row.itemId) ?? row.itemId,
   });
   const rekeyed = line => ({
-    ...toRecord(line),
+    ...toRecord('countLines', line),
     id: lineIdOf(line.inventoryId, line.itemId),
   });
 
@@ -96,10 +93,14 @@ export async function copyGuestRows(tx, guestTx) {
     copyItems(tx, rows, matches),
   );
   await eachBatch(guestTx, 'inventories', ['id'], rows =>
-    putInventories(tx, rows.map(toRecord)),
+    putRecords(
+      tx,
+      'inventories',
+      rows.map(row => toRecord('inventories', row)),
+    ),
   );
   await eachBatch(guestTx, 'countLines', ['id'], rows =>
-    putLines(tx, rows.map(withAccountItem).map(rekeyed)),
+    putRecords(tx, 'countLines', rows.map(withAccountItem).map(rekeyed)),
   );
   for (const [table, key] of Object.entries(LOCAL_TABLES)) {
     await eachBatch(guestTx, table, key, rows =>

@@ -33,26 +33,6 @@ export const rejection = (tx, { kind, record, version, reason }) => ({
   reason,
 });
 
-/** A Map of line id to the latest quantity that lost to the count which that line holds. */
-export async function findLoggedRivals(tx, lines) {
-  const rows = await tx.all(
-    `SELECT value->>0 AS lineId, lostQuantity FROM json_each(?) CROSS JOIN syncLog
-       ON kind = 'lostQuantity' AND itemId = value->>1 AND inventoryId = value->>2
-     WHERE keptStamp = value->>3 AND lostQuantity IS NOT NULL ORDER BY syncLog.id`,
-    [
-      JSON.stringify(
-        lines.map(line => [
-          line.id,
-          line.itemId,
-          line.inventoryId,
-          line.stamps.quantity,
-        ]),
-      ),
-    ],
-  );
-  return new Map(rows.map(row => [row.lineId, row.lostQuantity]));
-}
-
 /** A page of the sync log, newest first. In a conflict or late count, a null quantity is a removal. */
 export async function listSyncLog(tx, { after, limit }) {
   const rows = await tx.all(

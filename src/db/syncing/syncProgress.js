@@ -3,22 +3,23 @@ import { readMeta, writeMeta } from '../storage/meta.js';
 /**
  * `lastSyncAt` is where the next pull starts, and `seen` the latest sync time that the server has
  * told this device. `finishedAt` is when the last whole run ended, by this device's clock.
+ * `checkedAt` is when the clock was last set by the server's, and `protocol` what both then spoke.
  */
 export async function readProgress(tx) {
-  return (
-    (await readMeta(tx, 'sync')) ?? { lastSyncAt: 0, seen: 0, finishedAt: null }
-  );
+  return {
+    lastSyncAt: 0,
+    seen: 0,
+    finishedAt: null,
+    checkedAt: 0,
+    protocol: 1,
+    ...(await readMeta(tx, 'sync')),
+  };
 }
 
 export async function saveProgress(tx, changes) {
   const progress = { ...(await readProgress(tx)), ...changes };
   progress.seen = Math.max(progress.seen, progress.lastSyncAt);
   await writeMeta(tx, 'sync', progress);
-}
-
-export function saveClockOffset(tx, offset) {
-  tx.clock.offset = offset;
-  return writeMeta(tx, 'clockOffset', offset);
 }
 
 export function saveDeviceId(tx, deviceId) {

@@ -7,11 +7,24 @@ export const isStamp = value => typeof value === 'string' && STAMP.test(value);
 export const stampTime = stamp => Number(stamp.slice(0, TIME_DIGITS));
 export const stampDevice = stamp => stamp.slice(TIME_DIGITS + 1);
 
+const stampOf = (time, deviceId) =>
+  `${String(time).padStart(TIME_DIGITS, '0')}.${deviceId}`;
+
 /** Always after the stamp that it replaces, so an edit wins even on a device with a slow clock. */
 export function nextStamp(previous, clock) {
-  const time = Math.max(clock.now(), previous ? stampTime(previous) + 1 : 0);
-  return `${String(time).padStart(TIME_DIGITS, '0')}.${clock.deviceId}`;
+  const time = clock.now() + (clock.stampLead ?? 0);
+  return stampOf(
+    Math.max(time, previous ? stampTime(previous) + 1 : 0),
+    clock.deviceId,
+  );
 }
+
+/** A clock for values that only stand in: any real edit, however old, beats its stamps. */
+export const atTimeZero = ({ deviceId }) => ({ deviceId, now: () => 0 });
+
+/** The same device's stamp at the time that `correct` gives for its own. */
+export const retimeStamp = (stamp, correct) =>
+  stamp && stampOf(correct(stampTime(stamp)), stampDevice(stamp));
 
 /** A missing stamp is earlier than any other. */
 export const isLater = (stamp, other) => (stamp ?? '') > (other ?? '');

@@ -15,12 +15,8 @@ import { t } from '../../i18n/index.js';
 import { colors, layout, NAME_LINES, surfaces } from '../../theme/index.js';
 import { nameOf } from '../../utils/describe.js';
 import { formatMoney } from '../../utils/format.js';
-import {
-  describeLineTotal,
-  priceNotice,
-  rivalNotice,
-  unitPriceOf,
-} from './lineFacts.js';
+import ConflictNotice from '../conflicts/ConflictNotice.js';
+import { describeLineTotal, priceNotice, unitPriceOf } from './lineFacts.js';
 
 /** With less room than this beside it, the stepper goes below the name. */
 const LEAST_NAME_WIDTH = 110;
@@ -91,9 +87,12 @@ function CountRow({ inventoryId, row, money, locked, actions }) {
         {Boolean(row.repriced) && !locked && (
           <Notice {...priceNotice(inventoryId, row, money, actions.perform)} />
         )}
-        {row.rivalQuantity !== null && (
-          <Notice {...rivalNotice(inventoryId, row, actions.perform)} />
-        )}
+        <ConflictNotice
+          inventoryId={inventoryId}
+          row={row}
+          locked={locked}
+          perform={actions.perform}
+        />
       </View>
     </SwipeRow>
   );

@@ -117,7 +117,9 @@ function Count({ inventory, navigation }) {
     />
   );
   const emptyReason =
-    view === 'notCounted' && inventory.listed === 0 ? 'catalogue' : view;
+    view === 'notCounted' && inventory.linesInCatalogue === 0
+      ? 'catalogue'
+      : view;
   const [lesser, main] = locked
     ? [
         { title: t('count.reopen'), onPress: whole.reopen },

@@ -32,12 +32,8 @@ import {
   nameOf,
 } from '../../utils/describe.js';
 import { formatDifference, formatQuantity } from '../../utils/format.js';
-import {
-  describeLineTotal,
-  priceNotice,
-  rivalNotice,
-  unitPriceOf,
-} from './lineFacts.js';
+import ConflictNotice from '../conflicts/ConflictNotice.js';
+import { describeLineTotal, priceNotice, unitPriceOf } from './lineFacts.js';
 import QuantityEntry from './QuantityEntry.js';
 
 const STEPS = [-ONE, ONE, 10 * ONE];
@@ -85,9 +81,7 @@ export default function QuantitySheet({ inventoryId, itemId, onSaved, close }) {
 
   return (
     <Panel title={nameOf(row)} onClose={close}>
-      {counted && row.rivalQuantity !== null && (
-        <Notice {...rivalNotice(inventoryId, row, perform)} />
-      )}
+      <ConflictNotice inventoryId={inventoryId} row={row} perform={perform} />
       {priceDiffers && (
         <Notice {...priceNotice(inventoryId, row, money, perform)} />
       )}

@@ -1,12 +1,8 @@
-import { FlagIcon, TagIcon } from '../../components/display/icons.js';
+import { TagIcon } from '../../components/display/icons.js';
 import { t } from '../../i18n/index.js';
 import { lineTotal } from '../../rules/money.js';
-import {
-  dismissOtherCount,
-  keepPrices,
-  updatePrices,
-} from '../../store/count/counting.js';
-import { formatMoney, formatQuantity } from '../../utils/format.js';
+import { keepPrices, updatePrices } from '../../store/count/counting.js';
+import { formatMoney } from '../../utils/format.js';
 
 // What a row of the count and its quantity sheet both say.
 
@@ -40,20 +36,5 @@ export function priceNotice(inventoryId, row, money, perform) {
         ? t('count.priceGone')
         : t('count.priceNow', { price: formatMoney(row.price, money) }),
     actions: row.repriced ? [update, keep] : [update],
-  };
-}
-
-export function rivalNotice(inventoryId, row, perform) {
-  return {
-    icon: FlagIcon,
-    text: t('count.otherDevice', {
-      quantity: formatQuantity(row.rivalQuantity),
-    }),
-    actions: [
-      {
-        title: t('count.dismiss'),
-        onPress: () => perform(dismissOtherCount(inventoryId, row.id)),
-      },
-    ],
   };
 }

@@ -22,15 +22,12 @@ function renderEntry({ item: entry }) {
     keptQuantity,
     reason,
   } = entry;
-  const wasDeleted = kind === 'lateCount' && reason;
-  const text = t(
-    wasDeleted ? 'accountNotes.lateForDeleted' : `syncLog.${kind}`,
-    {
-      lost: describeCount(lostQuantity),
-      kept: describeCount(keptQuantity),
-      reason: reason && errorText(reason),
-    },
-  );
+  const text = t(`syncLog.${kind}`, {
+    context: reason?.code,
+    lost: describeCount(lostQuantity),
+    kept: describeCount(keptQuantity),
+    reason: reason && errorText(reason),
+  });
   const title =
     [itemName, inventoryName].filter(Boolean).join(' · ') || t('tabs.settings');
   return <LogEntry title={title} text={text} at={at} />;

@@ -1,12 +1,12 @@
 import { findItemsInCount, savePick } from '../../db/count/codePicks.js';
 import {
   addToCount,
-  dismissRival,
+  countNewItem,
   removeLine,
   setCount,
 } from '../../db/count/countWrites.js';
 import { getInventory } from '../../db/inventories/inventoryReads.js';
-import { createItem, updateItem } from '../../db/catalogue/itemWrites.js';
+import { updateItem } from '../../db/catalogue/itemWrites.js';
 import { assertOpen } from '../../db/count/lineEditing.js';
 import { getCountRows } from '../../db/count/lineReads.js';
 import { keepSnapshots, updateSnapshots } from '../../db/count/priceWrites.js';
@@ -58,9 +58,7 @@ export const scanIntoCount = (inventoryId, code) => (dispatch, getState) =>
   );
 
 export const createAndCount = (inventoryId, values) =>
-  write(async tx =>
-    addToCount(tx, inventoryId, await createItem(tx, values), ONE),
-  );
+  write(tx => countNewItem(tx, inventoryId, values, ONE));
 
 export const linkBarcode = (itemId, barcode) =>
   write(tx => updateItem(tx, itemId, { barcode }));
@@ -75,6 +73,3 @@ export const updatePrices = (inventoryId, itemId) =>
   write(tx => updateSnapshots(tx, inventoryId, itemId));
 export const keepPrices = (inventoryId, itemId) =>
   write(tx => keepSnapshots(tx, inventoryId, itemId));
-
-export const dismissOtherCount = (inventoryId, itemId) =>
-  write(tx => dismissRival(tx, inventoryId, itemId));

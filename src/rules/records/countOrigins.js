@@ -1,0 +1,82 @@
+import { checked, listOf, optional, shaped } from './readers.js';
+import { stampDevice, stampTime } from './stamps.js';
+
+// Each change to a line's quantity is a count, with the id `<device>:<serial>`. A device's serials
+// on a line only rise, so the latest id from each device sums up all that someone has seen.
+// Stamps cannot serve as ids, since they are rewritten when a clock turns out to be wrong.
+
+const COUNT_ID = /^[\da-z-]{1,32}:\d{1,15}$/;
+const countId = checked(id => typeof id === 'string' && COUNT_ID.test(id));
+export const readCountIds = listOf(countId);
+
+/**
+ * Where a count came from:
+ * - `seen`: the counts from other devices that its maker had in view.
+ * - `addsTo`: the runs of earlier counts that are still part of its quantity.
+ * - `undoes`: it only takes the line back from the count `of` to the count `to`, or to no count.
+ * - `settles`: it is a person's answer to a conflict.
+ */
+export const readOrigin = shaped({
+  id: countId,
+  seen: optional(readCountIds),
+  addsTo: optional(listOf(shaped({ first: countId, last: countId }))),
+  undoes: optional(listOf(shaped({ of: countId, to: optional(countId) }))),
+  settles: optional(checked(value => value === true)),
+});
+
+export const deviceOf = id => id.slice(0, id.indexOf(':'));
+const serialOf = id => Number(id.slice(id.indexOf(':') + 1));
+const idOfStamp = stamp => `${stampDevice(stamp)}:${stampTime(stamp)}`;
+
+export const hasSeen = (seen, id) =>
+  seen.some(
+    latest =>
+      deviceOf(latest) === deviceOf(id) && serialOf(latest) >= serialOf(id),
+  );
+
+/** The latest of these ids from each device. */
+export function latestIds(ids) {
+  const latest = new Map();
+  for (const id of ids) {
+    const known = latest.get(deviceOf(id));
+    if (!known || serialOf(id) > serialOf(known)) {
+      latest.set(deviceOf(id), id);
+    }
+  }
+  return [...latest.values()].sort();
+}
+
+/** All that a count's maker had seen, that count included. */
+export const seenBy = ({ id, seen = [] }) => [id, ...seen];
+
+/** The origin of a new count, made with `seen` in view by the device that stamped it. */
+export function nextOrigin(seen, stamp) {
+  const device = stampDevice(stamp);
+  const own = seen.find(id => deviceOf(id) === device);
+  const id = `${device}:${Math.max(stampTime(stamp), own ? serialOf(own) + 1 : 0)}`;
+  const others = seen.filter(other => other !== own);
+  return others.length ? { id, seen: others } : { id };
+}
+
+/** The origin of the count that a line shows. The first protocol told it by stamps alone. */
+export function originOf({ origin, stamps, replaces }) {
+  if (origin || !stamps.quantity) {
+    return origin ?? null;
+  }
+  const id = idOfStamp(stamps.quantity);
+  return replaces ? { id, seen: [idOfStamp(replaces)] } : { id };
+}
+
+/** The runs of counts that make up a count's quantity, itself included. */
+export function partsOf({ id, addsTo = [] }) {
+  const own = addsTo.find(run => deviceOf(run.first) === deviceOf(id));
+  return [
+    ...addsTo.filter(run => run !== own),
+    { first: own?.first ?? id, last: id },
+  ];
+}
+
+export const includesCount = (origin, id) =>
+  partsOf(origin).some(
+    ({ first, last }) => hasSeen([last], id) && hasSeen([id], first),
+  );
