@@ -21,7 +21,7 @@ function valueOf(quantity, decimals) {
 
 /** Joins `baseline` to the item with this id. Its one parameter is the baseline's id. */
 export const joinBaseline = itemId => `
-  LEFT JOIN countLines baseline
+  LEFT JOIN countLines baseline INDEXED BY linesByItem
     ON baseline.inventoryId = ? AND baseline.itemId = ${itemId} AND baseline.deletedAt IS NULL`;
 
 /** Both differences are null where the item is not counted, and the value where it has no price. */
@@ -29,9 +29,10 @@ export const differenceColumns = decimals => `
   ${EXPECTED} AS expected, ${DIFFERENCE} AS difference,
   ${valueOf(DIFFERENCE, decimals)} AS differenceValue`;
 
-const COUNTED = `countLines line ${joinBaseline('line.itemId')}
+const COUNTED = `countLines line INDEXED BY linesByItem ${joinBaseline('line.itemId')}
   WHERE line.inventoryId = ? AND line.deletedAt IS NULL`;
-const NOT_COUNTED = `countLines baseline LEFT JOIN countLines line
+const NOT_COUNTED = `countLines baseline INDEXED BY linesByItem
+  LEFT JOIN countLines line INDEXED BY linesByItem
     ON line.inventoryId = ? AND line.itemId = baseline.itemId AND line.deletedAt IS NULL
   WHERE baseline.inventoryId = ? AND baseline.deletedAt IS NULL
     AND ${IS_EXPECTED} AND line.itemId IS NULL`;

@@ -10,10 +10,15 @@ const TOTALS = [
   'repriced',
 ];
 
+/** Null where the inventory that it is compared with is deleted, or has not synced yet. */
+const ofBaseline = column => `(SELECT ${column} FROM inventories baseline
+  WHERE baseline.id = inventories.baselineId AND baseline.deletedAt IS NULL)`;
+
 // `value0` to `value2` are the value at each setting of decimals, and `repriced` is the number of
 // lines that ask about a new price.
 const SUMMARIES = `
-  SELECT id, name, location, status, createdAt, closedAt, closedTotals, baselineId,
+  SELECT id, name, location, status, createdAt, closedAt, closedTotals,
+    ${ofBaseline('id')} AS baselineId, ${ofBaseline('name')} AS baselineName,
     (SELECT count(*) FROM countLines INDEXED BY linesInConflict
      WHERE inventoryId = inventories.id AND otherCounts IS NOT NULL) AS conflicts,
     ${TOTALS.map(total => `coalesce(${total}, 0) AS ${total}`)},
