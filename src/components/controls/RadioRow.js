@@ -3,6 +3,10 @@ import { colors, layout } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import Tap from './Tap.js';
 
+export function RadioMark({ chosen }) {
+  return <View style={[styles.ring, chosen && styles.chosen]} />;
+}
+
 /** `options` are `{ value, title }`. */
 export default function RadioRow({ label, options, value, onChange }) {
   return (
@@ -18,7 +22,7 @@ export default function RadioRow({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[layout.row, styles.option]}
           >
-            <View style={[styles.ring, chosen && styles.chosen]} />
+            <RadioMark chosen={chosen} />
             <AppText
               kind={chosen ? 'strong' : 'body'}
               tone="navy"

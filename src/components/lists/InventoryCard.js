@@ -1,7 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n/index.js';
+import {
+  changesSinceClosing,
+  totalsWhenClosed,
+} from '../../rules/closedTotals.js';
 import { surfaces } from '../../theme/index.js';
-import { valueOf } from '../../utils/describe.js';
+import { counting, valueOf } from '../../utils/describe.js';
 import {
   formatDate,
   formatMoney,
@@ -10,29 +14,36 @@ import {
 } from '../../utils/format.js';
 import AppText from '../display/AppText.js';
 import Fact from '../display/Fact.js';
+import { FlagIcon, TriangleAlertIcon } from '../display/icons.js';
 import ProgressBar from '../display/ProgressBar.js';
 import Tap from '../controls/Tap.js';
+import Notice from '../feedback/Notice.js';
 
 const LEAST_COLUMN_WIDTH = 120;
 
+function Progress({ totals: { linesInCatalogue: counted, notCounted } }) {
+  const all = counted + notCounted;
+  const label = t('inventories.progress', {
+    counted: formatNumber(counted),
+    all: formatNumber(all),
+  });
+  return (
+    <View style={styles.progress}>
+      <View style={styles.bar}>
+        <ProgressBar fraction={all && counted / all} label={label} />
+      </View>
+      <AppText kind="caption">{`${Math.floor(all && (100 * counted) / all)}%`}</AppText>
+    </View>
+  );
+}
+
 export default function InventoryCard({ inventory, money, onPress }) {
-  const {
-    name,
-    location,
-    status,
-    createdAt,
-    lines,
-    units,
-    linesInCatalogue,
-    notCounted,
-  } = inventory;
+  const { name, location, status, createdAt, lines, units, conflicts } =
+    inventory;
   const { fontScale } = useWindowDimensions();
   const column = [styles.column, { flexBasis: LEAST_COLUMN_WIDTH * fontScale }];
-  const catalogue = linesInCatalogue + notCounted;
-  const progress = t('inventories.progress', {
-    counted: formatNumber(linesInCatalogue),
-    all: formatNumber(catalogue),
-  });
+  // A closed count is measured against the catalogue of its day.
+  const progress = status === 'open' ? inventory : totalsWhenClosed(inventory);
   return (
     <Tap onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
@@ -59,17 +70,15 @@ export default function InventoryCard({ inventory, money, onPress }) {
             label={t('totals.valueLabel')}
             value={formatMoney(valueOf(inventory, money), money)}
           />
-          <View style={styles.progress}>
-            <View style={styles.bar}>
-              <ProgressBar
-                fraction={catalogue && linesInCatalogue / catalogue}
-                label={progress}
-              />
-            </View>
-            <AppText kind="caption">{`${Math.floor(catalogue && (100 * linesInCatalogue) / catalogue)}%`}</AppText>
-          </View>
+          {progress && <Progress totals={progress} />}
         </View>
       </View>
+      {conflicts > 0 && (
+        <Notice icon={FlagIcon} text={counting('conflicts.open', conflicts)} />
+      )}
+      {changesSinceClosing(inventory, money.decimals).length > 0 && (
+        <Notice icon={TriangleAlertIcon} text={t('lateChanges.title')} />
+      )}
     </Tap>
   );
 }

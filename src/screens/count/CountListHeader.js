@@ -1,22 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
-import { LockIcon, TagIcon } from '../../components/display/icons.js';
+import {
+  CompareIcon,
+  LockIcon,
+  TagIcon,
+} from '../../components/display/icons.js';
 import Notice from '../../components/feedback/Notice.js';
+import MenuRow from '../../components/controls/MenuRow.js';
 import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
 import { keepPrices, updatePrices } from '../../store/count/counting.js';
 import { colors, GUTTER, layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
 import { formatNumber } from '../../utils/format.js';
+import ConflictBanner from '../conflicts/ConflictBanner.js';
+import LateChangesBanner from '../conflicts/LateChangesBanner.js';
 
-export function ColumnBand({ title }) {
+export function ColumnBand({ title, column = t('count.quantity') }) {
   return (
     <View style={[layout.row, styles.band]}>
       <AppText kind="note" tone="text" role="heading" style={layout.fill}>
         {title}
       </AppText>
       <AppText kind="note" tone="text" aria-hidden>
-        {t('count.quantity')}
+        {column}
       </AppText>
     </View>
   );
@@ -30,7 +38,8 @@ export default function CountListHeader({
   hasRows,
   perform,
 }) {
-  const { id, status, lines, notCounted, repriced } = inventory;
+  const navigation = useNavigation();
+  const { id, status, lines, notCounted, repriced, baselineName } = inventory;
   const views = [
     { value: 'counted', title: `${t('count.counted')} ${formatNumber(lines)}` },
     {
@@ -47,11 +56,23 @@ export default function CountListHeader({
       {status === 'closed' && (
         <Notice icon={LockIcon} text={t('count.closedNotice')} />
       )}
+      <LateChangesBanner inventory={inventory} />
+      <ConflictBanner inventory={inventory} />
       {status === 'open' && repriced > 0 && (
         <Notice
           icon={TagIcon}
           text={counting('count.repriced', repriced)}
           actions={answers}
+        />
+      )}
+      {baselineName !== null && (
+        <MenuRow
+          icon={CompareIcon}
+          tone="navy"
+          title={t('differences.from', { name: baselineName })}
+          onPress={() =>
+            navigation.navigate('Differences', { inventoryId: id })
+          }
         />
       )}
       <RadioRow

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  CircleSlashIcon,
+  CompareIcon,
   HistoryIcon,
   PencilIcon,
   TrashIcon,
 } from '../../components/display/icons.js';
-import MenuRow from '../../components/controls/MenuRow.js';
 import { useOverlay } from '../../components/overlays/Overlays.js';
-import Panel from '../../components/overlays/Panel.js';
 import useConfirm from '../../components/overlays/useConfirm.js';
 import { t } from '../../i18n/index.js';
 import {
@@ -15,7 +15,11 @@ import {
   reopenInventory,
 } from '../../store/inventories/inventories.js';
 import { counting } from '../../utils/describe.js';
+import useConflictCheck from '../conflicts/useConflictCheck.js';
+import useCompare from '../differences/useCompare.js';
 import InventoryFormPanel from '../inventories/InventoryFormPanel.js';
+import useMenu from '../inventories/useMenu.js';
+import useZeroRest from '../inventories/useZeroRest.js';
 import useAttempt from '../common/useAttempt.js';
 import ContinuousToggle from './ContinuousToggle.js';
 
@@ -37,7 +41,18 @@ export default function useInventoryActions(inventory) {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const open = useOverlay();
-  const { id: inventoryId, name } = inventory;
+  const { id: inventoryId, name, status, lines, notCounted } = inventory;
+  const showMenu = useMenu();
+  const mayGoOn = useConflictCheck();
+  const chooseBaseline = useCompare(inventory);
+  const zeroRest = useZeroRest(inventoryId);
+
+  async function compare() {
+    // Before the count has begun, the differences would only give the expected numbers away.
+    if ((await chooseBaseline()) && lines > 0) {
+      navigation.navigate('Differences', { inventoryId });
+    }
+  }
 
   const showHistory = () => navigation.navigate('History', { inventoryId });
   const rename = () =>
@@ -60,6 +75,24 @@ export default function useInventoryActions(inventory) {
     }
   }
 
+  const rows = [
+    { icon: HistoryIcon, title: t('history.title'), action: showHistory },
+    { icon: CompareIcon, title: t('compare.title'), action: compare },
+    status === 'open' &&
+      notCounted > 0 && {
+        icon: CircleSlashIcon,
+        title: t('zeroRest.title'),
+        action: zeroRest,
+      },
+    { icon: PencilIcon, title: t('inventories.rename'), action: rename },
+    {
+      icon: TrashIcon,
+      tone: 'danger',
+      title: t('inventories.delete'),
+      action: remove,
+    },
+  ];
+
   return {
     export: () => navigation.navigate('Export', { inventoryId, name }),
     reopen: () => attempt(reopenInventory(inventoryId)),
@@ -70,33 +103,15 @@ export default function useInventoryActions(inventory) {
         yes: t('count.close'),
         no: t('count.keepCounting'),
       };
-      if (await confirm(question)) {
+      if ((await mayGoOn([inventoryId])) && (await confirm(question))) {
         await attempt(closeInventory(inventoryId));
       }
     },
-    async showMenu() {
-      const chosen = await open(close => (
-        <Panel title={name} onClose={close}>
-          <ContinuousToggle label={t('count.continuousLong')} />
-          <MenuRow
-            icon={HistoryIcon}
-            title={t('history.title')}
-            onPress={() => close(showHistory)}
-          />
-          <MenuRow
-            icon={PencilIcon}
-            title={t('inventories.rename')}
-            onPress={() => close(rename)}
-          />
-          <MenuRow
-            icon={TrashIcon}
-            tone="danger"
-            title={t('inventories.delete')}
-            onPress={() => close(remove)}
-          />
-        </Panel>
-      ));
-      await chosen?.();
-    },
+    showMenu: () =>
+      showMenu({
+        title: name,
+        top: <ContinuousToggle label={t('count.continuousLong')} />,
+        rows,
+      }),
   };
 }

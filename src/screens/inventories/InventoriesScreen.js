@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 import EmptyState from '../../components/feedback/EmptyState.js';
-import { ClipboardListIcon } from '../../components/display/icons.js';
+import {
+  ClipboardListIcon,
+  CombineIcon,
+  FileDownIcon,
+  MenuIcon,
+} from '../../components/display/icons.js';
 import InventoryCard from '../../components/lists/InventoryCard.js';
 import { useOverlay } from '../../components/overlays/Overlays.js';
 import PagedList from '../../components/lists/PagedList.js';
@@ -14,25 +19,51 @@ import { useMoney } from '../../store/app/workspace.js';
 import { layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import InventoryFormPanel from './InventoryFormPanel.js';
+import useCombine from './useCombine.js';
+import useMenu from './useMenu.js';
 
 export default function InventoriesScreen({ navigation }) {
   const { data, error, retry } = useInventories();
   const money = useMoney();
   const open = useOverlay();
+  const showMenu = useMenu();
+  const combine = useCombine(data);
   const openCount = inventoryId =>
-    navigation.navigate('Count', { inventoryId });
+    inventoryId && navigation.navigate('Count', { inventoryId });
 
-  async function startInventory() {
-    const id = await open(close => <InventoryFormPanel close={close} />, {
+  const startInventory = () =>
+    open(close => <InventoryFormPanel close={close} />, {
       holdsText: true,
-    });
-    if (id) {
-      openCount(id);
-    }
-  }
+    }).then(openCount);
+
+  const menu = {
+    title: t('tabs.inventories'),
+    rows: [
+      {
+        icon: FileDownIcon,
+        title: t('inventories.fromFile'),
+        action: () => navigation.navigate('Import', { asInventory: true }),
+      },
+      data?.length > 1 && {
+        icon: CombineIcon,
+        title: t('combine.title'),
+        action: () => combine().then(openCount),
+      },
+    ],
+  };
 
   return (
-    <Page isTab title={t('tabs.inventories')}>
+    <Page
+      isTab
+      title={t('tabs.inventories')}
+      actions={[
+        {
+          icon: MenuIcon,
+          label: t('count.menu'),
+          onPress: () => showMenu(menu),
+        },
+      ]}
+    >
       <View style={layout.fill}>
         <PagedList
           list={{ rows: data ?? [], loading: !data, error, restart: retry }}

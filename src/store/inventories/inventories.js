@@ -9,9 +9,9 @@ import { totalsRead } from '../app/slices.js';
 import useQuery from '../queries/useQuery.js';
 import { read, write } from '../app/workspace.js';
 
-const allInventories = read(listInventories);
+export const readInventories = read(listInventories);
 
-export const useInventories = () => useQuery(allInventories);
+export const useInventories = () => useQuery(readInventories);
 
 /** An inventory with its live totals: undefined while it loads, null once it is deleted. */
 export function useInventory(id) {
