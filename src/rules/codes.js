@@ -84,17 +84,3 @@ export const isGtin = code => isGtin14(codeKey(code) ?? '');
 
 /** A GTIN-14 that starts with 1 to 8 is on a case of several units. */
 export const isCaseCode = code => isGtin(code) && /^[1-8]/.test(codeKey(code));
-
-/** The items that a code means: by exact barcode, exact SKU, then their equivalents. */
-export function bestMatches(code, items) {
-  const key = codeKey(code);
-  const tests = [
-    item => item.barcode === code,
-    item => item.sku === code,
-    item => codeKey(item.barcode) === key,
-    item => codeKey(item.sku) === key,
-  ];
-  return (
-    tests.map(test => items.filter(test)).find(found => found.length) ?? []
-  );
-}

@@ -1,6 +1,6 @@
 import { AppError } from './AppError.js';
 import { cleanCode } from './codes.js';
-import { MAX_LENGTH } from './limits.js';
+import { MAX_LENGTH, MAX_PACK_SIZE } from './limits.js';
 import { parsePrice } from './money.js';
 import { cleanText } from './text.js';
 
@@ -28,6 +28,19 @@ export const ITEM_FIELDS = {
   barcode: typed => cleanCode(typed),
   sku: typed => cleanCode(typed, MAX_LENGTH.sku),
   notes: optionalText(MAX_LENGTH.notes),
+};
+
+export function readPackSize(typed) {
+  const size = /^\d+$/.test(typed.trim()) ? Number(typed) : 0;
+  if (size < 1 || size > MAX_PACK_SIZE) {
+    throw new AppError('packSize', { max: MAX_PACK_SIZE });
+  }
+  return size;
+}
+
+export const CODE_FIELDS = {
+  code: ITEM_FIELDS.barcode,
+  packSize: typed => (typed.trim() ? readPackSize(typed) : null),
 };
 
 export const INVENTORY_FIELDS = {

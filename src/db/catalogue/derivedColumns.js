@@ -1,5 +1,5 @@
 import { codeKey } from '../../rules/codes.js';
-import { searchTextOf } from '../../rules/text.js';
+import { fold, searchTextOf } from '../../rules/text.js';
 import { isUnnamed } from '../../rules/unnamedItems.js';
 
 /**
@@ -15,5 +15,6 @@ export const CATALOGUE_DERIVED = {
   },
   itemCodes: {
     codeKey: ({ code }) => codeKey(code),
+    searchText: ({ code }) => fold(code),
   },
 };

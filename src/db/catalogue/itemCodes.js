@@ -33,3 +33,20 @@ export async function saveItemCodes(tx, codes) {
   await putRecords(tx, 'itemCodes', records);
   return edits;
 }
+
+/** An item's more codes, the smallest pack first. */
+export const listItemCodes = (tx, itemId) =>
+  tx.all(
+    `SELECT code, packSize FROM itemCodes WHERE itemId = ? AND deletedAt IS NULL
+     ORDER BY coalesce(packSize, 1), code`,
+    [itemId],
+  );
+
+/** Saves the `codeChanges` of the item form. */
+export function changeItemCodes(tx, itemId, { saved, removed }) {
+  const deletedAt = tx.clock.now();
+  return saveItemCodes(tx, [
+    ...saved.map(entry => ({ ...entry, itemId })),
+    ...removed.map(entry => ({ ...entry, itemId, deletedAt })),
+  ]);
+}

@@ -1,43 +1,39 @@
-import { bestMatches, codeKey } from '../../rules/codes.js';
+import { fallbackSpans, spanOf } from '../../rules/codeMatching.js';
+import { codeKey } from '../../rules/codes.js';
+import { getRecord } from '../storage/tables.js';
+import { findMatches } from './codeLookup.js';
 import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
-
-const ITEM = 'items.id, name, price, barcode, sku, photoLocalPath';
+import { ITEM_ROW, listStoredCodes } from './storedCodes.js';
 
 /** A page of the catalogue. `after` is the last row of the page before. */
-export function listItems(tx, page) {
+export function listItems(tx, { namedOnly, ...page }) {
   const { sql, params } = nameOrder(page);
   return tx.all(
-    `SELECT ${ITEM}, searchText FROM ${ITEMS_BY_NAME}
-     WHERE deletedAt IS NULL AND ${sql}`,
+    `SELECT ${ITEM_ROW}, searchText FROM ${ITEMS_BY_NAME}
+     WHERE deletedAt IS NULL ${namedOnly ? 'AND NOT unnamed' : ''} AND ${sql}`,
     params,
   );
 }
 
 export async function getItem(tx, id) {
-  const [item] = await tx.all(
-    `SELECT ${ITEM}, notes, photoRemoteUrl FROM items WHERE id = ? AND deletedAt IS NULL`,
-    [id],
-  );
-  return item ?? null;
+  const item = await getRecord(tx, 'items', id);
+  return item?.deletedAt === null ? item : null;
 }
 
 export async function findItemsByCode(tx, code) {
-  const key = codeKey(code);
-  const candidates = await tx.all(
-    `SELECT ${ITEM} FROM items WHERE (barcodeKey = ? OR skuKey = ?) AND deletedAt IS NULL
-     ORDER BY +searchText`,
-    [key, key],
-  );
-  return bestMatches(code, candidates);
+  return (await findMatches(tx, code)).map(({ item }) => item);
 }
 
-/** The name of another item with this barcode or an equivalent, or null. */
-export async function findBarcodeOwner(tx, barcode, exceptId) {
-  const [item] = await tx.all(
-    'SELECT name FROM items WHERE barcodeKey = ? AND id IS NOT ? AND deletedAt IS NULL LIMIT 1',
-    [codeKey(barcode), exceptId ?? null],
+/** The name of another item that has this code or an equivalent, not as its SKU. Null if none. */
+export async function findBarcodeOwner(tx, code, exceptId) {
+  const stored = await listStoredCodes(tx, [
+    spanOf(codeKey(code)),
+    ...fallbackSpans(code),
+  ]);
+  const other = stored.find(
+    ({ item, isSku }) => !isSku && item.id !== exceptId,
   );
-  return item?.name ?? null;
+  return other?.item.name ?? null;
 }
 
 /** The item's quantity in each inventory, null where it is not counted. */

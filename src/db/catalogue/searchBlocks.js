@@ -19,21 +19,22 @@ async function rebuildSome(tx) {
     return false;
   }
   const [{ json }] = await tx.all(
-    `SELECT json_group_array(searchText ORDER BY searchText) AS json FROM (
-       SELECT DISTINCT searchText FROM items
+    `SELECT json_group_array(json_array(searchText, codes) ORDER BY searchText) AS json FROM (
+       SELECT searchText, group_concat(codesText, ' ') AS codes FROM items
        WHERE searchText >= ? AND searchText < coalesce(?, ${PAST_THE_END})
-       ORDER BY searchText LIMIT ${STEP_SIZE + 1})`,
+       GROUP BY searchText ORDER BY searchText LIMIT ${STEP_SIZE + 1})`,
     [run.low, run.high],
   );
   const texts = JSON.parse(json);
-  const [leftOver] = texts.splice(STEP_SIZE);
+  const leftOver = texts.splice(STEP_SIZE)[0]?.[0];
 
   // Even sizes, or a block that gains one item would shed a block of one.
   const count = Math.max(1, Math.round(texts.length / BLOCK_SIZE));
   const startOf = index => Math.floor((index * texts.length) / count);
   const blocks = Array.from({ length: count }, (_, index) => {
     const own = texts.slice(startOf(index), startOf(index + 1));
-    return [index ? own[0] : run.low, distinctWords(own.join(' ')).join(' ')];
+    const words = distinctWords(own.flat().join(' '));
+    return [index ? own[0][0] : run.low, words.join(' ')];
   });
   if (leftOver) {
     blocks.push([leftOver, null]);

@@ -1,24 +1,39 @@
 import { codeKey } from '../../rules/codes.js';
-import { findItemsByCode } from '../catalogue/itemReads.js';
+import { findMatches, lookUpCode } from '../catalogue/codeLookup.js';
 
-/** The items that a code means in this count: one, once the user has picked among several. */
-export async function findItemsInCount(tx, inventoryId, code) {
-  const items = await findItemsByCode(tx, code);
-  if (items.length < 2) {
-    return items;
+/** `lookUpCode` in a count: a shared code has one match once the user has picked among them. */
+export async function lookUpInCount(tx, inventoryId, code) {
+  const found = await lookUpCode(tx, code, inventoryId);
+  if (found.matches.length < 2) {
+    return found;
   }
-  const [pick] = await tx.all(
+  const picks = await tx.all(
     'SELECT itemId FROM codePicks WHERE inventoryId = ? AND codeKey = ?',
     [inventoryId, codeKey(code)],
   );
-  const picked = items.find(item => item.id === pick?.itemId);
-  return picked ? [picked] : items;
+  const picked = found.matches.filter(({ item }) =>
+    picks.some(({ itemId }) => itemId === item.id),
+  );
+  return picked.length === 1 ? { ...found, matches: picked } : found;
 }
 
-export function savePick(tx, inventoryId, code, itemId) {
-  return tx.run('INSERT OR REPLACE INTO codePicks VALUES (?, ?, ?)', [
+export async function findItemsInCount(tx, inventoryId, code) {
+  const { matches } = await lookUpInCount(tx, inventoryId, code);
+  return matches.map(({ item }) => item);
+}
+
+/** Another spelling of the code may match other items, and keeps its own pick. */
+export async function savePick(tx, inventoryId, code, itemId) {
+  const key = codeKey(code);
+  const matches = await findMatches(tx, code, inventoryId);
+  await tx.run(
+    `DELETE FROM codePicks
+     WHERE inventoryId = ? AND codeKey = ? AND itemId IN (SELECT value FROM json_each(?))`,
+    [inventoryId, key, JSON.stringify(matches.map(({ item }) => item.id))],
+  );
+  await tx.run('INSERT OR IGNORE INTO codePicks VALUES (?, ?, ?)', [
     inventoryId,
-    codeKey(code),
+    key,
     itemId,
   ]);
 }
