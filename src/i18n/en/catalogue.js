@@ -15,7 +15,12 @@ export default {
     barcode: 'Barcode',
     sku: 'SKU',
     notes: 'Notes',
+    moreCodes: 'More codes',
+    code: 'Code {{number}}',
+    addCode: 'Add another code',
+    removeCode: 'Remove code {{number}}',
     scan: {
+      code: 'Scan code {{number}}',
       barcode: 'Scan the barcode',
       sku: 'Scan the SKU',
     },
@@ -24,7 +29,7 @@ export default {
     quantities: 'Quantity in each inventory',
     duplicateTitle: 'Barcode already in use',
     duplicateText:
-      '“{{name}}” has the same barcode. If you save, scanning it will ask which item you mean.',
+      '“{{name}}” has the same barcode, or another form of it. If you save, a scan may find either item.',
     saveAnyway: 'Save anyway',
     delete: 'Delete item',
     deleteTitle: 'Delete this item?',
@@ -42,9 +47,28 @@ export default {
   },
   link: {
     title: 'Link to an existing item',
-    replaceTitle: 'Replace its barcode?',
-    replaceText:
-      '“{{name}}” already has this barcode, which will no longer find it:',
-    replace: 'Replace',
+    code: 'This code will also find the item that you choose:',
+    because: {
+      case: 'This is the code of its case',
+      scale: 'This looks like its label from the scale',
+      layout: 'This is its code on another keyboard layout',
+      name: 'Its name contains this code',
+      same: 'It already has this code',
+    },
+  },
+  pack: {
+    question: 'How many in the pack?',
+    size: 'Units per scan',
+    hint: '1 for a single unit, 12 for a case of 12.',
+    askedLater: 'Asked at the first scan',
+    counts_one: 'Counts {{number}} unit',
+    counts_other: 'Counts {{number}} units',
+    unknown: 'A case: its size is asked at the first scan',
+    scaleLabels: 'Labels from the scale: each asks for its quantity',
+  },
+  errors: {
+    packSize: 'Type a whole number from 1 to {{max}}.',
+    codeRequired: 'Type or scan the code, or remove it.',
+    codeRepeated: 'This item already has this code.',
   },
 };

@@ -15,7 +15,12 @@ export default {
     barcode: 'Código de barras',
     sku: 'SKU',
     notes: 'Notas',
+    moreCodes: 'Más códigos',
+    code: 'Código {{number}}',
+    addCode: 'Agregar otro código',
+    removeCode: 'Quitar el código {{number}}',
     scan: {
+      code: 'Escanear el código {{number}}',
       barcode: 'Escanear el código de barras',
       sku: 'Escanear el SKU',
     },
@@ -24,7 +29,7 @@ export default {
     quantities: 'Cantidad en cada inventario',
     duplicateTitle: 'Código ya en uso',
     duplicateText:
-      '«{{name}}» tiene el mismo código de barras. Si guardas, al escanearlo tendrás que elegir el artículo.',
+      '«{{name}}» tiene el mismo código de barras, u otra forma de él. Si guardas, al escanearlo puede salir cualquiera de los dos.',
     saveAnyway: 'Guardar igual',
     delete: 'Eliminar artículo',
     deleteTitle: '¿Eliminar este artículo?',
@@ -42,9 +47,28 @@ export default {
   },
   link: {
     title: 'Vincular a un artículo existente',
-    replaceTitle: '¿Reemplazar su código?',
-    replaceText:
-      '«{{name}}» ya tiene este código de barras, que dejará de encontrarlo:',
-    replace: 'Reemplazar',
+    code: 'Este código también encontrará el artículo que elijas:',
+    because: {
+      case: 'Es el código de su caja',
+      scale: 'Parece su etiqueta de la balanza',
+      layout: 'Es su código con otra distribución de teclado',
+      name: 'Su nombre contiene este código',
+      same: 'Ya tiene este código',
+    },
+  },
+  pack: {
+    question: '¿Cuántos trae el paquete?',
+    size: 'Unidades por escaneo',
+    hint: '1 si es una unidad, 12 si es una caja de 12.',
+    askedLater: 'Se pregunta al escanear',
+    counts_one: 'Cuenta {{number}} unidad',
+    counts_other: 'Cuenta {{number}} unidades',
+    unknown: 'Una caja: su tamaño se pregunta al escanearla',
+    scaleLabels: 'Etiquetas de la balanza: cada una pide su cantidad',
+  },
+  errors: {
+    packSize: 'Escribe un número entero entre 1 y {{max}}.',
+    codeRequired: 'Escribe o escanea el código, o quítalo.',
+    codeRepeated: 'Este artículo ya tiene este código.',
   },
 };

@@ -1,10 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { VERBATIM } from '../../components/forms/Field.js';
 import Footer from '../../components/page/Footer.js';
 import FormField from '../../components/forms/FormField.js';
-import IconButton from '../../components/controls/IconButton.js';
-import { ScanBarcodeIcon, TrashIcon } from '../../components/display/icons.js';
+import { TrashIcon } from '../../components/display/icons.js';
 import Pill from '../../components/controls/Pill.js';
 import PriceField from '../../components/forms/PriceField.js';
 import ScrollBody from '../../components/page/ScrollBody.js';
@@ -20,12 +18,15 @@ import {
 } from '../../store/catalogue/items.js';
 import { usePhotoDraft } from '../../store/catalogue/photos.js';
 import { useMoney } from '../../store/app/workspace.js';
-import { priceToText } from '../../utils/format.js';
+import { priceToText, shorten } from '../../utils/format.js';
 import AbsentPage from '../common/AbsentPage.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
 import useLeaveGuard from '../common/useLeaveGuard.js';
+import CodeField from './CodeField.js';
+import MoreCodesEditor from './MoreCodesEditor.js';
 import PhotoEditor from './PhotoEditor.js';
+import useMoreCodes from './useMoreCodes.js';
 
 function ItemForm({ item, navigation, params }) {
   const dispatch = useDispatch();
@@ -33,43 +34,45 @@ function ItemForm({ item, navigation, params }) {
   const confirm = useConfirm();
   const money = useMoney();
   const photo = usePhotoDraft();
+  const stored = item ?? { barcode: params.barcode, price: null, codes: [] };
   const initial = {
-    name: item?.name ?? '',
-    price: priceToText(item?.price ?? null, money.decimals),
-    barcode: item?.barcode ?? params.barcode ?? '',
-    sku: item?.sku ?? '',
-    notes: item?.notes ?? '',
+    ...Object.fromEntries(
+      Object.keys(ITEM_FIELDS).map(field => [field, stored[field] ?? '']),
+    ),
+    price: priceToText(stored.price, money.decimals),
   };
   const form = useFieldsForm(ITEM_FIELDS, initial, {
     editing: item,
     context: money,
   });
+  const moreCodes = useMoreCodes(stored.codes);
   const allowLeaving = useLeaveGuard(
-    form.formState.isDirty || photo.draft !== undefined,
+    form.formState.isDirty || moreCodes.isDirty || photo.draft !== undefined,
   );
 
-  const { setValue } = form;
-  const { scanned } = params;
-  useEffect(() => {
-    if (scanned) {
-      setValue(scanned.field, scanned.code, {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
+  /** Asks about each code that another item has. */
+  async function mayShare(codes) {
+    for (const code of codes) {
+      const name = await dispatch(barcodeOwner(code, item?.id));
+      const warning = {
+        title: t('item.duplicateTitle'),
+        text: `${shorten(code)}\n\n${t('item.duplicateText', { name })}`,
+        yes: t('item.saveAnyway'),
+      };
+      if (name && !(await confirm(warning))) {
+        return false;
+      }
     }
-  }, [scanned, setValue]);
+    return true;
+  }
 
   const save = form.submit(async values => {
-    const owner =
-      values.barcode &&
-      (await dispatch(barcodeOwner(values.barcode, item?.id)));
-    const warning = {
-      title: t('item.duplicateTitle'),
-      text: t('item.duplicateText', { name: owner }),
-      yes: t('item.saveAnyway'),
-    };
-    if (!owner || (await confirm(warning))) {
-      await dispatch(saveItem(item?.id, values, photo.draft));
+    const codes = await moreCodes.readChanges(form.getValues('barcode'));
+    if (!codes) {
+      return;
+    }
+    if (await mayShare([values.barcode, ...codes.added].filter(Boolean))) {
+      await dispatch(saveItem(item?.id, values, { photo: photo.draft, codes }));
       allowLeaving();
       navigation.goBack();
     }
@@ -91,23 +94,6 @@ function ItemForm({ item, navigation, params }) {
     }
   }
 
-  const codeField = (field, next) => (
-    <FormField
-      form={form}
-      name={field}
-      next={next}
-      label={t(`item.${field}`)}
-      {...VERBATIM}
-      trailing={
-        <IconButton
-          icon={ScanBarcodeIcon}
-          label={t(`item.scan.${field}`)}
-          onPress={() => navigation.navigate('FieldScanner', { field })}
-        />
-      }
-    />
-  );
-
   return (
     <Page
       title={t(item ? 'item.editTitle' : 'item.newTitle')}
@@ -126,8 +112,9 @@ function ItemForm({ item, navigation, params }) {
           autoFocus={!item}
         />
         <PriceField form={form} money={money} next="barcode" />
-        {codeField('barcode', 'sku')}
-        {codeField('sku', 'notes')}
+        <CodeField form={form} name="barcode" next="sku" />
+        <MoreCodesEditor codes={moreCodes} />
+        <CodeField form={form} name="sku" next="notes" />
         <FormField form={form} name="notes" label={t('item.notes')} multiline />
         <PhotoEditor photo={photo} item={item} />
       </ScrollBody>

@@ -1,8 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { readEnteredCode } from '../../db/catalogue/enteredCode.js';
+import { findMatches } from '../../db/catalogue/codeLookup.js';
+import {
+  changeItemCodes,
+  listItemCodes,
+} from '../../db/catalogue/itemCodes.js';
 import {
   findBarcodeOwner,
-  findItemsByCode,
   getItem,
   listItemQuantities,
   listItems,
@@ -18,15 +22,15 @@ import usePagedList from '../queries/usePagedList.js';
 import useQuery from '../queries/useQuery.js';
 import { read, write } from '../app/workspace.js';
 
-export function useCatalogue(query) {
+export function useCatalogue(query, { namedOnly } = {}) {
   const listRows = useCallback(
-    (tx, page) => listItems(tx, { ...page, query }),
-    [query],
+    (tx, page) => listItems(tx, { ...page, query, namedOnly }),
+    [query, namedOnly],
   );
   return usePagedList(listRows, { ignoreLines: true });
 }
 
-/** The item with its quantity in each inventory, or null once it is deleted. */
+/** The item with its more codes and its quantity in each inventory, or null once it is deleted. */
 export function useItem(id) {
   return useQuery(
     useMemo(
@@ -34,7 +38,11 @@ export function useItem(id) {
         read(async tx => {
           const item = id ? await getItem(tx, id) : null;
           return (
-            item && { ...item, quantities: await listItemQuantities(tx, id) }
+            item && {
+              ...item,
+              codes: await listItemCodes(tx, id),
+              quantities: await listItemQuantities(tx, id),
+            }
           );
         }),
       [id],
@@ -42,7 +50,8 @@ export function useItem(id) {
   );
 }
 
-export const findItems = code => read(tx => findItemsByCode(tx, code));
+export const findItems = code =>
+  read(async tx => (await findMatches(tx, code)).map(({ item }) => item));
 
 export const enteredCode = (text, burst) =>
   read(tx => readEnteredCode(tx, text, burst));
@@ -50,25 +59,37 @@ export const enteredCode = (text, burst) =>
 export const barcodeOwner = (barcode, exceptId) =>
   read(tx => findBarcodeOwner(tx, barcode, exceptId));
 
-/** `photo` is a draft to keep, null to remove the item's photo, or undefined to leave it. */
-export const saveItem = (id, values, photo) => async dispatch => {
-  const kept = photo ? await keepPhoto(photo) : null;
-  const all =
-    photo === undefined
-      ? values
-      : { ...values, photoLocalPath: kept, photoRemoteUrl: null };
-  try {
-    const before = await dispatch(
-      write(tx => (id ? updateItem(tx, id, all) : createItem(tx, all))),
-    );
-    if (id && photo !== undefined) {
-      await forgetPhoto(before.photoLocalPath);
+/**
+ * `photo` is a draft to keep, null to remove the item's photo, or undefined to leave it. `codes` is
+ * the `codeChanges` to its more codes.
+ */
+export const saveItem =
+  (id, values, { photo, codes } = {}) =>
+  async dispatch => {
+    const kept = photo ? await keepPhoto(photo) : null;
+    const all =
+      photo === undefined
+        ? values
+        : { ...values, photoLocalPath: kept, photoRemoteUrl: null };
+    try {
+      const before = await dispatch(
+        write(async tx => {
+          const stored = id && (await updateItem(tx, id, all));
+          const itemId = id ?? (await createItem(tx, all));
+          if (codes) {
+            await changeItemCodes(tx, itemId, codes);
+          }
+          return stored;
+        }),
+      );
+      if (id && photo !== undefined) {
+        await forgetPhoto(before.photoLocalPath);
+      }
+    } catch (error) {
+      await forgetPhoto(kept);
+      throw error;
     }
-  } catch (error) {
-    await forgetPhoto(kept);
-    throw error;
-  }
-};
+  };
 
 export const removeItem = id => async dispatch => {
   const before = await dispatch(write(tx => deleteItem(tx, id)));
