@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
+import { anyItem } from '../../tests/support/awkwardItems.js';
+import { comparedShop, presetOf } from '../../tests/support/countedShop.js';
 import { readWorkbook } from '../../tests/support/readWorkbook.js';
 import { stockShop } from '../../tests/support/shopData.js';
 import {
@@ -7,11 +10,15 @@ import {
   storedItems,
 } from '../../tests/support/spreadsheets.js';
 import { openShop, pickedFile } from '../../tests/support/testShop.js';
+import {
+  listDifferences,
+  sumDifferences,
+} from '../db/inventories/differences.js';
+import { getInventory } from '../db/inventories/inventoryReads.js';
+import { getRecords } from '../db/storage/tables.js';
 import { setLocale, t } from '../i18n/index.js';
-import { cleanCode } from '../rules/codes.js';
-import { EXPORT_COLUMNS } from '../rules/exportPreset.js';
-import { MAX_PRICE } from '../rules/limits.js';
-import { cleanText } from '../rules/text.js';
+import { COLUMNS, COMMON_COLUMNS, compares } from '../rules/exportColumns.js';
+import { lineTotal } from '../rules/money.js';
 import * as exportFiles from '../store/spreadsheets/exportFiles.js';
 import * as importFiles from '../store/spreadsheets/importFiles.js';
 import { writeWorkbook } from './export/writeWorkbook.js';
@@ -19,52 +26,116 @@ import { writeWorkbook } from './export/writeWorkbook.js';
 const withBuffer = { ...exportFiles, ...importFiles };
 const withoutBuffer = loadWithoutBuffer();
 
-const PIECES = [
-  ...' \t\n\r\x0b\x1d\x01\u00a0\u2028\ufeff\uffff<>&"\'=+@-_0ñ€漢📦',
-  ...[
-    '\r\n',
-    '_x0041',
-    '_x000d_',
-    '_x005F_',
-    '&amp;',
-    '&#243;',
-    '<![CDATA[',
-    ']]>',
-    '</t>',
-  ],
-  ...['7.8E+12', '#N/A', 'Total', 'Item', '$&', 'N/A'],
-];
-const awkward = fc
-  .array(fc.constantFrom(...PIECES), { maxLength: 6 })
-  .map(parts => parts.join(''));
-const anyItem = fc.record({
-  name: awkward.map(text => cleanText(text) ?? 'x'),
-  price: fc.option(fc.integer({ min: 0, max: MAX_PRICE })),
-  barcode: awkward.map(text => cleanCode(text)),
-  sku: awkward.map(text => cleanCode(text)),
-  notes: awkward.map(cleanText),
-});
 const anyItems = fc.array(anyItem, { minLength: 1, maxLength: 8 });
 
-async function exportCatalogue(app, items, order) {
-  const shop = await openShop();
+const anyDecimals = fc.constantFrom(0, 1, 2);
+const anyQuantity = fc.option(
+  fc.oneof(
+    fc.nat(5).map(units => units * 1000),
+    fc.nat(99999),
+  ),
+  { freq: 3 },
+);
+const anyStocktake = fc.record({
+  decimals: anyDecimals,
+  stock: fc.array(
+    fc.record({
+      item: anyItem,
+      expected: anyQuantity,
+      counted: anyQuantity,
+      isDeleted: fc.boolean(),
+    }),
+    { maxLength: 8 },
+  ),
+});
+const anyOtherFile = fc
+  .constantFrom(
+    'saved-by-libreoffice.xlsx',
+    'number-cells.xlsx',
+    'rich-text.xlsx',
+  )
+  .map(name => pickedFile(name, readFileSync(`tests/fixtures/import/${name}`)));
+
+/** In no particular order. A reader cannot tell a blank last row from no row. */
+const filledRows = rows =>
+  rows
+    .filter(row => row.some(value => value !== null))
+    .map(row => JSON.stringify(row))
+    .sort();
+
+/** Each item's row and the inventory's figures, through the reads that the screens use. */
+function readScreens({ db, settings, inventoryId, baselineId, itemIds }) {
+  const { decimals } = settings.get().money;
+  const comparison = { inventoryId, baselineId, decimals };
+  const money = amount => amount && amount / 100;
+  const units = quantity => quantity && quantity / 1000;
+  return db.read(async tx => {
+    const compared = await listDifferences(tx, comparison, { limit: 100 });
+    const items = await getRecords(tx, 'items', itemIds);
+    const rows = itemIds.map(id => {
+      const item = items.get(id);
+      const {
+        quantity = null,
+        expected = 0,
+        difference = null,
+        differenceValue = null,
+      } = compared.find(row => row.id === id) ?? {};
+      const hasTotal = quantity !== null && item.price !== null;
+      return {
+        ...item,
+        item: item.name,
+        isDeleted: item.deletedAt !== null,
+        price: money(item.price),
+        quantity: units(quantity),
+        total: hasTotal
+          ? money(lineTotal(quantity, item.price, decimals))
+          : null,
+        expected: units(expected),
+        difference: units(difference),
+        differenceValue: money(differenceValue),
+      };
+    });
+    const inventory = await getInventory(tx, inventoryId);
+    const { over, short, notCounted } = await sumDifferences(tx, comparison);
+    const figures = {
+      'Products counted': inventory.products,
+      Units: units(inventory.units),
+      Value: money(inventory[`value${decimals}`]),
+      'Units over': units(over.units),
+      'Value over': money(over.value),
+      'Units short': 0 - units(short.units),
+      'Value short': 0 - money(short.value),
+      'Expected items not counted': notCounted,
+    };
+    return { rows, figures };
+  });
+}
+
+async function exportCatalogue(app, items, order, decimals) {
+  const shop = await openShop({ decimals });
   await stockShop(shop.db, items);
-  const preset = { order, off: [] };
+  const preset = presetOf(order);
   return {
     shop,
     ...(await app.buildExport(shop, { inventoryId: null, preset })),
   };
 }
 
-async function expectToImportBack(app, items, order) {
-  const { shop, name, bytes } = await exportCatalogue(app, items, order);
+/** The file changes nothing in the shop that it came from, and makes the same items in an empty one. */
+async function expectToImportBack(app, ...catalogue) {
+  const { shop, name, bytes } = await exportCatalogue(app, ...catalogue);
+  const items = await storedItems(shop);
   const source = await app.openImport(pickedFile(name, bytes));
-  const other = await openShop();
-  await app.runImport(other, source, {
-    mapping: source.mapping,
-    duplicateRule: 'update',
+  const choices = { mapping: source.mapping, duplicateRule: 'update' };
+  expect(await app.runImport(shop, source, choices)).toMatchObject({
+    created: 0,
+    updated: 0,
+    errors: [],
   });
-  expect(await storedItems(other)).toEqual(await storedItems(shop));
+  expect(await storedItems(shop)).toEqual(items);
+  const other = await openShop();
+  await app.runImport(other, source, choices);
+  expect(await storedItems(other)).toEqual(items);
 }
 
 afterEach(() => setLocale({ languageTag: 'en', languageCodes: ['en'] }));
@@ -103,48 +174,60 @@ describe.each([
         field === 'name' ? 'item' : field,
       ]);
       expect((await readWorkbook(bytes))[0].rows[1]).toEqual([text]);
-      await expectToImportBack(app, items, EXPORT_COLUMNS);
+      await expectToImportBack(app, items, COMMON_COLUMNS);
     },
   );
 
-  test('any columns in any order hold exactly what is stored', () => {
-    const anyColumns = fc.shuffledSubarray(EXPORT_COLUMNS, { minLength: 1 });
+  test('any count’s file holds the screens’ values, whatever was imported before', () => {
     const property = fc.asyncProperty(
-      anyItems,
-      anyColumns,
-      async (items, order) => {
-        const { shop, bytes } = await exportCatalogue(app, items, order);
-        const { rows } = await app.previewExport(
-          shop,
-          { inventoryId: null },
-          items.length,
-        );
-        const expected = rows.map(row =>
-          order.map(column =>
-            column === 'price' && row.price ? row.price / 100 : row[column],
-          ),
-        );
-        while (expected.at(-1)?.every(value => value === null)) {
-          expected.pop();
-        }
-        const [sheet] = await readWorkbook(bytes);
-        expect(sheet.rows).toEqual([
-          order.map(column => t(`columns.${column}`)),
-          ...expected,
-        ]);
+      anyStocktake,
+      fc.shuffledSubarray(Object.keys(COLUMNS), { minLength: 1 }),
+      fc.boolean(),
+      anyOtherFile,
+      async (stocktake, order, includeNotCounted, otherFile) => {
+        const shop = await comparedShop(stocktake);
+        await app.openImport(otherFile);
+        const preset = presetOf(order, {
+          includeNotCounted,
+          totalsSheet: true,
+        });
+        const choice = { inventoryId: shop.inventoryId, preset };
+        const { bytes } = await app.buildExport(shop, choice);
+        const [table, totals] = await readWorkbook(bytes);
+
+        const { rows, figures } = await readScreens(shop);
+        const wanted = rows
+          .filter(
+            row =>
+              row.quantity !== null ||
+              (includeNotCounted && !row.isDeleted) ||
+              (order.some(compares) && row.expected > 0),
+          )
+          .map(row => order.map(column => row[column]));
+        const [header, ...written] = table.rows;
+        expect(header).toEqual(order.map(column => t(`columns.${column}`)));
+        expect(filledRows(written)).toEqual(filledRows(wanted));
+        expect(Object.fromEntries(totals.rows)).toMatchObject(figures);
+        expect(await app.previewExport(shop, choice, 0)).toMatchObject({
+          rowCount: wanted.length,
+        });
       },
     );
-    return fc.assert(property, { seed: 4, numRuns: 60 });
+    return fc.assert(property, { seed: 4, numRuns: 40 });
   });
 
-  test('the catalogue imports back as itself, in any column order', () => {
-    const anyOrder = fc.shuffledSubarray(EXPORT_COLUMNS, {
-      minLength: EXPORT_COLUMNS.length,
-    });
-    const property = fc.asyncProperty(anyItems, anyOrder, (items, order) =>
-      expectToImportBack(app, items, order),
+  test('any catalogue imports back as itself, whatever was imported before', () => {
+    const property = fc.asyncProperty(
+      anyItems,
+      fc.shuffledSubarray(COMMON_COLUMNS, { minLength: COMMON_COLUMNS.length }),
+      anyDecimals,
+      anyOtherFile,
+      async (items, order, decimals, otherFile) => {
+        await app.openImport(otherFile);
+        await expectToImportBack(app, items, order, decimals);
+      },
     );
-    return fc.assert(property, { seed: 5, numRuns: 60 });
+    return fc.assert(property, { seed: 5, numRuns: 40 });
   });
 });
 
@@ -155,7 +238,7 @@ test('a Spanish export imports back as itself, twins and all', () => {
     { name: 'Té negro', barcode: '96385074' },
     { name: 'Vela', sku: '0042' },
   ];
-  return expectToImportBack(withBuffer, items, [...EXPORT_COLUMNS].reverse());
+  return expectToImportBack(withBuffer, items, [...COMMON_COLUMNS].reverse());
 });
 
 test('half an emoji at the end of a name leaves a file that opens', async () => {
@@ -165,7 +248,7 @@ test('half an emoji at the end of a name leaves a file that opens', async () => 
     columns: ['item'],
     money: { decimals: 2 },
   };
-  expect(await readWorkbook(writeWorkbook(content, t))).toEqual([
-    { name: 'Caja \ufffd', rows: [['Item'], ['Caja \ufffd']] },
-  ]);
+  expect(await readWorkbook(await writeWorkbook(content, t, () => {}))).toEqual(
+    [{ name: 'Caja \ufffd', rows: [['Item'], ['Caja \ufffd']] }],
+  );
 });

@@ -1,3 +1,5 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
@@ -9,19 +11,12 @@ import {
 import JSZip from 'jszip';
 import Share from 'react-native-share';
 import App from '../../App.js';
+import { setCount } from '../../src/db/count/countWrites.js';
 import { phone } from '../native/phone.js';
 import { readWorkbook } from '../support/readWorkbook.js';
-import {
-  gone,
-  HAMMER,
-  labelled,
-  sees,
-  startCount,
-  tap,
-  tapLabel,
-  type,
-  WAIT,
-} from './user.js';
+import { stockShop } from '../support/shopData.js';
+import { openTestDatabase } from '../support/testDatabase.js';
+import { gone, HAMMER, labelled, sees, tap, tapLabel, WAIT } from './user.js';
 
 const NOT_WRITTEN = /^The file could not be written/;
 const XLSX_NAME = /^Bodega enero \d{4}-\d\d-\d\d\.xlsx$/;
@@ -48,21 +43,37 @@ async function fileFrom(name, files = phone.shared) {
 }
 const generate = async () => readWorkbook((await fileFrom('Generate')).bytes);
 
-/** Three hammers are counted, and the brush is not. */
-async function countHammers() {
-  const app = await startCount();
-  await type('Search', 'mart');
-  await tap('Martillo 16oz');
-  await type('Quantity', '3');
-  await tap('Set to 3');
-  await gone('+10');
-  return app;
+const ITEMS = [
+  { name: 'Martillo 16oz', price: 899000, barcode: HAMMER, sku: 'FER-0012' },
+  { name: 'Brocha', price: 123450, barcode: 'B-1', sku: 'PIN-1' },
+];
+
+/**
+ * Starts the app with three hammers counted, and the brush not. They are stored beforehand, since
+ * tapping them in takes longer than any of these tests.
+ */
+async function startApp() {
+  phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };
+  const path = phone.databasePath('stock-guest.db');
+  mkdirSync(dirname(path), { recursive: true });
+  const db = await openTestDatabase(path);
+  const { inventoryId, itemIds } = await stockShop(db, ITEMS);
+  await db.write(tx => setCount(tx, inventoryId, itemIds[0], 3000));
+  await db.close();
+  return render(<App />);
+}
+
+async function goToExport() {
+  await tap('Inventories');
+  await tap('Bodega enero');
+  await sees('Close inventory');
+  await tapLabel('Export');
+  await sees(/^1 row · /);
 }
 
 async function openExport() {
-  const app = await countHammers();
-  await tapLabel('Export');
-  await sees(/^1 row · /);
+  const app = await startApp();
+  await goToExport();
   return app;
 }
 
@@ -128,11 +139,7 @@ test('the choice is there after a restart, with the place of a column that is of
   app.unmount();
   phone.kill();
   render(<App />);
-  await tap('Inventories');
-  await tap('Bodega enero');
-  await sees('Close inventory');
-  await tapLabel('Export');
-  await sees(/^1 row · /);
+  await goToExport();
   expect(columnOrder().join(' ')).toBe(
     'SKU Item Barcode Price Quantity Notes Total',
   );
@@ -217,23 +224,29 @@ test('a failed write says what to do, leaves no file, and can be tried again', a
   expect(screen.queryByText(NOT_WRITTEN)).toBeNull();
 });
 
-test('the catalogue has no switches, and blank quantities and totals', async () => {
-  await countHammers();
+test('the catalogue has no switches, its own choice, and blank quantities and totals', async () => {
+  await openExport();
+  await tapLabel('SKU');
+  await tapLabel('Back');
+  await gone('Generate');
   await tapLabel('Back');
   await tap('Catalogue');
   await tapLabel('Export the catalogue');
   await sees(/^2 rows · Catalogue /);
   expect(screen.queryByLabelText('Add a totals sheet')).toBeNull();
-  expect((await generate())[0].rows.slice(1)).toEqual([
+  for (const name of ['Quantity', 'Total', 'Notes']) {
+    await tapLabel(name);
+  }
+  expect((await generate())[0].rows).toEqual([
+    ['Item', 'SKU', 'Barcode', 'Price', 'Quantity', 'Total'],
     ['Brocha', 'PIN-1', 'B-1', 1234.5, null, null],
     ['Martillo 16oz', 'FER-0012', HAMMER, 8990, null, null],
   ]);
 });
 
 test('Export all data shows its progress, reports a failed write, and shares a zip offline', async () => {
-  await countHammers();
+  await startApp();
   await phone.setOnline(false);
-  await tapLabel('Back');
   await tap('Settings');
   phone.diskFull = true;
   await tap('Export all data');

@@ -6,16 +6,25 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import fc from 'fast-check';
 import JSZip from 'jszip';
 import Papa from 'papaparse';
-import { FIRST_EXPORT_PRESET } from '../../src/rules/exportPreset.js';
+import { saveItemCodes } from '../../src/db/catalogue/itemCodes.js';
+import { readExtraCodes } from '../../src/db/spreadsheets/exportReads.js';
+import { COMMON_COLUMNS } from '../../src/rules/exportColumns.js';
 import {
   buildArchive,
   buildExport,
 } from '../../src/store/spreadsheets/exportFiles.js';
+import {
+  openImport,
+  runImport,
+} from '../../src/store/spreadsheets/importFiles.js';
+import { anyItem } from '../support/awkwardItems.js';
+import { comparedShop, presetOf } from '../support/countedShop.js';
 import { loadWorkbook, readWorkbook } from '../support/readWorkbook.js';
 import { stockShop } from '../support/shopData.js';
-import { fullItem, readItemsOf } from '../support/spreadsheets.js';
+import { fullItem, readItemsOf, storedItems } from '../support/spreadsheets.js';
 import { openShop, pickedFile } from '../support/testShop.js';
 
 // Commas, quotes, UTF-8, cells as shown in US English, and a file for each sheet.
@@ -77,7 +86,10 @@ before(async () => {
     counted: ITEMS.length,
     name: "Ana's 06/01",
   });
-  const preset = { ...FIRST_EXPORT_PRESET, off: [], totalsSheet: true };
+  // What an import has read must leave no trace in the export.
+  const other = readFileSync('tests/fixtures/import/saved-by-libreoffice.xlsx');
+  await openImport(pickedFile('other.xlsx', other));
+  const preset = presetOf(COMMON_COLUMNS, { totalsSheet: true });
   ({ bytes } = await buildExport(shop, { inventoryId, preset }));
 });
 
@@ -92,7 +104,7 @@ test('shows every value as the app does, and the same total', () => {
   );
 });
 
-test('opens a deflated workbook from the zip of all data', async () => {
+test('opens a workbook from the zip of all data', async () => {
   const zip = await JSZip.loadAsync((await buildArchive(shop)).bytes);
   convert(
     'zipped',
@@ -116,4 +128,61 @@ test('saves it with the same cells, header and filter, and the app imports that'
     items: ITEMS,
     errors: [],
   });
+});
+
+test('shows the differences, and their sums', async () => {
+  const { build } = await comparedShop({
+    stock: [
+      { item: { name: 'Clavo', price: 123450 }, expected: 5000, counted: 3500 },
+      { item: { name: 'Lija', price: 100 }, expected: 2000 },
+    ],
+  });
+  const columns = ['item', 'expected', 'difference', 'differenceValue'];
+  convert(
+    'compared',
+    (await build(columns, { totalsSheet: true })).bytes,
+    CSV_AS_SHOWN,
+  );
+  assert.deepEqual(shownRows('compared-Bodega enero.csv').slice(1), [
+    ['Clavo', '5', '-1.5', '-1,851.75'],
+    ['Lija', '2', '', ''],
+  ]);
+  const totals = Object.fromEntries(shownRows('compared-Totals.csv'));
+  assert.equal(totals['Value short'], '-1,851.75');
+});
+
+test('saves the catalogue’s file again, and importing that changes nothing', async () => {
+  const items = [
+    ...ITEMS,
+    { name: 'Ceros', sku: '000' },
+    { name: 'Sodio', sku: 'NA' },
+    { name: 'Punto cero', barcode: '12345678.0' },
+    ...fc.sample(anyItem, { seed: 6, numRuns: 300 }),
+  ];
+  const catalogue = await openShop({ decimals: 0 });
+  const { db } = catalogue;
+  const { itemIds } = await stockShop(db, items);
+  await db.write(tx =>
+    saveItemCodes(tx, [
+      { itemId: itemIds[0], code: '0007', packSize: 12 },
+      { itemId: itemIds[4], code: '10036000291459', packSize: null },
+    ]),
+  );
+  const stored = async () => [
+    await storedItems(catalogue),
+    await db.read(tx => readExtraCodes(tx, () => {})),
+  ];
+  const untouched = await stored();
+
+  const zip = await JSZip.loadAsync((await buildArchive(catalogue)).bytes);
+  convert('again', await zip.file(/^Catalogue/)[0].async('uint8array'), 'xlsx');
+  const source = await openImport(
+    pickedFile('again.xlsx', output('again.xlsx')),
+  );
+  const { created, updated, errors } = await runImport(catalogue, source, {
+    mapping: source.mapping,
+    duplicateRule: 'update',
+  });
+  assert.deepEqual(await stored(), untouched);
+  assert.deepEqual([created, updated, errors], [0, 0, []]);
 });

@@ -60,6 +60,7 @@ export default function ColumnList({ preset, onChange }) {
       activationDistance={DRAG_AFTER}
       // A browser passes a swipe on to the parent only from a list that may scroll.
       scrollEnabled={Platform.OS === 'web'}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -1,64 +1,57 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import Card from '../../components/display/Card.js';
-import Footer from '../../components/page/Footer.js';
-import Pill from '../../components/controls/Pill.js';
-import { showToast } from '../../components/feedback/toasts.js';
 import Toggle from '../../components/controls/Toggle.js';
-import useTask from '../../components/forms/useTask.js';
+import Card from '../../components/display/Card.js';
 import { t } from '../../i18n/index.js';
-import { chosenColumns } from '../../rules/exportPreset.js';
-import { exportSpreadsheet } from '../../store/spreadsheets/exporting.js';
+import {
+  chosenColumns,
+  presetFor,
+  presetSetting,
+  savedPreset,
+  withHiddenColumns,
+} from '../../rules/exportPreset.js';
 import { saveSettings, useSettings } from '../../store/app/workspace.js';
+import { useInventory } from '../../store/inventories/inventories.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
 import ColumnList from './ColumnList.js';
+import ExportFooter from './ExportFooter.js';
 import ExportPreview from './ExportPreview.js';
 
 const SWITCHES = ['includeNotCounted', 'totalsSheet'];
 
-export default function ExportScreen({ route }) {
-  const { inventoryId, name } = route.params;
-  const dispatch = useDispatch();
+/** The choice of columns for this inventory or the catalogue, and a function that saves another. */
+function usePreset(inventoryId) {
   const attempt = useAttempt();
-  const task = useTask();
-  const [delivery, setDelivery] = useState(null);
+  const baselineId = useInventory(inventoryId).data?.baselineId;
   // Held here as well as saved, so that a dropped row stays where it was dropped.
-  const [preset, setPreset] = useState(useSettings().exportPreset);
-  const columns = chosenColumns(preset);
+  const [saved, setSaved] = useState(savedPreset(useSettings(), inventoryId));
+  // A new list of columns would end a drag.
+  const preset = useMemo(
+    () => presetFor({ baselineId }, saved),
+    [baselineId, saved],
+  );
 
-  function choose(exportPreset) {
-    setPreset(exportPreset);
-    attempt(saveSettings({ exportPreset }));
+  function choose(edited) {
+    const next = withHiddenColumns(saved, edited);
+    setSaved(next);
+    attempt(saveSettings({ [presetSetting(inventoryId)]: next }));
   }
 
-  const deliver = how => ({
-    disabled: columns.length === 0 || (task.busy && delivery !== how),
-    busy: task.busy && delivery === how,
-    onPress: () =>
-      task.run(async () => {
-        setDelivery(how);
-        if (
-          (await dispatch(exportSpreadsheet({ inventoryId, preset }, how))) &&
-          how === 'save'
-        ) {
-          showToast({ title: t('export.saved') });
-        }
-      }),
-  });
+  return [preset, choose];
+}
+
+export default function ExportScreen({ route }) {
+  const { inventoryId, name } = route.params;
+  const [preset, choose] = usePreset(inventoryId);
 
   return (
     <Page title={`${t('export.title')} · ${name}`}>
-      <ScrollView style={layout.fill}>
+      <ScrollView style={layout.fill} keyboardShouldPersistTaps="handled">
         <ColumnList preset={preset} onChange={choose} />
         <View style={styles.below}>
-          <ExportPreview
-            inventoryId={inventoryId}
-            columns={columns}
-            includeNotCounted={preset.includeNotCounted}
-          />
+          <ExportPreview inventoryId={inventoryId} preset={preset} />
           {inventoryId !== null && (
             <Card>
               {SWITCHES.map(key => (
@@ -73,10 +66,11 @@ export default function ExportScreen({ route }) {
           )}
         </View>
       </ScrollView>
-      <Footer error={task.error}>
-        <Pill look="outlined" title={t('export.saveTo')} {...deliver('save')} />
-        <Pill title={t('export.generate')} {...deliver('share')} />
-      </Footer>
+      <ExportFooter
+        inventoryId={inventoryId}
+        preset={preset}
+        disabled={chosenColumns(preset).length === 0}
+      />
     </Page>
   );
 }

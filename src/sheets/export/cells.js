@@ -1,3 +1,5 @@
+import { decimalsToShow } from '../../rules/money.js';
+import { ONE } from '../../rules/quantity.js';
 import { storable } from '../../rules/text.js';
 import { localDate } from './names.js';
 
@@ -46,8 +48,15 @@ export const formatTable = () => ({
 });
 
 /** How many decimals show a quantity in thousandths. */
-export const quantityDecimals = quantity =>
+const quantityDecimals = quantity =>
   [1000, 100, 10, 1].findIndex(step => quantity % step === 0);
+
+/** For each kind of amount, the stored value of 1, and how many decimals show an amount. */
+export const AMOUNTS = {
+  money: { unit: 100, decimalsOf: decimalsToShow },
+  quantity: { unit: ONE, decimalsOf: quantityDecimals },
+  count: { unit: 1, decimalsOf: () => 0 },
+};
 
 export function dateCell(date) {
   const days = Date.parse(localDate(date)) / MS_PER_DAY;

@@ -1,9 +1,8 @@
-import { ONE } from '../../rules/quantity.js';
 import {
+  AMOUNTS,
   dateCell,
   numberCell,
   numberFormat,
-  quantityDecimals,
   textCell,
 } from './cells.js';
 
@@ -15,27 +14,48 @@ function widthOf(cells) {
   return { width: Math.min(WIDEST, Math.max(NARROWEST, ...lengths)) };
 }
 
-/** The inventory's name and the figures of the count screen, one labelled row each. */
-export function totalsSheet(inventory, { currencyCode, decimals }, t) {
-  const { name, location, createdAt, products, units, unpriced } = inventory;
-  const cells = {
-    name: textCell(name),
-    location: location ? textCell(location) : undefined,
-    date: dateCell(new Date(createdAt)),
-    currency: textCell(currencyCode),
-    products: numberCell(products, numberFormat(0)),
-    units: numberCell(units / ONE, numberFormat(quantityDecimals(units))),
-    value: numberCell(
-      inventory[`value${decimals}`] / 100,
-      numberFormat(decimals),
-    ),
-    unpriced: numberCell(unpriced, numberFormat(0)),
-  };
-  const labels = Object.keys(cells).map(key => textCell(t(`sheet.${key}`)));
-  const values = Object.values(cells);
+function figuresOf({ inventory, differences }, { currencyCode, decimals }) {
+  const cellOf =
+    ({ unit, decimalsOf }) =>
+    amount =>
+      numberCell(amount / unit, numberFormat(decimalsOf(amount, decimals)));
+  const count = cellOf(AMOUNTS.count);
+  const quantity = cellOf(AMOUNTS.quantity);
+  const money = cellOf(AMOUNTS.money);
   return {
-    '!data': labels.map((label, row) => [label, values[row]]),
-    '!ref': `A1:B${labels.length}`,
-    '!cols': [labels, values].map(widthOf),
+    name: textCell(inventory.name),
+    location: inventory.location ? textCell(inventory.location) : undefined,
+    date: dateCell(new Date(inventory.createdAt)),
+    currency: textCell(currencyCode),
+    products: count(inventory.products),
+    units: quantity(inventory.units),
+    value: money(inventory[`value${decimals}`]),
+    unpriced: count(inventory.unpriced),
+    ...(differences && {
+      comparedWith: textCell(inventory.baselineName),
+      unitsShort: quantity(-differences.short.units),
+      valueShort: money(-differences.short.value),
+      unitsOver: quantity(differences.over.units),
+      valueOver: money(differences.over.value),
+      expectedNotCounted: count(differences.notCounted),
+    }),
+  };
+}
+
+/**
+ * The `inventory`'s name and the figures of its screens, one labelled row each, with the layout.
+ * `differences` are its sums over and short, if it is compared with another.
+ */
+export function totalsSheet(totals, { money, t }) {
+  const figures = figuresOf(totals, money);
+  const labels = Object.keys(figures).map(key => textCell(t(`sheet.${key}`)));
+  const values = Object.values(figures);
+  return {
+    cells: {
+      '!data': labels.map((label, row) => [label, values[row]]),
+      '!ref': `A1:B${labels.length}`,
+      '!cols': [labels, values].map(widthOf),
+    },
+    layout: { labels: labels.length },
   };
 }

@@ -1,35 +1,42 @@
 import { useMemo } from 'react';
 import { saveFile, shareFile } from '../../device/files';
-import { buildArchive, buildExport, previewExport } from './exportFiles.js';
-import useQuery from '../queries/useQuery.js';
 import { withWorkspace } from '../app/workspace.js';
+import useQuery from '../queries/useQuery.js';
+import { buildArchive, buildExport, previewExport } from './exportFiles.js';
 
 const PREVIEW_ROWS = 5;
 const DELIVER = { share: shareFile, save: saveFile };
 
-export function useExportPreview(inventoryId, includeNotCounted) {
+export function useExportPreview(inventoryId, preset) {
   return useQuery(
     useMemo(
       () =>
         withWorkspace(workspace =>
-          previewExport(
-            workspace,
-            { inventoryId, includeNotCounted },
-            PREVIEW_ROWS,
-          ),
+          previewExport(workspace, { inventoryId, preset }, PREVIEW_ROWS),
         ),
-      [inventoryId, includeNotCounted],
+      [inventoryId, preset],
     ),
   );
 }
 
-/** `how` is 'share' or 'save'. Resolves to false if the user dismissed the sheet. */
-export const exportSpreadsheet = (choice, how) =>
-  withWorkspace(async workspace =>
-    DELIVER[how](await buildExport(workspace, choice)),
+/** Resolves to false if the user cancelled, or dismissed the system's sheet. */
+const buildAndDeliver = (build, deliver) => async dispatch => {
+  try {
+    return await deliver(await dispatch(withWorkspace(build)));
+  } catch (error) {
+    if (error.code === 'exportCancelled') {
+      return false;
+    }
+    throw error;
+  }
+};
+
+/** `how` is 'share' or 'save'. */
+export const exportSpreadsheet = (choice, how, watch) =>
+  buildAndDeliver(
+    workspace => buildExport(workspace, choice, watch),
+    DELIVER[how],
   );
 
-export const exportAllData = onProgress =>
-  withWorkspace(async workspace =>
-    shareFile(await buildArchive(workspace, onProgress)),
-  );
+export const exportAllData = watch =>
+  buildAndDeliver(workspace => buildArchive(workspace, watch), shareFile);

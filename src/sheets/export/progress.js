@@ -1,0 +1,35 @@
+import { AppError } from '../../rules/AppError.js';
+import { letScreenPaint } from '../letScreenPaint.js';
+
+/** Each pause can cost a frame, so not every slice takes one. */
+const PAINT_EVERY_MS = 80;
+
+/**
+ * Makes the `report(fraction)` that an export awaits between its slices. It lets the screen draw
+ * and hear taps, and throws once the export is cancelled. `mustPaint` is for before a long step.
+ */
+export function createReporter({ onProgress, isCancelled } = {}) {
+  let paintedAt = performance.now();
+  return async (fraction, { mustPaint } = {}) => {
+    onProgress?.(fraction);
+    if (mustPaint || performance.now() - paintedAt >= PAINT_EVERY_MS) {
+      await letScreenPaint();
+      paintedAt = performance.now();
+    }
+    if (isCancelled?.()) {
+      throw new AppError('exportCancelled');
+    }
+  };
+}
+
+/** A `report` for each step of a job, given how long each takes beside the others. */
+export function splitReporter(report, weights) {
+  const total = weights.reduce((sum, weight) => sum + weight);
+  let next = 0;
+  return weights.map(weight => {
+    const start = next;
+    next += weight;
+    return (fraction, options) =>
+      report((start + fraction * weight) / total, options);
+  });
+}
