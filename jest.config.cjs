@@ -11,6 +11,7 @@ const untranspiled = [
   'react-redux',
   'uuid',
   'entities',
+  'country-to-currency',
   'exceljs/node_modules/uuid',
   '@exodus/bytes',
 ];
