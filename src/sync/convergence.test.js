@@ -1,4 +1,4 @@
-import { simulateShops } from '../../tests/support/syncSimulation.js';
+import { simulateShops } from '../../tests/support/simulation/simulateShops.js';
 import { startTestServer } from '../../tests/support/testServer.js';
 
 // A longer run: SYNC_SEEDS=2000 npx jest src/sync/convergence
