@@ -1,3 +1,5 @@
+import { upgradeStoredRows } from '../firstProtocol.js';
+
 /** Deleting an account deletes everything that it owns, in the same statement. */
 const ownedByAccount = table =>
   table
@@ -45,6 +47,7 @@ const MIGRATIONS = {
       .alterTable('accounts', table => table.bigInteger('deletedAt'))
       .alterTable('sessions', table => table.bigInteger('usedAt'));
     await db('sessions').update({ usedAt: Date.now() });
+    await upgradeStoredRows(db);
   },
 };
 
