@@ -9,6 +9,8 @@ import { addToSyncLog, rejection } from '../db/syncing/syncLog.js';
 /** Rows are exchanged again after this many, so a backlog of photos never holds up a count. */
 const PHOTOS_PER_TURN = 20;
 const REFUSALS = ['photoTooLarge', 'photoNotJpeg', 'requestTooLarge'];
+/** These would meet every other photo too, so the rest wait for the next run. */
+const NO_ROOM = ['serverFull', 'tooManyUploads'];
 
 async function upload({ db, server, device, noteChange }, item) {
   const part = await device.photoFormPart(item.photoLocalPath);
@@ -21,7 +23,7 @@ async function upload({ db, server, device, noteChange }, item) {
     const { url } = await server.uploadPhoto(part);
     await db.write(tx => finishUpload(tx, item, { photoRemoteUrl: url }));
   } catch (error) {
-    if (!REFUSALS.includes(error.code)) {
+    if (![...REFUSALS, ...NO_ROOM].includes(error.code)) {
       throw error;
     }
     const refused = {
@@ -36,6 +38,7 @@ async function upload({ db, server, device, noteChange }, item) {
     if (logged.length) {
       noteChange();
     }
+    return { isLast: NO_ROOM.includes(error.code) };
   }
 }
 
@@ -62,12 +65,19 @@ async function download({ db, server, device, noteChange }, item) {
 /** Each call of the result moves the next few photos, and says whether there were any. */
 function inTurns(run, list, move) {
   let after = '';
+  let isOver = false;
   return async () => {
+    if (isOver) {
+      return false;
+    }
     const items = await run.db.read(tx =>
       list(tx, { after, limit: PHOTOS_PER_TURN }),
     );
     for (const item of items) {
-      await move(run, item);
+      isOver = (await move(run, item))?.isLast;
+      if (isOver) {
+        break;
+      }
       after = item.id;
     }
     return items.length > 0;

@@ -1,16 +1,15 @@
 import { setUpSync, syncInTurn } from '../../tests/support/syncShop.js';
 import { jpegOf } from '../../tests/support/testPhone.js';
 import { deleteItem, updateItem } from '../db/catalogue/itemWrites.js';
+import { setPhoto as savePhoto } from '../db/syncing/photoQueue.js';
 
 const world = setUpSync();
 
 /** What the item form does. Null removes the photo. */
 async function setPhoto(phone, itemId, bytes) {
   const photoLocalPath = bytes && (await phone.device.writePhoto(bytes));
-  const before = await phone.write(updateItem, itemId, {
-    photoLocalPath,
-    photoRemoteUrl: null,
-  });
+  const before = await phone.write(updateItem, itemId, {});
+  await phone.write(savePhoto, itemId, photoLocalPath);
   await phone.device.deletePhoto(before.photoLocalPath);
 }
 const filesOn = phone => [...phone.device.stored.photos.values()];
@@ -77,6 +76,39 @@ test('a refused photo is logged and kept, and a vanished one is let go', async (
     { kind: 'rejected', reason: { code: 'photoNotJpeg' } },
   ]);
   expect([await a.pending(), filesOn(b)]).toEqual([1, [jpegOf('fine')]]);
+});
+
+test('a refused replacement leaves the old photo on the other phone, until it is removed', async () => {
+  const { a, b, itemId } = await world.shop();
+  await setPhoto(a, itemId, jpegOf('one'));
+  await syncInTurn(a, b);
+  await setPhoto(a, itemId, Buffer.from('not a picture'));
+  await syncInTurn(a, b);
+  expect([filesOn(b), await onServer(a)]).toEqual([
+    [jpegOf('one')],
+    [jpegOf('one')],
+  ]);
+  await setPhoto(a, itemId, null);
+  await syncInTurn(a, b);
+  expect([filesOn(a), filesOn(b), await onServer(a)]).toEqual([[], [], []]);
+});
+
+test('a full server is offered one photo a run, takes counts, and gets the photos later', async () => {
+  const { a, b, itemIds, count } = await world.shop();
+  for (const itemId of itemIds) {
+    await setPhoto(a, itemId, jpegOf(itemId));
+  }
+  await count(a, 1000);
+  world.server.settings.reserveMegabytes = 1e9;
+  await syncInTurn(a, a, b);
+  world.server.settings.reserveMegabytes = 0;
+  expect(await a.log()).toMatchObject([{ reason: { code: 'serverFull' } }]);
+  expect([await a.pending(), await b.rows('countLines')]).toMatchObject([
+    3,
+    [{ quantity: 1000 }],
+  ]);
+  await syncInTurn(a, b);
+  expect(filesOn(b)).toHaveLength(3);
 });
 
 test('an upload whose reply was lost is swept from the server once it is old', async () => {

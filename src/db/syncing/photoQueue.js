@@ -1,4 +1,6 @@
+import { editRecord } from '../../rules/records/edits.js';
 import { updateItem } from '../catalogue/itemWrites.js';
+import { getRecord, putRecords } from '../storage/tables.js';
 
 // An item's two photo columns are its place in the queue: a file without an address waits to be
 // uploaded, and an address without a file waits to be downloaded. Each has an index.
@@ -21,6 +23,23 @@ const listWhere =
 
 export const listUploads = listWhere(TO_UPLOAD);
 export const listDownloads = listWhere(TO_DOWNLOAD);
+
+/**
+ * Gives an item a new photo file, or with null removes its photo. A new file clears the address
+ * without stamping it, so other devices keep the old photo until the server has taken the new one.
+ */
+export async function setPhoto(tx, id, photoLocalPath) {
+  const changes = photoLocalPath
+    ? { photoLocalPath }
+    : { photoLocalPath, photoRemoteUrl: null };
+  const item = editRecord(
+    'items',
+    await getRecord(tx, 'items', id),
+    changes,
+    tx.clock,
+  );
+  await putRecords(tx, 'items', [{ ...item, photoRemoteUrl: null }]);
+}
 
 /** Edits the item only if its photo was not replaced or removed while it was being sent. */
 export async function finishUpload(tx, { id, photoLocalPath }, changes) {
