@@ -31,6 +31,14 @@ export const CALLS = {
     }),
     isAnswer: isEmpty,
   },
+  checkAccount: {
+    request: () => ({ url: '/account' }),
+    isAnswer: isEmpty,
+  },
+  changePassword: {
+    request: passwords => post('/account/password', passwords),
+    isAnswer: isEmpty,
+  },
   deleteAccount: {
     request: () => ({ method: 'delete', url: '/account' }),
     isAnswer: isEmpty,
@@ -54,6 +62,6 @@ export const CALLS = {
     request: url => ({ url, responseType: 'arraybuffer' }),
     isAnswer: ({ headers }) => headers['content-type'] === 'image/jpeg',
     // Its errors come as bytes too, so they are told by their status.
-    codes: { 404: 'photoNotFound' },
+    codes: { 404: 'photoNotFound', 410: 'accountGone' },
   },
 };

@@ -11,11 +11,18 @@ const http = axios.create({
 });
 
 /** The address and token come with each call, so a sync run keeps those that it started with. */
-export function send({ serverUrl, token, signal }, { headers, ...request }) {
+export function send(
+  { serverUrl, token, userId, signal },
+  { headers, ...request },
+) {
   return http.request({
     ...request,
     baseURL: serverUrl,
     signal,
-    headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: {
+      ...headers,
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(userId && { 'X-Account-Id': userId }),
+    },
   });
 }

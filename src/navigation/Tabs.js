@@ -6,44 +6,61 @@ import {
   PackageIcon,
   SettingsIcon,
 } from '../components/display/icons.js';
+import { showToast } from '../components/feedback/toasts.js';
 import { useOverlayShowing } from '../components/overlays/Overlays.js';
 import { t } from '../i18n/index.js';
 import CatalogueScreen from '../screens/catalogue/CatalogueScreen.js';
 import InventoriesScreen from '../screens/inventories/InventoriesScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
-import { useSavedState } from '../store/account/account.js';
+import {
+  useOwner,
+  useSavedState,
+  useWasDeleted,
+} from '../store/account/account.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
-/** After a 401, leads to sign-in once, and only from the tabs: never in the middle of a count. */
-function useSignInWhenExpired(navigation) {
-  const expired = useSavedState() === 'expired';
+/** Acts once when something has happened, and only on the tabs: never in the middle of a count. */
+function useOnceOnTabs(hasHappened, act) {
   const focused = useIsFocused();
   const covered = useOverlayShowing();
-  const asked = useRef(false);
+  const acted = useRef(false);
   useEffect(() => {
-    if (!expired) {
-      asked.current = false;
-    } else if (focused && !covered && !asked.current) {
-      asked.current = true;
-      navigation.navigate('SignIn', { mode: 'signIn' });
+    if (!hasHappened) {
+      acted.current = false;
+    } else if (focused && !covered && !acted.current) {
+      acted.current = true;
+      act();
     }
-  }, [expired, focused, covered, navigation]);
+  });
 }
 
 export default function Tabs({ navigation }) {
-  useSignInWhenExpired(navigation);
+  const saved = useSavedState();
+  useOnceOnTabs(saved === 'expired', () =>
+    navigation.navigate('SignIn', { mode: 'signIn' }),
+  );
+  useOnceOnTabs(saved === 'gone', () =>
+    navigation.navigate('Tabs', { screen: 'Settings' }),
+  );
+  useOnceOnTabs(useWasDeleted(), () =>
+    showToast({ title: t('account.deleted') }),
+  );
+  // Another owner's lists start afresh, without the last one's search.
+  const owner = useOwner() ?? undefined;
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen
         name="Catalogue"
+        navigationKey={owner}
         component={CatalogueScreen}
         options={{ title: t('tabs.catalogue'), tabBarIcon: PackageIcon }}
       />
       <Tab.Screen
         name="Inventories"
+        navigationKey={owner}
         component={InventoriesScreen}
         options={{
           title: t('tabs.inventories'),

@@ -1,3 +1,5 @@
+import { saveValue } from '../db/storage/settings.js';
+import { GUEST } from '../db/storage/workspace.js';
 import { AppError } from '../rules/AppError.js';
 
 const ACCOUNT_KEY = 'account';
@@ -8,22 +10,25 @@ const failWrite = cause => {
 };
 
 /**
- * Whose workspace opens at launch: `{ userId, email, serverUrl, expired, unfinished }`, or null for
- * the guest's. `unfinished` names a step to complete first, in case the app was killed during it.
+ * Whose workspace opens at launch: `{ userId, email, serverUrl }`, or null for the guest's. It can
+ * be marked `expired`, `gone` or `deletionSent`. `unfinished` names a step to complete first, in
+ * case the app was killed during it.
  */
 export async function readAccount({ keyValue }) {
   return JSON.parse((await keyValue.getItem(ACCOUNT_KEY)) ?? 'null');
 }
 
 export const saveAccount = ({ keyValue }, account) =>
-  keyValue.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(failWrite);
+  saveValue(keyValue, ACCOUNT_KEY, account);
+
+export const ownerOf = account => account?.userId ?? GUEST;
 
 /**
  * The account's `{ userId, serverUrl, token }`, or null when signed out. The token is stored with
  * the address that issued it, so it cannot be paired with another.
  */
 export async function readLogin(device, account) {
-  if (!account || account.expired) {
+  if (!account || account.expired || account.gone) {
     return null;
   }
   // A keychain that cannot be read must not keep the shop from counting.

@@ -27,10 +27,13 @@ function describeFailure(error) {
   return { code, params };
 }
 
-/** Keeps one workspace in sync under one login, until stopped. Returns `{ request, stop }`. */
+/**
+ * Keeps one workspace in sync under one login, until stopped. Returns `{ request, stop }`.
+ * `afterRun` gets each run's error: null if it succeeded, undefined if it was stopped.
+ */
 export function startSyncSession(
   device,
-  { workspace, login, report, onDataChanged, onExpired },
+  { workspace, login, report, onDataChanged, afterRun },
 ) {
   return startScheduler(device, async signal => {
     const { noteChange, flush } = batchChanges(onDataChanged);
@@ -46,9 +49,7 @@ export function startSyncSession(
       error => (signal.aborted ? {} : { error: describeFailure(error) }),
     );
     flush();
-    if (outcome.error?.code === 'sessionExpired') {
-      await onExpired();
-    }
+    await afterRun(outcome.error);
     report({ ...outcome, syncing: false });
     return !outcome.error;
   });

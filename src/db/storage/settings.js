@@ -16,6 +16,12 @@ const firstSettings = currencyCode => ({
   exportPreset: FIRST_EXPORT_PRESET,
 });
 
+export const saveValue = (keyValue, key, value) =>
+  keyValue.setItem(key, JSON.stringify(value)).catch(cause => {
+    const code = cause.code === 'diskFull' ? 'diskFull' : 'writeFailed';
+    throw new AppError(code, {}, { cause });
+  });
+
 /** One owner's settings, kept as one JSON value in the key-value store. */
 export async function openSettings(keyValue, owner, { currencyCode }) {
   const key = `settings.${owner}`;
@@ -36,9 +42,7 @@ export async function openSettings(keyValue, owner, { currencyCode }) {
     update: change =>
       queue.run(async () => {
         const next = { ...current, ...change(current) };
-        await keyValue.setItem(key, JSON.stringify(next)).catch(cause => {
-          throw new AppError('writeFailed', {}, { cause });
-        });
+        await saveValue(keyValue, key, next);
         current = next;
         return next;
       }),

@@ -1,5 +1,6 @@
 import { openDatabase } from './database.js';
 import { listPhotoFiles } from '../syncing/photoQueue.js';
+import { countPending } from '../syncing/pushQueue.js';
 import { openSettings } from './settings.js';
 
 export const GUEST = 'guest';
@@ -29,6 +30,10 @@ export async function visitWorkspace(device, owner, work) {
     await workspace.db.close();
   }
 }
+
+/** How many rows, photos and settings are not on the server yet. */
+export const countUnsent = async ({ db, settings }) =>
+  (await db.read(countPending)) + Number(settings.get().money.dirty);
 
 /** The database goes last: until then it lists the photos, so an interrupted erase can be run again. */
 export async function eraseWorkspace(device, owner, keptPhotos = new Set()) {

@@ -1,111 +1,116 @@
-import { matchItems } from '../../rules/matchItems.js';
-import { mergeRecord } from '../../rules/records/merge.js';
-import { lineIdOf } from '../../rules/records/kinds.js';
+import {
+  idFieldsOf,
+  takeIn,
+  withNewIds,
+  withoutMoney,
+} from '../../rules/guestRecords.js';
+import { changedFields } from '../../rules/records/edits.js';
+import { RECORD_KINDS, itemCodeIdOf } from '../../rules/records/kinds.js';
+import { saveItemCodes } from '../catalogue/itemCodes.js';
 import { readMeta, writeMeta } from '../storage/meta.js';
-import { putRecords, toRecord, getRecords } from '../storage/tables.js';
+import {
+  eachRecordBatch,
+  getRecord,
+  getRecords,
+  putRecords,
+} from '../storage/tables.js';
+import { copyGuestHistory } from './guestHistory.js';
+import { pairItems } from './guestReads.js';
+import { UNSENT } from './pushQueue.js';
+import { addToSyncLog } from './syncLog.js';
 
-const BATCH = 1000;
-
-/** What the user would see go, were this database discarded. */
-export async function countContents(tx) {
-  const [contents] = await tx.all(
-    `SELECT (SELECT items FROM catalogueTotals) AS items, count(*) AS inventories,
-       coalesce(sum(lines), 0) AS lines
-     FROM inventories LEFT JOIN inventoryTotals ON inventoryId = id WHERE deletedAt IS NULL`,
-  );
-  return contents;
+/** A line's price is listed only where its item's entry does not tell it, and a total never is. */
+function worthListing(kind, guest, lost) {
+  if (guest.deletedAt !== null || kind === 'inventories') {
+    return {};
+  }
+  if (kind !== 'countLines') {
+    return lost;
+  }
+  const { unitPriceSnapshot } = lost;
+  const isTold = guest.inCatalogue && unitPriceSnapshot === guest.itemPrice;
+  return unitPriceSnapshot === undefined || isTold ? {} : { unitPriceSnapshot };
 }
 
-const listCodes = tx =>
-  tx.all('SELECT id, barcodeKey, skuKey FROM items WHERE deletedAt IS NULL');
-
-/** Walks a table in the order of its key, a batch at a time. */
-async function eachBatch(tx, table, key, work) {
-  let after = key.map(() => '');
-  for (;;) {
-    const rows = await tx.all(
-      `SELECT * FROM ${table} WHERE (${key}) > (${key.map(() => '?')}) ORDER BY ${key} LIMIT ?`,
-      [...after, BATCH],
-    );
-    if (!rows.length) {
-      return;
-    }
-    after = key.map(column => rows[rows.length - 1][column]);
-    await work(rows);
+/** Items that were joined by an extra code have two main barcodes, and both must still scan. */
+async function keepAsExtraCode(tx, itemId, code) {
+  const known = await getRecord(tx, 'itemCodes', itemCodeIdOf(itemId, code));
+  if (known?.deletedAt !== null) {
+    await saveItemCodes(tx, [{ itemId, code, packSize: 1 }]);
   }
 }
 
-/** Two entries for one product: the later edit of each field wins, and the account's photo stays. */
-const mergeItems = (own, guest) => ({
-  ...mergeRecord('items', own, guest),
-  photoLocalPath:
-    own.photoLocalPath ?? (own.photoRemoteUrl ? null : guest.photoLocalPath),
-  version: own.version + 1,
-  dirty: 1,
+const logEntryOf = (tx, kind, record, reason) => ({
+  event: `notMerged/${tx.newId()}`,
+  at: tx.clock.now(),
+  kind: 'notMerged',
+  itemId: kind === 'items' ? record.id : record.itemId,
+  inventoryId: record.inventoryId,
+  reason,
 });
 
-async function copyItems(tx, rows, matches) {
-  const matchedIds = rows.flatMap(row => matches.get(row.id) ?? []);
-  const matched = await getRecords(tx, 'items', matchedIds);
-  await putRecords(
+async function copyBatch(tx, kind, guests, copy) {
+  const { newIds, joined, foreignPrices, money } = copy;
+  const moved = guests.map(guest => withNewIds(kind, guest, newIds));
+  const stored = await getRecords(
     tx,
-    'items',
-    rows
-      .map(row => toRecord('items', row))
-      .map(item => {
-        const own = matched.get(matches.get(item.id));
-        return own ? mergeItems(own, item) : item;
-      }),
+    kind,
+    moved.map(record => record.id),
   );
+  const changed = [];
+  const log = [];
+  for (const [index, guest] of guests.entries()) {
+    const own = stored.get(moved[index].id);
+    const offered = foreignPrices
+      ? withoutMoney(kind, moved[index])
+      : { record: moved[index] };
+    const taken = takeIn(kind, own, offered.record, {
+      isJoined: own && idFieldsOf(kind).some(field => joined.has(guest[field])),
+      clock: tx.clock,
+    });
+    const { version, dirty, ...record } = taken.record;
+    if (!own || changedFields(own, record)) {
+      changed.push({ ...record, version: version + 1, dirty: UNSENT });
+    }
+    if (!own && record.id !== guest.id) {
+      newIds.set(guest.id, record.id);
+    }
+
+    const { barcode, ...rest } = { ...offered.lost, ...taken.lost };
+    if (barcode) {
+      await keepAsExtraCode(tx, record.id, barcode);
+    }
+    const lost = worthListing(kind, guest, rest);
+    if (Object.keys(lost).length) {
+      log.push(logEntryOf(tx, kind, record, { lost, money }));
+    }
+  }
+  await putRecords(tx, kind, changed);
+  await addToSyncLog(tx, log);
 }
 
-function insertRows(tx, table, rows) {
-  const columns = Object.keys(rows[0]);
-  return tx.run(
-    `INSERT INTO ${table} (${columns})
-     SELECT ${columns.map(column => `value->>'${column}'`)} FROM json_each(?)`,
-    [JSON.stringify(rows)],
-  );
+/** Changes with every edit, so that a guest who went on after a failed copy is copied again. */
+async function fingerprintOf(tx) {
+  const sums = RECORD_KINDS.map(kind => `(SELECT total(version) FROM ${kind})`);
+  const [{ edits }] = await tx.all(`SELECT ${sums.join(' + ')} AS edits`);
+  return `${tx.clock.deviceId}/${edits}`;
 }
 
-const LOCAL_TABLES = {
-  history: ['inventoryId', 'step', 'itemId', 'kind'],
-  codePicks: ['inventoryId', 'codeKey'],
-};
-
-/** Copies a guest's database into an account's. Copying the same guest again does nothing. */
-export async function copyGuestRows(tx, guestTx) {
-  const guestId = guestTx.clock.deviceId;
-  if ((await readMeta(tx, 'copiedGuest')) === guestId) {
+/**
+ * Copies a guest's database into an account's, or the reverse. Copying the same one again does
+ * nothing. The guest's prices are in `money`; with `foreignPrices`, they are logged and left out.
+ */
+export async function copyGuestRows(tx, guestTx, { foreignPrices, money }) {
+  const fingerprint = await fingerprintOf(guestTx);
+  if ((await readMeta(tx, 'copiedGuest')) === fingerprint) {
     return;
   }
-  const matches = matchItems(await listCodes(guestTx), await listCodes(tx));
-  const withAccountItem = row => ({
-    ...row,
-    itemId: matches.get(row.itemId) ?? row.itemId,
-  });
-  const rekeyed = line => ({
-    ...toRecord('countLines', line),
-    id: lineIdOf(line.inventoryId, line.itemId),
-  });
-
-  await eachBatch(guestTx, 'items', ['id'], rows =>
-    copyItems(tx, rows, matches),
-  );
-  await eachBatch(guestTx, 'inventories', ['id'], rows =>
-    putRecords(
-      tx,
-      'inventories',
-      rows.map(row => toRecord('inventories', row)),
-    ),
-  );
-  await eachBatch(guestTx, 'countLines', ['id'], rows =>
-    putRecords(tx, 'countLines', rows.map(withAccountItem).map(rekeyed)),
-  );
-  for (const [table, key] of Object.entries(LOCAL_TABLES)) {
-    await eachBatch(guestTx, table, key, rows =>
-      insertRows(tx, table, rows.map(withAccountItem)),
+  const copy = { ...(await pairItems(tx, guestTx)), foreignPrices, money };
+  for (const kind of RECORD_KINDS) {
+    await eachRecordBatch(guestTx, kind, 'true', [], guests =>
+      copyBatch(tx, kind, guests, copy),
     );
   }
-  await writeMeta(tx, 'copiedGuest', guestId);
+  await copyGuestHistory(tx, guestTx, copy);
+  await writeMeta(tx, 'copiedGuest', fingerprint);
 }

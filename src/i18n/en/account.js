@@ -5,6 +5,7 @@ export default {
     pending: 'Saved, not synced',
     synced: 'Synced',
     expired: 'Sign in to sync',
+    gone: 'Account gone',
   },
   settings: {
     money: 'Money',
@@ -26,6 +27,8 @@ export default {
       'Signed out of {{email}}. Its data stays on this phone, and syncs when you sign in to it again.',
     expiredText:
       'Sign in to {{email}} again to keep syncing. Your data is safe on this phone.',
+    goneText:
+      'The account {{email}} is no longer on its server, so nothing syncs. Its data is still on this phone: keep it without an account, create the account again, or erase it.',
     tagline: 'Back up your counts and share them across your devices.',
     signIn: 'Sign in',
     signUp: 'Create account',
@@ -36,7 +39,8 @@ export default {
     },
     email: 'E-mail',
     password: 'Password',
-    passwordHint: 'At least 8 characters. It cannot be reset, so keep it safe.',
+    passwordHint:
+      'At least 8 characters. Only whoever runs the server can reset it.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     server: 'Server address',
@@ -50,16 +54,57 @@ export default {
     deleteWord: 'DELETE',
     deletePrompt: 'Type {{word}} to confirm',
     deleteForever: 'Delete everything',
+    deleting: 'Deleting the account…',
     deleted: 'Account deleted',
+  },
+  password: {
+    change: 'Change password',
+    text: 'Your other devices will be signed out, and need the new password to sync again.',
+    current: 'Current password',
+    next: 'New password',
+    changed: 'Password changed',
+  },
+  leaving: {
+    pendingTitle: 'Sign out without syncing?',
+    pending_one:
+      '{{number}} change has not reached the server. It stays on this phone, and your other devices will not have it until you sign in here again.',
+    pending_other:
+      '{{number}} changes have not reached the server. They stay on this phone, and your other devices will not have them until you sign in here again.',
+    asGuest: 'Use without an account',
+    asGuestText:
+      'The items, inventories and photos stay on this phone, no longer tied to {{email}}. You can bring them into any account later.',
+    asGuestYes: 'Keep the data',
+    erase: 'Erase from this phone',
+    eraseText:
+      'This erases the items, inventories and photos of {{email}} from this phone. What has synced stays in the account, if it still exists.',
+    eraseGoneText:
+      'This erases the items, inventories and photos of {{email}} from this phone. The server has no copy, so it cannot be undone.',
+    erasePending_one: '{{number}} change has not synced, and will be lost.',
+    erasePending_other: '{{number}} changes have not synced, and will be lost.',
+    eraseYes: 'Erase',
+    others: 'Other data on this phone',
+    guest: 'Without an account',
   },
   merge: {
     title: 'This account already has data',
+    formerTitle: 'Bring this phone’s data along?',
+    formerText:
+      'This phone holds the data of an earlier account with the same e-mail.',
+    local: 'On this phone',
+    account: 'In the account',
     merge: 'Merge',
-    mergeText:
-      'Merging keeps both sets, and joins items that share a barcode or SKU.',
+    mergeText: 'Merging keeps both sets.',
+    joined_one:
+      '{{number}} item is on both sides, and will be joined. The sync log will list what is not kept.',
+    joined_other:
+      '{{number}} items are on both sides, and will be joined. The sync log will list what is not kept.',
+    currencies:
+      'This phone’s prices are in {{local}}, and the account’s in {{account}}.',
+    blankPrices:
+      'Leave this phone’s prices blank, and list them in the sync log',
+    relabelPrices: 'Only the label was wrong: keep them as {{account}}',
     replace: 'Replace this phone’s data',
-    replaceText:
-      'Replacing keeps only the account’s data, and discards from this phone: {{discarded}}.',
+    replaceText: 'Replacing discards what is on this phone.',
     items_one: '{{number}} item',
     items_other: '{{number}} items',
     inventories_one: '{{number}} inventory',
@@ -69,7 +114,21 @@ export default {
   },
   accountNotes: {
     otherAccount:
-      'Another account opens its own data. The data of {{email}} stays on this phone, hidden until you sign in to it again. If that account no longer exists, export all data in Settings first.',
+      'Another account opens its own data. The data of {{email}} stays on this phone, and Settings lists it whenever you are signed out.',
+  },
+  syncLog: {
+    notMerged: 'Not kept from this phone in the merge:',
+  },
+  notMerged: {
+    name: 'Name: {{value}}',
+    price: 'Price: {{value}}',
+    unitPriceSnapshot: 'Price when counted: {{value}}',
+    barcode: 'Barcode: {{value}}',
+    sku: 'SKU: {{value}}',
+    notes: 'Notes: {{value}}',
+    packSize: 'Units in a pack: {{value}}',
+    photoLocalPath: 'Its photo',
+    other: '{{value}}',
   },
   errors: {
     emailInvalid: 'Type an e-mail address such as name@shop.com.',
@@ -80,6 +139,21 @@ export default {
       'Use an https:// address. Plain http:// is only for your own network.',
     emailTaken: 'This e-mail already has an account. Sign in instead.',
     wrongCredentials: 'The e-mail or the password is wrong.',
+    wrongPassword: 'The current password is wrong.',
+    signInToGone:
+      'This account is no longer on the server. Create it again to bring this phone’s data along. If someone already has, use their new password.',
+    accountGone: 'This account is no longer on the server.',
+    guestHasData:
+      'This phone already has other data without an account. Open that and bring it into an account first.',
+    signUpClosed: 'This server takes no new accounts. Ask whoever runs it.',
+    serverFull:
+      'The server is nearly full, and takes no photos or new accounts until whoever runs it makes room. Counts still sync.',
+    tooManyUploads:
+      'The server has too many photos waiting. This one will be sent later.',
+    replyCutShort:
+      'The connection dropped before the server’s answer was complete. Try again.',
+    deleteUnconfirmed:
+      'The server did not confirm the deletion. If it went through, this phone’s copy will be erased when it next connects.',
     tooManyAttempts: 'Too many attempts. Wait a minute and try again.',
     sessionExpired:
       'You have been signed out. Sign in again; your data is still on this device.',

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/display/AppText.js';
 import Field from '../../components/forms/Field.js';
 import Message from '../../components/feedback/Message.js';
 import Panel from '../../components/overlays/Panel.js';
 import Pill from '../../components/controls/Pill.js';
+import { showFailure } from '../../components/feedback/toasts.js';
 import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
 import { AppError } from '../../rules/AppError.js';
@@ -16,17 +17,27 @@ function explainOffline(error) {
     : error;
 }
 
-/** Closes with true once the account is gone. */
+/** A deletion goes on if this closes: the account's card then shows it, and a toast how it ended. */
 export default function DeleteAccountPanel({ email, close }) {
   const dispatch = useDispatch();
   const task = useTask();
   const [typed, setTyped] = useState('');
   const word = t('account.deleteWord');
+  const isOpen = useRef(true);
+  useEffect(
+    () => () => {
+      isOpen.current = false;
+    },
+    [],
+  );
   const remove = () =>
-    task.run(async () => {
-      await dispatch(deleteAccount()).catch(explainOffline);
-      close(true);
-    });
+    task.run(() =>
+      dispatch(deleteAccount())
+        .then(() => close(), explainOffline)
+        .catch(error =>
+          isOpen.current ? Promise.reject(error) : showFailure(error),
+        ),
+    );
   return (
     <Panel title={t('account.delete')} onClose={close}>
       <AppText>{t('account.deleteText', { email })}</AppText>

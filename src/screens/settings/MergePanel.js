@@ -1,22 +1,61 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import Panel from '../../components/overlays/Panel.js';
 import Pill from '../../components/controls/Pill.js';
+import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
 import { counting } from '../../utils/describe.js';
 
-/** Closes with 'merge' or 'replace'. `local` counts what replacing would discard. */
-export default function MergePanel({ local, close }) {
+function Side({ title, contents }) {
   // Each number stays on the line of what it counts.
-  const discarded = ['items', 'inventories', 'lines'].map(kind =>
-    counting(`merge.${kind}`, local[kind]).replace(' ', '\u00a0'),
+  const figures = ['items', 'inventories', 'lines'].map(kind =>
+    counting(`merge.${kind}`, contents[kind]).replace(' ', '\u00a0'),
   );
   return (
-    <Panel title={t('merge.title')} onClose={close}>
-      <AppText>{t('merge.mergeText')}</AppText>
-      <Pill title={t('merge.merge')} onPress={() => close('merge')} />
-      <AppText>
-        {t('merge.replaceText', { discarded: discarded.join(', ') })}
+    <View accessible>
+      <AppText kind="note" tone="muted">
+        {title}
       </AppText>
+      <AppText kind="strong">{figures.join(', ')}</AppText>
+    </View>
+  );
+}
+
+/** Closes with 'merge', 'relabel' or 'replace'. */
+export default function MergePanel({ sides, close }) {
+  const { local, account, joined, currencies, fromAccount } = sides;
+  const [plan, setPlan] = useState('merge');
+  return (
+    <Panel
+      title={t(fromAccount ? 'merge.formerTitle' : 'merge.title')}
+      onClose={close}
+    >
+      {fromAccount && <AppText>{t('merge.formerText')}</AppText>}
+      <Side title={t('merge.local')} contents={local} />
+      <Side title={t('merge.account')} contents={account} />
+      <AppText>
+        {t('merge.mergeText')}
+        {joined > 0 && ` ${counting('merge.joined', joined)}`}
+      </AppText>
+      {currencies && (
+        <View>
+          <AppText kind="strong" tone="warning">
+            {t('merge.currencies', currencies)}
+          </AppText>
+          <RadioRow
+            label={t('merge.currencies', currencies)}
+            options={[
+              { value: 'merge', title: t('merge.blankPrices') },
+              { value: 'relabel', title: t('merge.relabelPrices', currencies) },
+            ]}
+            value={plan}
+            onChange={setPlan}
+          />
+        </View>
+      )}
+      <Pill title={t('merge.merge')} onPress={() => close(plan)} />
+      <AppText>{t('merge.replaceText')}</AppText>
       <Pill
         look="danger"
         title={t('merge.replace')}

@@ -1,53 +1,24 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import AppText from '../../components/display/AppText.js';
 import Card from '../../components/display/Card.js';
-import Message from '../../components/feedback/Message.js';
-import Pill from '../../components/controls/Pill.js';
-import ProgressBar from '../../components/display/ProgressBar.js';
 import ScrollBody from '../../components/page/ScrollBody.js';
 import Toggle from '../../components/controls/Toggle.js';
-import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
-import { exportAllData } from '../../store/spreadsheets/exporting.js';
+import { useAccount } from '../../store/account/account.js';
 import { saveSettings, useSettings } from '../../store/app/workspace.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
+import ExportAllCard from '../export/ExportAllCard.js';
 import AccountCard from './AccountCard.js';
 import MoneyCard from './MoneyCard.js';
-
-function ExportAllCard() {
-  const dispatch = useDispatch();
-  const task = useTask();
-  const [progress, setProgress] = useState(0);
-  const run = () =>
-    task.run(() =>
-      dispatch(exportAllData(setProgress)).finally(() => setProgress(0)),
-    );
-  return (
-    <Card title={t('settings.data')}>
-      <AppText tone="muted">{t('settings.exportAllText')}</AppText>
-      <Pill
-        look="outlined"
-        title={t('settings.exportAll')}
-        busy={task.busy}
-        onPress={run}
-      />
-      {task.busy && (
-        <ProgressBar fraction={progress} label={t('settings.exportAll')} />
-      )}
-      <Message text={task.error} />
-    </Card>
-  );
-}
+import SignedOutCard from './SignedOutCard.js';
 
 export default function SettingsScreen() {
   const attempt = useAttempt();
+  const { signedIn } = useAccount();
   const { sound } = useSettings();
   return (
     <Page isTab title={t('tabs.settings')}>
       <ScrollBody>
-        <AccountCard />
+        {signedIn ? <AccountCard /> : <SignedOutCard />}
         <MoneyCard />
         <Card title={t('settings.scanning')}>
           <Toggle

@@ -5,10 +5,7 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../components/display/AppText.js';
 import { VERBATIM } from '../../components/forms/Field.js';
 import FormField from '../../components/forms/FormField.js';
-import IconButton from '../../components/controls/IconButton.js';
 import {
-  EyeIcon,
-  EyeOffIcon,
   LockIcon,
   MailIcon,
   ScanBarcodeIcon,
@@ -29,6 +26,7 @@ import {
 import { colors, GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import MergePanel from './MergePanel.js';
+import PasswordField from './PasswordField.js';
 
 export default function SignInScreen({ navigation, route }) {
   const { mode } = route.params;
@@ -38,7 +36,6 @@ export default function SignInScreen({ navigation, route }) {
   const { bottom } = useSafeAreaInsets();
   // As it was when the screen opened: signing in changes it just before the screen closes.
   const [{ account, expired }] = useState(useAccount());
-  const [revealed, setRevealed] = useState(false);
   const [triedMode, setTriedMode] = useState(mode);
   const form = useFieldsForm(CREDENTIAL_FIELDS, {
     email: account?.email ?? '',
@@ -46,8 +43,8 @@ export default function SignInScreen({ navigation, route }) {
     serverUrl: account?.serverUrl ?? DEFAULT_SERVER_URL,
   });
 
-  const chooseMerge = async local =>
-    (await open(close => <MergePanel local={local} close={close} />, {
+  const chooseMerge = async sides =>
+    (await open(close => <MergePanel sides={sides} close={close} />, {
       dialog: true,
     })) ?? null;
   const submit = form.submit(async credentials => {
@@ -60,9 +57,7 @@ export default function SignInScreen({ navigation, route }) {
     }
   });
   const leavesAccount =
-    account &&
-    (mode === 'signUp' ||
-      form.watch('email').trim().toLowerCase() !== account.email);
+    account && form.watch('email').trim().toLowerCase() !== account.email;
   const shared = { form, boxStyle: styles.box, ...VERBATIM };
 
   return (
@@ -88,28 +83,14 @@ export default function SignInScreen({ navigation, route }) {
             inputMode="email"
             autoComplete="email"
           />
-          <FormField
+          <PasswordField
             {...shared}
             name="password"
             label={t('account.password')}
             icon={LockIcon}
-            secureTextEntry={!revealed}
-            autoComplete={
-              mode === 'signUp' ? 'new-password' : 'current-password'
-            }
-            hint={mode === 'signUp' && t('account.passwordHint')}
+            isNew={mode === 'signUp'}
             enterKeyHint="go"
             onSubmitEditing={submit}
-            trailing={
-              <IconButton
-                icon={revealed ? EyeOffIcon : EyeIcon}
-                tone="muted"
-                label={t(
-                  revealed ? 'account.hidePassword' : 'account.showPassword',
-                )}
-                onPress={() => setRevealed(!revealed)}
-              />
-            }
           />
           <FormField
             {...shared}

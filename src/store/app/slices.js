@@ -55,9 +55,15 @@ export const totalsSlice = createSlice({
 export const accountSlice = createSlice({
   name: 'account',
   initialState: {
+    owner: null,
     account: null,
+    others: [],
     signedIn: false,
     expired: false,
+    gone: false,
+    deleting: false,
+    deletionSent: false,
+    deleted: false,
     syncing: false,
     lastSyncedAt: null,
     error: null,
