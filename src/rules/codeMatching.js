@@ -80,14 +80,14 @@ export function scaleLabelsLike(code) {
 
 export const isScalePattern = code => /^2\d{5,6}\*$/.test(code);
 
-/** Where a search looks besides the text: nowhere, unless the query may be a number's other spelling. */
-export function spansToSearch(query) {
-  if (!/(?:\d[ -]?){4}|^\]/.test(query)) {
-    return [];
-  }
-  const keys = [codeKey(query), scaleLabelsLike(query)?.pattern];
-  return [...keys.filter(Boolean).map(spanOf), ...fallbackSpans(query)];
+export function equivalentSpans(code) {
+  const keys = [codeKey(code), scaleLabelsLike(code)?.pattern];
+  return [...keys.filter(Boolean).map(spanOf), ...fallbackSpans(code)];
 }
+
+/** Where a search looks besides the text: nowhere, unless the query may be a code's other spelling. */
+export const spansToSearch = query =>
+  /(?:\d[ -]?){4}|^\]/.test(query) ? equivalentSpans(query) : [];
 
 /** The first entry for each item. */
 export function onePerItem(entries) {

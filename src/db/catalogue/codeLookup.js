@@ -19,6 +19,12 @@ const SHORTEST_IN_NAME = 4;
 /** More codes than this with one start are a shop's own numbering, not one item's scale labels. */
 const MOST_SCALE_LABELS = 30;
 
+/** A reopened count may list an unnamed item whose code has since been linked to a real one. */
+function withoutLinked(stored) {
+  const rest = stored.filter(({ item }) => !(item.unnamed && item.deletedAt));
+  return rest.length ? rest : stored;
+}
+
 /**
  * The items that a code counts, as `{ item, code, packSize, asksQuantity }`. `code` is the stored
  * spelling, and a null `packSize` has to be asked. With an `inventoryId`, deleted items that it
@@ -26,7 +32,8 @@ const MOST_SCALE_LABELS = 30;
  */
 export async function findMatches(tx, code, inventoryId) {
   const pattern = scaleLabelsLike(code)?.pattern;
-  const read = spans => listStoredCodes(tx, spans, { inventoryId });
+  const read = async spans =>
+    withoutLinked(await listStoredCodes(tx, spans, { inventoryId }));
 
   const onScale = pattern ? await read([spanOf(pattern)]) : [];
   let found = await read([spanOf(codeKey(code))]);

@@ -1,3 +1,4 @@
+import { fillsBarcode } from '../../rules/linking.js';
 import {
   blankRecord,
   changedFields,
@@ -5,6 +6,8 @@ import {
 } from '../../rules/records/edits.js';
 import { itemCodeIdOf } from '../../rules/records/kinds.js';
 import { getRecords, putRecords } from '../storage/tables.js';
+import { getItem } from './itemReads.js';
+import { updateUndoably } from './itemWrites.js';
 
 /**
  * Adds or changes extra codes, each `{ itemId, code, packSize }`; one with a `deletedAt` is removed.
@@ -34,19 +37,46 @@ export async function saveItemCodes(tx, codes) {
   return edits;
 }
 
-/** An item's more codes, the smallest pack first. */
+/**
+ * Adds a scanned code to an item, and returns the edits. One that fills an empty barcode is saved as
+ * a further code too, or a code linked on another phone at the same time would replace it.
+ */
+export async function linkItemCode(tx, link) {
+  const edits = await saveItemCodes(tx, [link]);
+  const item = await getItem(tx, link.itemId);
+  if (item && fillsBarcode(item, link)) {
+    edits.push(await updateUndoably(tx, item.id, { barcode: link.code }));
+  }
+  return edits;
+}
+
+const CODES_OF_ITEM = `SELECT code, packSize FROM itemCodes JOIN items ON items.id = itemId
+  WHERE itemId = ? AND itemCodes.deletedAt IS NULL`;
+const REPEATS_BARCODE = '(codeKey IS barcodeKey AND coalesce(packSize, 1) = 1)';
+
+/** An item's codes besides its barcode, the smallest pack first. */
 export const listItemCodes = (tx, itemId) =>
   tx.all(
-    `SELECT code, packSize FROM itemCodes WHERE itemId = ? AND deletedAt IS NULL
-     ORDER BY coalesce(packSize, 1), code`,
+    `${CODES_OF_ITEM} AND NOT ${REPEATS_BARCODE} ORDER BY coalesce(packSize, 1), code`,
     [itemId],
   );
 
-/** Saves the `codeChanges` of the item form. */
-export function changeItemCodes(tx, itemId, { saved, removed }) {
+/**
+ * Saves the item form's `codeChanges`, ahead of its `values`. A barcode that is changed takes its
+ * unlisted repeat with it.
+ */
+export async function changeItemCodes(tx, itemId, { saved, removed }, values) {
+  const repeats =
+    'barcode' in values
+      ? await tx.all(`${CODES_OF_ITEM} AND ${REPEATS_BARCODE}`, [itemId])
+      : [];
   const deletedAt = tx.clock.now();
-  return saveItemCodes(tx, [
-    ...saved.map(entry => ({ ...entry, itemId })),
-    ...removed.map(entry => ({ ...entry, itemId, deletedAt })),
-  ]);
+  await saveItemCodes(
+    tx,
+    [...repeats, ...removed].map(entry => ({ ...entry, itemId, deletedAt })),
+  );
+  await saveItemCodes(
+    tx,
+    saved.map(entry => ({ ...entry, itemId })),
+  );
 }

@@ -1,9 +1,7 @@
-import { fallbackSpans, spanOf } from '../../rules/codeMatching.js';
-import { codeKey } from '../../rules/codes.js';
 import { getRecord } from '../storage/tables.js';
 import { findMatches } from './codeLookup.js';
 import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
-import { ITEM_ROW, listStoredCodes } from './storedCodes.js';
+import { ITEM_ROW, listEquivalents } from './storedCodes.js';
 
 /** A page of the catalogue. `after` is the last row of the page before. */
 export function listItems(tx, { namedOnly, ...page }) {
@@ -26,10 +24,7 @@ export async function findItemsByCode(tx, code) {
 
 /** The name of another item that has this code or an equivalent, not as its SKU. Null if none. */
 export async function findBarcodeOwner(tx, code, exceptId) {
-  const stored = await listStoredCodes(tx, [
-    spanOf(codeKey(code)),
-    ...fallbackSpans(code),
-  ]);
+  const stored = await listEquivalents(tx, code);
   const other = stored.find(
     ({ item, isSku }) => !isSku && item.id !== exceptId,
   );

@@ -35,6 +35,13 @@ export async function updateItem(tx, id, values) {
   return item;
 }
 
+/** `updateItem`, returning the edit in the form that Undo takes back. */
+export async function updateUndoably(tx, id, after) {
+  const item = await updateItem(tx, id, after);
+  const before = Object.keys(after).map(field => [field, item[field]]);
+  return { kind: 'items', id, before: Object.fromEntries(before), after };
+}
+
 /** The item leaves the catalogue; the lines that counted it stay. */
 export function deleteItem(tx, id) {
   return updateItem(tx, id, {

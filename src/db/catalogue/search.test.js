@@ -30,8 +30,16 @@ test.each([
   ['1/2 CAÑ', 0],
   ['50%', 1],
   ['a_b', 1],
+  ['kellogg’s', 3],
+  ['kellogg´s', 3],
+  ['1/2”', 0],
 ])('searching %s finds only its item', async (query, place) => {
-  const names = ['Cañería PVC 1/2'.normalize('NFD'), '50% a_b', '500 axb'];
+  const names = [
+    'Cañería PVC 1/2"'.normalize('NFD'),
+    '50% a_b',
+    '500 axb',
+    "Kellogg's",
+  ];
   const db = await openTestDatabase();
   await stockShop(
     db,

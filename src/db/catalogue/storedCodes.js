@@ -1,3 +1,5 @@
+import { equivalentSpans } from '../../rules/codeMatching.js';
+
 /** What a list shows of an item. */
 export const ITEM_ROW = 'items.id, name, price, barcode, sku, photoLocalPath';
 
@@ -43,3 +45,7 @@ export async function listStoredCodes(
     isSku,
   }));
 }
+
+/** Every stored code that is, or may stand for, this one. */
+export const listEquivalents = (tx, code) =>
+  listStoredCodes(tx, equivalentSpans(code));

@@ -66,7 +66,31 @@ export default {
     unknown: 'A case: its size is asked at the first scan',
     scaleLabels: 'Labels from the scale: each asks for its quantity',
   },
+  unnamed: {
+    title: 'Unnamed items',
+    banner_one: '{{number}} item has no name',
+    banner_other: '{{number}} items have no name',
+    review: 'Name or link',
+    advice:
+      'Name a new product, or link another code of one that you already have. Until then it is exported under its code.',
+    none: 'Every counted item has a name',
+    counted: 'Counted: {{quantity}}',
+    name: 'Name',
+    nameOne: 'Name {{code}}',
+    nameTitle: 'Name this item',
+    link: 'Link',
+    linkOne: 'Link {{code}}',
+    adds: 'Adds {{quantity}} × {{packSize}} = {{units}} to its line.',
+    linkedBefore:
+      'This code was linked when it had {{linked}}, and those were added to its item. Another phone has counted it since.',
+    includesTitle: 'Do these {{quantity}} include those {{linked}}?',
+    addRest: 'Yes, add only {{rest}}',
+    addAll: 'No, add all {{quantity}}',
+  },
   errors: {
+    unnamedChanged: 'This item has already been named, linked or removed.',
+    unnamedInConflict:
+      'Two phones counted this code in “{{name}}”. Settle that conflict, then link it.',
     packSize: 'Type a whole number from 1 to {{max}}.',
     codeRequired: 'Type or scan the code, or remove it.',
     codeRepeated: 'This item already has this code.',

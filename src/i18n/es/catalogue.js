@@ -66,7 +66,31 @@ export default {
     unknown: 'Una caja: su tamaño se pregunta al escanearla',
     scaleLabels: 'Etiquetas de la balanza: cada una pide su cantidad',
   },
+  unnamed: {
+    title: 'Artículos sin nombre',
+    banner_one: '{{number}} artículo sin nombre',
+    banner_other: '{{number}} artículos sin nombre',
+    review: 'Identificar',
+    advice:
+      'Ponle nombre si es un producto nuevo, o vincúlalo si es otro código de uno que ya tienes. Mientras tanto se exporta con su código.',
+    none: 'Todo lo contado tiene nombre',
+    counted: 'Contado: {{quantity}}',
+    name: 'Nombrar',
+    nameOne: 'Nombrar {{code}}',
+    nameTitle: 'Ponle nombre',
+    link: 'Vincular',
+    linkOne: 'Vincular {{code}}',
+    adds: 'Suma {{quantity}} × {{packSize}} = {{units}} a su línea.',
+    linkedBefore:
+      'Este código se vinculó cuando tenía {{linked}}, que se sumaron a su artículo. Otro teléfono lo contó después.',
+    includesTitle: '¿Estos {{quantity}} incluyen esos {{linked}}?',
+    addRest: 'Sí, sumar solo {{rest}}',
+    addAll: 'No, sumar {{quantity}}',
+  },
   errors: {
+    unnamedChanged: 'Este artículo ya se nombró, se vinculó o se quitó.',
+    unnamedInConflict:
+      'Dos teléfonos contaron este código en «{{name}}». Resuelve ese conflicto y luego vincúlalo.',
     packSize: 'Escribe un número entero entre 1 y {{max}}.',
     codeRequired: 'Escribe o escanea el código, o quítalo.',
     codeRepeated: 'Este artículo ya tiene este código.',

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import Pill from '../../components/controls/Pill.js';
 import AppText from '../../components/display/AppText.js';
 import CodeText from '../../components/display/CodeText.js';
@@ -7,12 +8,25 @@ import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import Panel from '../../components/overlays/Panel.js';
 import { t } from '../../i18n/index.js';
 import { readPackSize } from '../../rules/fields.js';
+import { tryReading } from '../../utils/formSchema.js';
 
 const FIELDS = { packSize: readPackSize };
 
-/** Asks how many of the item one scan of the code stands for. `onAnswer` may fail, and be tried again. */
-export default function PackSizePanel({ item, code, onAnswer, onClose }) {
-  const form = useFieldsForm(FIELDS, { packSize: '' });
+/**
+ * Asks how many of the item one scan of the code stands for. `onAnswer` may fail, and be tried again.
+ * `describe(packSize)` says what the answer will do.
+ */
+export default function PackSizePanel({
+  item,
+  code,
+  initial,
+  describe,
+  onAnswer,
+  onClose,
+}) {
+  const form = useFieldsForm(FIELDS, { packSize: String(initial ?? '') });
+  const typed = useWatch({ control: form.control, name: 'packSize' });
+  const { value } = tryReading(readPackSize, typed);
   const answer = form.submit(({ packSize }) => onAnswer(packSize));
   return (
     <Panel title={t('pack.question')} onClose={onClose}>
@@ -22,10 +36,11 @@ export default function PackSizePanel({ item, code, onAnswer, onClose }) {
         form={form}
         name="packSize"
         label={t('pack.size')}
-        hint={t('pack.hint')}
+        hint={value && describe ? describe(value) : t('pack.hint')}
         inputMode="numeric"
         enterKeyHint="done"
         autoFocus
+        selectTextOnFocus
         onSubmitEditing={answer}
       />
       <Message text={form.failure} />

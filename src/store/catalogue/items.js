@@ -74,12 +74,11 @@ export const saveItem =
     try {
       const before = await dispatch(
         write(async tx => {
-          const stored = id && (await updateItem(tx, id, all));
           const itemId = id ?? (await createItem(tx, all));
           if (codes) {
-            await changeItemCodes(tx, itemId, codes);
+            await changeItemCodes(tx, itemId, codes, values);
           }
-          return stored;
+          return id && updateItem(tx, id, all);
         }),
       );
       if (id && photo !== undefined) {
