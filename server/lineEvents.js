@@ -3,8 +3,8 @@ import { stampDevice } from '../src/rules/records/stamps.js';
 
 // What a pushed line adds to the sync log of all the account's devices.
 
-const eventOf = (line, stamp) => ({
-  id: `${line.id}/${stamp}`,
+const eventOf = (line, ...stamps) => ({
+  id: [line.id, ...stamps].join('/'),
   itemId: line.itemId,
   inventoryId: line.inventoryId,
   keptQuantity: line.deletedAt === null ? line.quantity : null,
@@ -17,7 +17,7 @@ export function lostQuantitiesOf({ stored, pushed, merged }) {
   return (merged.otherCounts ?? [])
     .filter(count => !holds(known, count))
     .map(({ stamp, quantity = null }) => ({
-      ...eventOf(merged, stamp),
+      ...eventOf(merged, stamp, merged.stamps.quantity),
       lostQuantity: quantity,
     }));
 }
@@ -34,7 +34,7 @@ export function lateCountsOf({ stored, merged }, inventory) {
     return [];
   }
   const stamp = merged.stamps[field];
-  const event = eventOf(merged, stamp);
+  const event = eventOf(merged, stamp, stored?.stamps[field]);
   const byAnother = name =>
     stampDevice(inventory.stamps[name]) !== stampDevice(stamp);
   if (inventory.deletedAt && byAnother('deletedAt')) {
