@@ -8,10 +8,12 @@ import ConflictsScreen from '../screens/conflicts/ConflictsScreen.js';
 import CountScannerScreen from '../screens/count/CountScannerScreen.js';
 import CountScreen from '../screens/count/CountScreen.js';
 import HistoryScreen from '../screens/count/HistoryScreen.js';
+import DifferencesScreen from '../screens/differences/DifferencesScreen.js';
 import ExportScreen from '../screens/export/ExportScreen.js';
 import ImportScreen from '../screens/import/ImportScreen.js';
 import SignInScreen from '../screens/settings/SignInScreen.js';
 import SyncLogScreen from '../screens/settings/SyncLogScreen.js';
+import UnnamedScreen from '../screens/unnamed/UnnamedScreen.js';
 import Tabs from './Tabs.js';
 
 const Stack = createNativeStackNavigator();
@@ -27,6 +29,8 @@ const SCREENS = {
   CountScanner: CountScannerScreen,
   History: HistoryScreen,
   Conflicts: ConflictsScreen,
+  Unnamed: UnnamedScreen,
+  Differences: DifferencesScreen,
   Export: ExportScreen,
   SignIn: SignInScreen,
   SyncLog: SyncLogScreen,

@@ -8,7 +8,7 @@ import {
   setQuantity,
   settleConflict,
 } from '../../rules/records/countEdits.js';
-import { saveItemCodes } from '../catalogue/itemCodes.js';
+import { linkItemCode } from '../catalogue/itemCodes.js';
 import { createItem } from '../catalogue/itemWrites.js';
 import { createScannedItem } from '../catalogue/scannedItems.js';
 import { getInventory } from '../inventories/inventoryReads.js';
@@ -100,7 +100,7 @@ export async function countNewItem(tx, inventoryId, values, quantity) {
 export async function linkCode(tx, inventoryId, link, { step } = {}) {
   assertOpen(await getInventory(tx, inventoryId));
   const { itemId, code, packSize } = link;
-  const details = { code, packSize, edits: await saveItemCodes(tx, [link]) };
+  const details = { code, packSize, edits: await linkItemCode(tx, link) };
   return recordStep(tx, inventoryId, [{ itemId, kind: 'link', details }], step);
 }
 

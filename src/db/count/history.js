@@ -34,6 +34,17 @@ export async function listStep(tx, inventoryId, step, { after, limit }) {
   return rows.map(toEntry);
 }
 
+/** If a step linked an unnamed item, the steps that did so in other open inventories. */
+export const listSameMerge = (tx, inventoryId, step) =>
+  tx.all(
+    `SELECT other.inventoryId, other.step FROM history own
+     CROSS JOIN inventories ON status = 'open' AND deletedAt IS NULL
+     CROSS JOIN history other ON other.inventoryId = id AND other.kind = 'merge' AND NOT other.undone
+     WHERE own.inventoryId = ? AND own.step = ? AND own.kind = 'merge'
+       AND other.details->>'mergeId' = own.details->>'mergeId'`,
+    [inventoryId, step],
+  );
+
 export function markUndone(tx, inventoryId, step, overtakenItemIds) {
   return tx.run(
     `UPDATE history SET undone = iif(itemId IN (SELECT value FROM json_each(?)), ${OVERTAKEN}, 1)

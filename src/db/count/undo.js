@@ -3,7 +3,12 @@ import { changedFields, editRecord } from '../../rules/records/edits.js';
 import { withdrawItem } from '../catalogue/scannedItems.js';
 import { getRecord, putRecords } from '../storage/tables.js';
 import { forgetPicks } from './codePicks.js';
-import { getLastChange, listStep, markUndone } from './history.js';
+import {
+  getLastChange,
+  listSameMerge,
+  listStep,
+  markUndone,
+} from './history.js';
 import { loadLine, loadLines, saveLines } from './lineEditing.js';
 
 const BATCH = 1000;
@@ -94,7 +99,14 @@ export async function undoStep(tx, inventoryId, step) {
  */
 export async function undoLastChange(tx, inventoryId) {
   const last = await getLastChange(tx, inventoryId);
-  return (
-    last && { ...last, overtaken: await undoStep(tx, inventoryId, last.step) }
-  );
+  if (!last) {
+    return null;
+  }
+  const overtaken = await undoStep(tx, inventoryId, last.step);
+  if (!overtaken) {
+    for (const other of await listSameMerge(tx, inventoryId, last.step)) {
+      await undoStep(tx, other.inventoryId, other.step);
+    }
+  }
+  return { ...last, overtaken };
 }

@@ -1,4 +1,4 @@
-import { checked, listOf, optional, shaped } from './readers.js';
+import { checked, listOf, optional, shaped, uuid } from './readers.js';
 import { stampDevice, stampTime } from './stamps.js';
 
 // Each change to a line's quantity is a count, with the id `<device>:<serial>`. A device's serials
@@ -15,6 +15,7 @@ export const readCountIds = listOf(countId);
  * - `addsTo`: the runs of earlier counts that are still part of its quantity.
  * - `undoes`: it only takes the line back from the count `of` to the count `to`, or to no count.
  * - `settles`: it is a person's answer to a conflict.
+ * - `action`: the same on two devices that did the same thing to the same counts.
  */
 export const readOrigin = shaped({
   id: countId,
@@ -22,6 +23,7 @@ export const readOrigin = shaped({
   addsTo: optional(listOf(shaped({ first: countId, last: countId }))),
   undoes: optional(listOf(shaped({ of: countId, to: optional(countId) }))),
   settles: optional(checked(value => value === true)),
+  action: optional(uuid),
 });
 
 export const deviceOf = id => id.slice(0, id.indexOf(':'));

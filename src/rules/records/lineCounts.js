@@ -33,9 +33,12 @@ function isUndoneUnseen({ origin }, other) {
   );
 }
 
-/** Equal counts may be two shelves, so they agree only at nothing, or as answers to a conflict. */
+const isSameAction = (a, b) =>
+  (a.settles && b.settles) || (a.action && a.action === b.action);
+
+/** Equal counts may be two shelves, so they agree only at nothing, or as one action done twice. */
 const agree = (count, other) =>
-  count.origin.settles && other.origin.settles
+  isSameAction(count.origin, other.origin)
     ? count.quantity === other.quantity
     : !count.quantity && !other.quantity;
 
