@@ -21,6 +21,7 @@ const SUMMARIES = `
     ${ofBaseline('id')} AS baselineId, ${ofBaseline('name')} AS baselineName,
     (SELECT count(*) FROM countLines INDEXED BY linesInConflict
      WHERE inventoryId = inventories.id AND otherCounts IS NOT NULL) AS conflicts,
+    coalesce((SELECT unnamed FROM unnamedTotals WHERE inventoryId = inventories.id), 0) AS unnamed,
     ${TOTALS.map(total => `coalesce(${total}, 0) AS ${total}`)},
     (SELECT items FROM catalogueTotals) - coalesce(linesInCatalogue, 0) AS notCounted
   FROM inventories LEFT JOIN inventoryTotals ON inventoryId = id

@@ -28,6 +28,8 @@ export default {
     closeAllCounted: 'Every item is counted.',
     closeNotCounted_one: '{{number}} item is not counted.',
     closeNotCounted_other: '{{number}} items are not counted.',
+    closeUnnamed_one: '{{number}} item has no name.',
+    closeUnnamed_other: '{{number}} items have no name.',
     closeUnpriced_one: '{{number}} line has no price.',
     closeUnpriced_other: '{{number}} lines have no price.',
   },

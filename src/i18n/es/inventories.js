@@ -28,6 +28,8 @@ export default {
     closeAllCounted: 'Todos los artículos están contados.',
     closeNotCounted_one: 'Queda {{number}} artículo sin contar.',
     closeNotCounted_other: 'Quedan {{number}} artículos sin contar.',
+    closeUnnamed_one: '{{number}} artículo no tiene nombre.',
+    closeUnnamed_other: '{{number}} artículos no tienen nombre.',
     closeUnpriced_one: '{{number}} línea no tiene precio.',
     closeUnpriced_other: '{{number}} líneas no tienen precio.',
   },

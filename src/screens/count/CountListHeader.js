@@ -16,6 +16,7 @@ import { counting } from '../../utils/describe.js';
 import { formatNumber } from '../../utils/format.js';
 import ConflictBanner from '../conflicts/ConflictBanner.js';
 import LateChangesBanner from '../conflicts/LateChangesBanner.js';
+import UnnamedBanner from '../unnamed/UnnamedBanner.js';
 
 export function ColumnBand({ title, column = t('count.quantity') }) {
   return (
@@ -58,6 +59,7 @@ export default function CountListHeader({
       )}
       <LateChangesBanner inventory={inventory} />
       <ConflictBanner inventory={inventory} />
+      <UnnamedBanner inventory={inventory} />
       {status === 'open' && repriced > 0 && (
         <Notice
           icon={TagIcon}

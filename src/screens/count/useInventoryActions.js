@@ -23,11 +23,12 @@ import useZeroRest from '../inventories/useZeroRest.js';
 import useAttempt from '../common/useAttempt.js';
 import ContinuousToggle from './ContinuousToggle.js';
 
-function closingSummary({ notCounted, unpriced }) {
+function closingSummary({ notCounted, unnamed, unpriced }) {
   return [
     notCounted
       ? counting('count.closeNotCounted', notCounted)
       : t('count.closeAllCounted'),
+    unnamed > 0 && counting('count.closeUnnamed', unnamed),
     unpriced > 0 && counting('count.closeUnpriced', unpriced),
     t('count.closeText'),
   ]
