@@ -38,7 +38,7 @@ export const type = {
   strong: { fontSize: 15, fontWeight: '700', color: colors.text },
   title: { fontSize: 17, fontWeight: '700', color: colors.text },
   figure: { fontSize: 19, fontWeight: '700', color: colors.text },
-  display: { fontSize: 48, fontWeight: '700', color: colors.navy },
+  display: { fontSize: 40, fontWeight: '700', color: colors.navy },
 };
 
 export const surfaces = {

@@ -5,6 +5,7 @@ import {
   formatMoney,
   formatNumber,
   formatQuantity,
+  shorten,
 } from './format.js';
 
 /** Sync can bring a line before its item. */
@@ -24,22 +25,41 @@ export const describeTotals = (inventory, money) =>
     formatMoney(valueOf(inventory, money), money),
   ].join(' · ');
 
-/** A history entry: `+1 · now 3`. */
-export const describeChange = ({ kind, difference, result }) =>
+/** What a step of the history changed: its item or, for a step over many lines, how many. */
+export const subjectOfChange = entry =>
+  entry.lines > 1 && entry.kind !== 'merge'
+    ? counting('change.lines', entry.lines)
+    : nameOf(entry);
+
+/** A step of the history: `+1 · now 3`. */
+export const describeChange = ({ kind, difference, result, details }) =>
   t(`change.${kind}`, {
     difference: formatDifference(difference),
     result: formatQuantity(result),
+    code: shorten(details?.code ?? ''),
   });
 
 export const describePrice = (price, money) =>
   price === null ? t('count.noPriceShort') : formatMoney(price, money);
 
-/** What Undo took back: `Undone: +1`. */
-export const describeUndone = ({ kind, difference }) =>
-  t('change.undoneAs', {
+/** What Undo took back, or why it could not, as the props of a FeedbackCard. */
+export function describeUndone(entry) {
+  const { kind, difference, details, lines, overtaken } = entry;
+  const title = subjectOfChange(entry);
+  if (overtaken) {
+    const detail =
+      overtaken < lines
+        ? counting('change.partlyUndone', overtaken)
+        : t('change.overtaken');
+    return { title, detail, tone: 'danger' };
+  }
+  const detail = t('change.undoneAs', {
     context: kind,
     difference: formatDifference(difference),
+    code: shorten(details?.code ?? ''),
   });
+  return { title, detail, tone: 'slate' };
+}
 
 /** What a screen reader says of a line. A null quantity is not counted. */
 export const describeQuantity = (name, quantity) =>

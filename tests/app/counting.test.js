@@ -1,12 +1,8 @@
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import App from '../../App.js';
 import { phone } from '../native/phone.js';
+import { typeInto } from '../native/typeInto.js';
 import {
   gone,
   HAMMER,
@@ -35,11 +31,11 @@ async function switchOnContinuous() {
   await gone('History');
 }
 
-async function typeCode(text) {
-  const field = await labelled('Search');
-  fireEvent.changeText(field, text);
-  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
-}
+const typeCode = code =>
+  typeInto(
+    () => screen.getAllByTestId('key-listener', { hidden: true }).at(-1),
+    `${code}\n`,
+  );
 
 test('after a quick-create with the torch on, it scans again and torch and button agree', async () => {
   await startCount();
@@ -61,13 +57,13 @@ test('after a quick-create with the torch on, it scans again and torch and butto
 
 test('only a scan that was saved sounds like a count', async () => {
   await startCount();
-  await typeCode(HAMMER);
+  typeCode(HAMMER);
   await sees('+10');
   await tapLabel('Close');
   await gone('+10');
   expect(phone.signals.sounds).toEqual(['found']);
   await switchOnContinuous();
-  await typeCode(HAMMER);
+  typeCode(HAMMER);
   await labelled('Units: 1');
   expect(phone.signals.sounds).toEqual(['found', 'counted']);
 });
@@ -75,8 +71,8 @@ test('only a scan that was saved sounds like a count', async () => {
 test('rows hold still while they are tapped, and a scan brings its line to the top', async () => {
   await startCount();
   await switchOnContinuous();
-  await typeCode(HAMMER);
-  await typeCode('PIN-1');
+  typeCode(HAMMER);
+  typeCode('PIN-1');
   await waitFor(
     () => expect(rowOrder()).toEqual(['Brocha', 'Martillo 16oz']),
     WAIT,
@@ -91,7 +87,7 @@ test('rows hold still while they are tapped, and a scan brings its line to the t
   await tapLabel('Undo');
   await labelled('Martillo 16oz: 2');
   expect(rowOrder()).toEqual(['Brocha', 'Martillo 16oz']);
-  await typeCode('FER-0012');
+  typeCode('FER-0012');
   await waitFor(
     () => expect(rowOrder()).toEqual(['Martillo 16oz', 'Brocha']),
     WAIT,
@@ -101,7 +97,7 @@ test('rows hold still while they are tapped, and a scan brings its line to the t
 test('the history, undo and continuous mode survive a restart', async () => {
   const app = await startCount();
   await switchOnContinuous();
-  await typeCode(HAMMER);
+  typeCode(HAMMER);
   await tapLabel('Martillo 16oz: 1');
   await type('Quantity', '4×12');
   await sees('1 + 48 = 49');

@@ -10,6 +10,7 @@ import {
   stockCatalogue,
   switchOnContinuous,
 } from './support/steps.js';
+import { typeAsScanner } from './support/wedge.js';
 
 const holding = (code, format) => [{ code, format, ms: 200 }];
 
@@ -137,11 +138,11 @@ test('acceptance 12: a label with the SKU opens the quantity sheet', async conte
 test('a typing scanner loses no code, and Undo takes back the last', async context => {
   const user = await counter(context);
   await switchOnContinuous(user);
-  await user.field('Search').click();
-  await user.page.keyboard.type(`${HAMMER}\n0036000291452\n`.repeat(20));
-  await user.seesFigure('Units: 40');
+  const codes = Array(20).fill([HAMMER, '0036000291452']).flat();
+  await typeAsScanner(user.page, codes);
   await user.tap('Undo');
-  await user.seesFigure('Units: 39');
+  await user.role('button', 'Martillo 16oz: 20').waitFor();
+  await user.role('button', 'Brocha 2 pulgadas: 19').waitFor();
 });
 
 test('a swiped line is removed and brought back, and a price change asks first', async context => {
@@ -184,15 +185,69 @@ test('a swiped line is removed and brought back, and a price change asks first',
   await user.picture('history');
 });
 
-test('an unknown code is linked to an item, once its old barcode is given up', async context => {
+test('on the Scan screen a code is linked, Undo says so, and the card opens the sheet', async context => {
   const user = await counter(context, { film: holding('96385074', 'ean8') });
   await user.tap('Scan');
   await user.tap('Link to an existing item');
   await user.picture('link');
   await user.tapText('Martillo 16oz');
-  await user.tap('Replace');
   await user.tap('+1');
-  await user.sees('1 product · 1 unit · $8,990.00');
+  await user.tap('+10');
+  await user.tap('Close');
+  await user.sees('+10 · now 11');
+  await user.tap('Undo');
+  await user.sees('Undone: +10');
+  await user.picture('undone');
+  await user.tapText('Undone: +10');
+  await user.tap('4');
+  await user.tap('Set to 4');
+  await user.sees('Set to 4 (+3)');
+  await user.sees('1 product · 4 units · $35,960.00');
+});
+
+test('the keypad fits a small phone, and a tap outside keeps what it typed', async context => {
+  const user = await counter(context);
+  await setQuantity(user, 'Martillo 16oz', '1,300');
+  await user.tap('Martillo 16oz: 1,300');
+  for (const key of ['4', 'Times', '1', '2', 'Plus', '7', 'Backspace', '5']) {
+    await user.tap(key);
+  }
+  await user.sees('1,300 + 53 = 1,353');
+  await user.picture('keypad');
+  for (const name of ['Close', '−1', '+1', '+10', '.', 'Add 53']) {
+    const { y, height } = await user.role('button', name).boundingBox();
+    assert.ok(y >= 0 && y + height <= 640 && height > 43.9, name);
+  }
+  await user.page.mouse.click(180, 8);
+  await user.tap('Add 53');
+  await user.seesFigure('Units: 1,353');
+});
+
+test('a removed line returns to the list, although another was tapped before Undo', async context => {
+  const user = await counter(context);
+  await setQuantity(user, 'Martillo 16oz', '2');
+  await setQuantity(user, 'Brocha 2 pulgadas', '5');
+  await user.tap('Martillo 16oz: 2');
+  await user.tap('Remove from this count');
+  await user.tap('One more Brocha 2 pulgadas');
+  await user.seesFigure('Units: 6');
+  await user.tap('Undo');
+  await user.tap('Undo');
+  await user.role('button', 'Martillo 16oz: 2').waitFor();
+  await user.seesFigure('Units: 7');
+});
+
+test('a search that finds nothing adds that item and counts it', async context => {
+  const user = await counter(context);
+  await user.type('Search', 'Loose nails');
+  await user.sees('Nothing matches');
+  await user.picture('add-from-search');
+  await user.tap('Add “Loose nails” and count it');
+  await user.type('How many', '40');
+  await user.picture('add-from-search-form');
+  await user.tap('Save and count 40');
+  await user.role('button', 'Loose nails: 40').waitFor();
+  assert.equal(await user.field('Search').inputValue(), '');
 });
 
 test('a long code is cut short in the quantity sheet, and a tap shows it within the screen', async context => {

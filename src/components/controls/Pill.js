@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, layout } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
@@ -29,6 +29,7 @@ function Gloss({ strength }) {
 
 export default function Pill({
   title,
+  detail,
   look = 'filled',
   icon: Icon,
   busy,
@@ -41,6 +42,8 @@ export default function Pill({
     <Tap
       disabled={Boolean(disabled || busy)}
       aria-busy={busy}
+      label={detail ? title : undefined}
+      accessibilityHint={detail || undefined}
       style={[
         layout.row,
         styles.pill,
@@ -60,9 +63,16 @@ export default function Pill({
       {Icon && !busy && (
         <Icon size={20} color={colors[ink]} style={styles.mark} />
       )}
-      <AppText kind="strong" tone={ink} inBar style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.words}>
+        <AppText kind="strong" tone={ink} inBar style={styles.title}>
+          {title}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText kind="caption" tone={ink} inBar style={layout.centredText}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </Tap>
   );
 }
@@ -72,11 +82,6 @@ const styles = StyleSheet.create({
   pill: { minHeight: 48, borderRadius: 24, borderWidth: 1, overflow: 'hidden' },
   gloss: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   mark: { marginLeft: 10, marginRight: -2, zIndex: 1, flexShrink: 0 },
-  title: {
-    fontSize: 16,
-    textAlign: 'center',
-    flexShrink: 1,
-    marginHorizontal: 10,
-    marginVertical: 4,
-  },
+  words: { flexShrink: 1, marginHorizontal: 10, marginVertical: 4 },
+  title: { fontSize: 16, textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import { t } from '../../i18n/index.js';
 import { colors, GUTTER, layout, surfaces } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import { UndoIcon } from '../display/icons.js';
+import Tap from '../controls/Tap.js';
 import TextButton from '../controls/TextButton.js';
 import useAnnouncement from './useAnnouncement.js';
 
@@ -11,20 +12,33 @@ export default function FeedbackCard({
   title,
   detail,
   tone = 'success',
+  onPress,
   onUndo,
 }) {
   useAnnouncement([title, detail].filter(Boolean).join('. '));
-  return (
-    <View style={[layout.row, styles.card, { borderLeftColor: colors[tone] }]}>
-      <View accessible role="status" style={styles.words}>
-        <AppText kind="strong" inBar numberOfLines={detail ? 1 : 5}>
-          {title}
+  const words = (
+    <View accessible={!onPress} role="status" style={styles.words}>
+      <AppText kind="strong" inBar numberOfLines={detail ? 1 : 5}>
+        {title}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText kind="note" inBar>
+          {detail}
         </AppText>
-        {Boolean(detail) && (
-          <AppText kind="note" inBar>
-            {detail}
-          </AppText>
-        )}
+      )}
+    </View>
+  );
+  return (
+    <View
+      style={[
+        layout.row,
+        styles.card,
+        { borderLeftColor: colors[tone] },
+        !onPress && !onUndo && styles.letsTapsThrough,
+      ]}
+    >
+      <View style={layout.fill}>
+        {onPress ? <Tap onPress={onPress}>{words}</Tap> : words}
       </View>
       {onUndo && (
         <TextButton
@@ -49,5 +63,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 5,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 8, gap: 2 },
+  letsTapsThrough: { pointerEvents: 'none' },
+  words: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 2 },
 });

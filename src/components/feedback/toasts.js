@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,18 +8,34 @@ import FeedbackCard from './FeedbackCard.js';
 import useKeyboardOpen, { useKeyboardSpace } from '../page/useKeyboardOpen.js';
 
 const ABOVE_FOOTER = 84;
-let offersUndo = false;
+let latest = { card: null, until: 0 };
 
 const config = {
   card: ({ isVisible, props }) =>
     isVisible ? <FeedbackCard {...props} /> : null,
 };
 
+function showLatest() {
+  const visibilityTime = latest.until - Date.now();
+  if (visibilityTime > 0) {
+    Toast.show({ type: 'card', props: latest.card, visibilityTime });
+  } else {
+    Toast.hide();
+  }
+}
+
 /** A modal covers the app's toasts, so a sheet has its own. The last one mounted shows them. */
 export function Toasts({ overSheet }) {
   const { top, bottom } = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
   const floor = useKeyboardSpace() + (useKeyboardOpen() ? 0 : bottom);
+  // A toast moves with them, so that one is not lost as a sheet opens or closes.
+  useEffect(() => {
+    if (overSheet) {
+      showLatest();
+    }
+    return overSheet ? showLatest : hideToast;
+  }, [overSheet]);
   return (
     <View style={[styles.area, { top, bottom: floor }]}>
       <Toast
@@ -35,13 +52,14 @@ export function Toasts({ overSheet }) {
 
 /** Takes the props of a FeedbackCard. */
 export function showToast(card) {
-  offersUndo = Boolean(card.onUndo);
-  const lingers = offersUndo || card.tone === 'danger';
-  Toast.show({
-    type: 'card',
-    props: card,
-    visibilityTime: lingers ? 6000 : 2500,
-  });
+  const lingers = card.onUndo || card.tone === 'danger';
+  latest = { card, until: Date.now() + (lingers ? 6000 : 2500) };
+  showLatest();
+}
+
+function hideToast() {
+  latest = { card: null, until: 0 };
+  Toast.hide();
 }
 
 export const showFailure = error =>
@@ -49,9 +67,8 @@ export const showFailure = error =>
 
 /** Undo takes back the newest change, so a toast that offers it must go when there is a newer one. */
 export function withdrawUndo() {
-  if (offersUndo) {
-    offersUndo = false;
-    Toast.hide();
+  if (latest.card?.onUndo) {
+    hideToast();
   }
 }
 

@@ -2,6 +2,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, GUTTER, layout, surfaces, type } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import Message from '../feedback/Message.js';
+import { useKeyStream } from '../scanning/keyStream.js';
+import StrayKeys from '../scanning/StrayKeys.js';
 
 /** Turns off the keyboard's corrections, for codes and addresses. */
 export const VERBATIM = {
@@ -10,7 +12,10 @@ export const VERBATIM = {
   spellCheck: false,
 };
 
-/** A text field with its label above, and its error or hint below. */
+/**
+ * A text field with its label above, and its error or hint below. On a screen that listens for
+ * scans, a scanner's code leaves no text in it, or with `takesScan` becomes its whole value.
+ */
 export default function Field({
   label,
   hideLabel,
@@ -19,8 +24,10 @@ export default function Field({
   error,
   hint,
   boxStyle,
+  takesScan,
   ...input
 }) {
+  const reportingKeys = useKeyStream({ ...input, takesScan });
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -36,7 +43,9 @@ export default function Field({
           placeholderTextColor={colors.muted}
           style={[styles.input, input.multiline && styles.multiline]}
           {...input}
+          {...reportingKeys}
         />
+        <StrayKeys inRow />
         {trailing}
       </View>
       <Message text={error} />

@@ -10,7 +10,7 @@ import {
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/index.js';
-import StrayKeys from '../scanning/StrayKeys.js';
+import { KeysOutsideFields } from '../scanning/keyStream.js';
 import { Toasts } from '../feedback/toasts.js';
 import useKeyboardOpen, { useKeyboardSpace } from '../page/useKeyboardOpen.js';
 
@@ -62,7 +62,7 @@ function useAutoFocusKeyboard() {
 function Backdrop({ onPress }) {
   return (
     <>
-      <StrayKeys />
+      <KeysOutsideFields inModal />
       <TouchableWithoutFeedback
         accessible={false}
         importantForAccessibility="no"
@@ -78,7 +78,7 @@ function Backdrop({ onPress }) {
 export default function OverlayFrame({
   visible,
   dialog,
-  holdsText,
+  onTapOutside,
   onCancel,
   onGone,
   children,
@@ -92,7 +92,7 @@ export default function OverlayFrame({
       isVisible={visible}
       {...useGone(onGone)}
       {...useAutoFocusKeyboard()}
-      customBackdrop={<Backdrop onPress={() => holdsText || onCancel()} />}
+      customBackdrop={<Backdrop onPress={onTapOutside} />}
       onBackButtonPress={onCancel}
       animationIn="fadeInUp"
       animationOut="fadeOutDown"

@@ -3,21 +3,27 @@ import {
   Fragment,
   useCallback,
   useContext,
+  useRef,
   useState,
 } from 'react';
 import OverlayFrame from './OverlayFrame.js';
 import { withdrawUndo } from '../feedback/toasts.js';
+import { KeysOutsideFields } from '../scanning/keyStream.js';
 
 const OpenContext = createContext(null);
 const ShowingContext = createContext(false);
+const OpenPanelContext = createContext(null);
 
 /**
  * `open(close => <Panel />, options)` shows a sheet, or a dialog with `{ dialog: true }`. It
  * resolves to the value given to `close`, once the panel has gone, so it is safe to navigate then.
- * With `{ holdsText: true }`, a stray tap outside does not close it.
+ * With `{ holdsText: true }`, a stray tap outside does not close it. A panel that decides for itself
+ * when to close passes `onCancel` (Back or Escape) and `onTapOutside`.
  */
 export const useOverlay = () => useContext(OpenContext);
 export const useOverlayShowing = () => useContext(ShowingContext);
+/** A ref to the options of the open panel. It is null as soon as the panel starts to close. */
+export const useOpenPanel = () => useContext(OpenPanelContext);
 
 let opened = 0;
 
@@ -43,6 +49,10 @@ export function Overlays({ children }) {
       before?.key >= panel.key ? before : { key: panel.key, result },
     );
   const visible = Boolean(panel) && closing?.key !== panel.key;
+  const cancel = panel?.onCancel ?? (() => close(undefined));
+  const openPanel = useRef(null);
+  openPanel.current = visible ? panel : null;
+
   function finish() {
     if (panel && !visible) {
       panel.resolve(closing.result);
@@ -52,12 +62,17 @@ export function Overlays({ children }) {
 
   return (
     <OpenContext value={open}>
-      <ShowingContext value={Boolean(panel)}>{children}</ShowingContext>
+      <KeysOutsideFields />
+      <OpenPanelContext value={openPanel}>
+        <ShowingContext value={Boolean(panel)}>{children}</ShowingContext>
+      </OpenPanelContext>
       <OverlayFrame
         visible={visible}
         dialog={panel?.dialog}
-        holdsText={panel?.holdsText}
-        onCancel={() => close(undefined)}
+        onTapOutside={
+          panel?.holdsText ? undefined : (panel?.onTapOutside ?? cancel)
+        }
+        onCancel={cancel}
         onGone={finish}
       >
         {panel && <Fragment key={panel.key}>{panel.render(close)}</Fragment>}

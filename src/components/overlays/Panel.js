@@ -7,12 +7,25 @@ import { XIcon } from '../display/icons.js';
 import ScrollBody from '../page/ScrollBody.js';
 import useTightSpace from '../page/useTightSpace.js';
 
-/** The inside of a sheet or dialog: a tinted title band over content that scrolls. */
-export default function Panel({ title, onClose, scrolls = true, children }) {
+/**
+ * The inside of a sheet or dialog: a tinted title band over content that scrolls. `action` is the
+ * props of an icon button for the band's left end.
+ */
+export default function Panel({
+  title,
+  action,
+  onClose,
+  scrolls = true,
+  dense,
+  children,
+}) {
   const tight = useTightSpace();
   return (
     <>
       <View style={[layout.row, styles.band]}>
+        <View style={styles.action}>
+          {action && <IconButton {...action} />}
+        </View>
         <AppText
           kind="title"
           role="heading"
@@ -29,7 +42,9 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
         />
       </View>
       {scrolls ? (
-        <ScrollBody contentStyle={styles.body}>{children}</ScrollBody>
+        <ScrollBody contentStyle={dense ? styles.dense : styles.body}>
+          {children}
+        </ScrollBody>
       ) : (
         children
       )}
@@ -39,6 +54,8 @@ export default function Panel({ title, onClose, scrolls = true, children }) {
 
 const styles = StyleSheet.create({
   band: { padding: 4, backgroundColor: colors.band },
-  title: { flex: 1, minWidth: 0, marginLeft: TARGET, textAlign: 'center' },
+  title: { flex: 1, minWidth: 0, textAlign: 'center' },
+  action: { width: TARGET },
   body: { padding: 16 },
+  dense: { paddingTop: 8, gap: 8 },
 });

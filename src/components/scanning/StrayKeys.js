@@ -1,21 +1,22 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 /**
- * Goes first in a screen or sheet. When keys arrive with no field focused, Android focuses the
- * first thing that it can, and a barcode scanner's Enter would then press Back or Close.
+ * Follows a text field. On Android a scanner's Tab moves the focus to the next thing that can take
+ * it, and an Enter after that would press it. This takes both, and does nothing.
  */
-export default function StrayKeys() {
+export default function StrayKeys({ inRow }) {
   return Platform.OS === 'android' ? (
     <View
       focusable
       collapsable={false}
       importantForAccessibility="no"
-      style={styles.speck}
+      style={[styles.speck, !inRow && styles.inCorner]}
     />
   ) : null;
 }
 
 // A view with no size cannot take the focus.
 const styles = StyleSheet.create({
-  speck: { position: 'absolute', width: 1, height: 1 },
+  speck: { width: 1, height: 1 },
+  inCorner: { position: 'absolute', left: 1 },
 });

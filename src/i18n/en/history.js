@@ -4,10 +4,22 @@ export default {
     set: 'Set to {{result}} ({{difference}})',
     remove: 'Removed ({{difference}})',
     price: 'Price updated',
+    zero: 'Counted as zero',
+    link: 'Code {{code}} linked',
+    merge: '{{difference}} from an unnamed item · now {{result}}',
+    lines_one: '{{number}} line',
+    lines_other: '{{number}} lines',
+    overtaken: 'Not undone: another phone has changed this since.',
+    partlyUndone_one:
+      'Undone, but for {{number}} that another phone has changed since.',
+    partlyUndone_other:
+      'Undone, but for {{number}} that another phone has changed since.',
     undone: 'Undone',
     undoneAs: 'Undone: {{difference}}',
     undoneAs_remove: 'Back in the count',
-    undoneAs_price: 'Undone',
+    undoneAs_price: 'Undone: back to the earlier price',
+    undoneAs_zero: 'Undone: not counted again',
+    undoneAs_link: 'Undone: code {{code}} is no longer linked',
   },
   history: {
     title: 'History',

@@ -22,8 +22,6 @@ export default {
     quantityOf: '{{name}}: {{quantity}}',
     oneMore: 'Uno más de {{name}}',
     oneLess: 'Uno menos de {{name}}',
-    quantityExample: 'Cantidad, o 4×12',
-    times: 'Por',
     set: 'Fijar',
     setTo: 'Fijar en {{quantity}}',
     add: 'Sumar',
@@ -43,7 +41,6 @@ export default {
     keepAll: 'Mantener todos',
     repriced_one: '{{number}} precio cambió después de contar',
     repriced_other: '{{number}} precios cambiaron después de contar',
-    saveAndCount: 'Guardar y contar 1',
     pickText:
       'Estos artículos comparten el código. Tu elección vale para este conteo.',
     close: 'Cerrar inventario',
@@ -60,9 +57,19 @@ export default {
         'Escanea un código para agregar su artículo mientras cuentas.',
     },
   },
+  sheet: {
+    example: 'Cantidad, o 4×12+5',
+    packsExample: 'Número de paquetes',
+    countIn: 'Contar en',
+    inPacks: 'Paquetes de {{size}}',
+    onePack: '1 paquete',
+    packs_one: '{{number}} paquete',
+    packs_other: '{{number}} paquetes',
+  },
+  keypad: { times: 'Por', plus: 'Más', backspace: 'Borrar' },
   errors: {
     quantityNegative: 'La cantidad no puede ser menor que cero.',
-    quantityNotNumber: 'Escribe un número como 1200, 1,5 o 4×12.',
+    quantityNotNumber: 'Escribe un número como 1200, 1,5 o 4×12+5.',
     quantityDecimals: 'La cantidad admite hasta 3 decimales.',
     quantityTooLarge:
       'La cantidad admite hasta {{max}} cifras enteras. ¿Era un código de barras?',

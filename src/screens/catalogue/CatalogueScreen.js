@@ -18,13 +18,13 @@ import { layout } from '../../theme/index.js';
 import ItemRow from '../common/ItemRow.js';
 import NoMatches from '../common/NoMatches.js';
 import Page from '../common/Page.js';
-import useTypedCode from '../common/useTypedCode.js';
+import useScans from '../common/useScans.js';
 import useCatalogueScan from './useCatalogueScan.js';
 
 export default function CatalogueScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const list = useCatalogue(query);
-  const typedCode = useTypedCode(useCatalogueScan(navigation.navigate));
+  useScans(useCatalogueScan(navigation.navigate));
   const isBlank = !query && list.rows.length === 0;
 
   const addItem = () => navigation.navigate('ItemForm', {});
@@ -68,7 +68,6 @@ export default function CatalogueScreen({ navigation }) {
   return (
     <Page isTab title={t('tabs.catalogue')} actions={actions}>
       <SearchField
-        {...typedCode}
         onSearch={setQuery}
         onScan={() => navigation.navigate('CatalogueScanner')}
       />

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/display/AppText.js';
 import CodeText from '../../components/display/CodeText.js';
@@ -27,12 +28,21 @@ export default function useCatalogueScan(go) {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const open = useOverlay();
+  const closeLast = useRef(null);
+
+  const ask = render =>
+    open(close => {
+      closeLast.current = close;
+      return render(close);
+    });
 
   async function follow(code) {
     const items = await dispatch(findItems(code));
+    // A typing scanner can read the next code while the last one's panel is open.
+    closeLast.current?.();
     dispatch(signalScan(items.length ? 'found' : 'unknown'));
     if (items.length === 0) {
-      if (await open(close => <UnknownCodePanel code={code} close={close} />)) {
+      if (await ask(close => <UnknownCodePanel code={code} close={close} />)) {
         go('ItemForm', { barcode: code });
       }
       return;
@@ -40,7 +50,7 @@ export default function useCatalogueScan(go) {
     const item =
       items.length === 1
         ? items[0]
-        : await open(close => (
+        : await ask(close => (
             <PickItemPanel
               items={items}
               note={t('scanner.pickText')}
@@ -52,5 +62,5 @@ export default function useCatalogueScan(go) {
     }
   }
 
-  return raw => attempt(() => follow(cleanCode(raw)));
+  return raw => raw.trim() && attempt(() => follow(cleanCode(raw)));
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandBand from '../../components/page/BrandBand.js';
-import StrayKeys from '../../components/scanning/StrayKeys.js';
 import TitleBand from '../../components/page/TitleBand.js';
 import { useKeyboardSpace } from '../../components/page/useKeyboardOpen.js';
 import useTightSpace from '../../components/page/useTightSpace.js';
@@ -22,7 +21,6 @@ export default function Page({ title, actions, isTab, dark, children }) {
   const paddingBottom = useKeyboardSpace();
   return (
     <View style={[styles.page, dark && styles.dark, { paddingBottom }]}>
-      <StrayKeys />
       <View style={[styles.header, { paddingTop: top }]}>
         {!tight && !dark && <SavedStateBand />}
         <TitleBand

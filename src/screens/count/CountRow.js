@@ -12,11 +12,12 @@ import Stepper from '../../components/count/Stepper.js';
 import SwipeRow from '../../components/lists/SwipeRow.js';
 import Tap from '../../components/controls/Tap.js';
 import { t } from '../../i18n/index.js';
+import { unitPriceOf } from '../../rules/linePrice.js';
 import { colors, layout, NAME_LINES, surfaces } from '../../theme/index.js';
 import { nameOf } from '../../utils/describe.js';
 import { formatMoney } from '../../utils/format.js';
 import ConflictNotice from '../conflicts/ConflictNotice.js';
-import { describeLineTotal, priceNotice, unitPriceOf } from './lineFacts.js';
+import { describeLineTotal, priceNotice } from './lineFacts.js';
 
 /** With less room than this beside it, the stepper goes below the name. */
 const LEAST_NAME_WIDTH = 110;

@@ -1,34 +1,61 @@
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import FeedbackCard from '../../components/feedback/FeedbackCard.js';
 import TotalsHeader from '../../components/count/TotalsHeader.js';
+import FeedbackCard from '../../components/feedback/FeedbackCard.js';
 import { t } from '../../i18n/index.js';
+import { useMoney } from '../../store/app/workspace.js';
 import { useLastChange } from '../../store/count/countLists.js';
 import { useInventory } from '../../store/inventories/inventories.js';
-import { useMoney } from '../../store/app/workspace.js';
-import { describeChange, nameOf } from '../../utils/describe.js';
-import Scanner from '../scanner/Scanner.js';
+import { describeChange, subjectOfChange } from '../../utils/describe.js';
 import AbsentPage from '../common/AbsentPage.js';
+import ConflictBanner from '../conflicts/ConflictBanner.js';
+import Scanner from '../scanner/Scanner.js';
 import ContinuousToggle from './ContinuousToggle.js';
-import useCountScan from './useCountScan.js';
+import describeNotice from './describeNotice.js';
+import useCounting from './useCounting.js';
 import useUndo from './useUndo.js';
 
-function LastChange({ inventoryId }) {
+/** The last change or, until there is a newer one, what Undo took back. */
+function LastChange({ inventoryId, counted, onOpen }) {
   const change = useLastChange(inventoryId);
-  const undo = useUndo(inventoryId, { quiet: true });
-  return change ? (
+  const [undone, setUndone] = useState(null);
+  const undo = useUndo(
+    inventoryId,
+    useCallback((card, entry) => setUndone({ ...entry, card }), []),
+  );
+
+  const shown = !undone || change?.step > undone.step ? change : undone;
+  if (!shown) {
+    return null;
+  }
+  const card =
+    counted?.change.step === shown.step
+      ? describeNotice(counted)
+      : { title: subjectOfChange(shown), detail: describeChange(shown) };
+  return (
     <FeedbackCard
-      title={nameOf(change)}
-      detail={describeChange(change)}
-      onUndo={undo}
+      {...(shown.card ?? card)}
+      onPress={shown.lines === 1 ? () => onOpen(shown.itemId) : undefined}
+      onUndo={change ? undo : undefined}
     />
-  ) : null;
+  );
 }
 
 export default function CountScannerScreen({ route }) {
   const { inventoryId } = route.params;
   const query = useInventory(inventoryId);
   const money = useMoney();
-  const scan = useCountScan(inventoryId);
+  const [counted, setCounted] = useState(null);
+  const { scan, openSheet } = useCounting(inventoryId, {
+    // A toast would cover the card and its Undo, so the card itself tells of a pack.
+    onNotice(notice) {
+      const isPack = notice.packSize > 1;
+      if (isPack) {
+        setCounted(notice);
+      }
+      return isPack;
+    },
+  });
 
   if (!query.data) {
     return (
@@ -43,8 +70,19 @@ export default function CountScannerScreen({ route }) {
     <Scanner
       title={query.data.name}
       onCode={scan}
-      banner={<TotalsHeader slim inventory={query.data} money={money} />}
-      card={<LastChange inventoryId={inventoryId} />}
+      banner={
+        <>
+          <TotalsHeader slim inventory={query.data} money={money} />
+          <ConflictBanner inventory={query.data} />
+        </>
+      }
+      card={
+        <LastChange
+          inventoryId={inventoryId}
+          counted={counted}
+          onOpen={openSheet}
+        />
+      }
       control={
         <ContinuousToggle
           onDark

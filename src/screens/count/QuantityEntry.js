@@ -1,103 +1,88 @@
-import { useRef, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/display/AppText.js';
-import Field from '../../components/forms/Field.js';
 import Pill from '../../components/controls/Pill.js';
 import PillRow from '../../components/controls/PillRow.js';
-import Tap from '../../components/controls/Tap.js';
+import Keypad from '../../components/count/Keypad.js';
+import AppText from '../../components/display/AppText.js';
+import Message from '../../components/feedback/Message.js';
 import useAnnouncement from '../../components/feedback/useAnnouncement.js';
-import { t } from '../../i18n/index.js';
-import { parseQuantity } from '../../rules/quantity.js';
-import { colors, layout } from '../../theme/index.js';
-import { formatQuantity } from '../../utils/format.js';
-import { tryReading } from '../../utils/formSchema.js';
+import Field, { VERBATIM } from '../../components/forms/Field.js';
+import { errorText, t } from '../../i18n/index.js';
+import { isHalfTyped, ONE } from '../../rules/quantity.js';
+import { readSheet } from '../../rules/scanning/entries.js';
+import { counting } from '../../utils/describe.js';
+import { formatQuantity, numberMarks } from '../../utils/format.js';
 
-const HALF_TYPED = /^[.,]$|[×x*]\s*[.,]?$/i;
+/** What was typed, shown back: `= 53`, or `3 packs = 36 units`. */
+function describeEntry(units, { inPacks, packSize }) {
+  const inUnits = counting('totals.units', units / ONE);
+  return inPacks
+    ? `${counting('sheet.packs', units / packSize / ONE)} = ${inUnits}`
+    : `= ${inUnits}`;
+}
 
-/** The typed quantity, shown back with its result, and the two ways to save it. */
-export default function QuantityEntry({ current, busy, onSet, onAdd }) {
-  const input = useRef(null);
-  const [typed, setTyped] = useState('');
-  const { value = null, error } = tryReading(parseQuantity, typed);
-  const blank = value === null;
-  const quantity = blank ? '' : formatQuantity(value);
-  const result = current
-    ? `${formatQuantity(current)} + ${quantity} = ${formatQuantity(current + value)}`
-    : `= ${quantity}`;
-  useAnnouncement(!blank && result);
-
-  function typeTimes() {
-    setTyped(`${typed}×`);
-    input.current.focus();
+function saveButton(action, units, current) {
+  if (units === null) {
+    return { title: t(`count.${action}`), disabled: true };
   }
+  const quantity = formatQuantity(units);
+  return action === 'set'
+    ? { title: t('count.setTo', { quantity }) }
+    : {
+        title: t('count.addSome', { quantity }),
+        detail:
+          current > 0 &&
+          `${formatQuantity(current)} + ${quantity} = ${formatQuantity(current + units)}`,
+      };
+}
+
+/** The sheet's number field, its keypad and the two ways to save. `current` is the line's quantity. */
+export default function QuantityEntry({ sheet, current, send }) {
+  const { value: units = null, error } = readSheet(sheet, numberMarks());
+  const problem = sheet.error ?? (isHalfTyped(sheet.typed) ? null : error);
+  const entry = units !== null && describeEntry(units, sheet);
+  useAnnouncement(entry);
+  const press = useCallback(key => send({ type: 'key', key }), [send]);
+  const actions = sheet.mainAction === 'add' ? ['set', 'add'] : ['add', 'set'];
 
   return (
     <>
+      {/* Above the field: the sheet grows upwards, so no key moves under a finger. */}
+      <Message text={problem && errorText(problem)} />
       <Field
-        ref={input}
         label={t('count.quantity')}
         hideLabel
-        placeholder={t('count.quantityExample')}
-        inputMode="decimal"
-        inputAccessoryViewButtonLabel={t('common.done')}
+        placeholder={t(sheet.inPacks ? 'sheet.packsExample' : 'sheet.example')}
+        inputMode="none"
         autoComplete="off"
-        value={typed}
-        onChangeText={setTyped}
-        error={HALF_TYPED.test(typed) ? null : error}
+        {...VERBATIM}
+        value={sheet.typed}
+        onChangeText={text => send({ type: 'edit', to: sheet.id, text })}
+        onSubmitEditing={() => press('Enter')}
+        aria-invalid={Boolean(problem)}
         trailing={
-          <>
-            {!blank && (
-              <AppText
-                kind="note"
-                inBar
-                aria-live="polite"
-                style={styles.result}
-              >
-                {result}
-              </AppText>
-            )}
-            <Tap
-              label={t('count.times')}
-              onPress={typeTimes}
-              style={styles.timesKey}
-            >
-              <AppText
-                kind="figure"
-                tone="navy"
-                inBar
-                style={layout.centredText}
-              >
-                ×
-              </AppText>
-            </Tap>
-          </>
+          entry && (
+            <AppText kind="note" inBar aria-live="polite" style={styles.entry}>
+              {entry}
+            </AppText>
+          )
         }
       />
+      <Keypad onKey={press} />
       <PillRow>
-        <Pill
-          look="outlined"
-          title={blank ? t('count.set') : t('count.setTo', { quantity })}
-          disabled={blank || busy}
-          onPress={() => onSet(value)}
-        />
-        <Pill
-          title={blank ? t('count.add') : t('count.addSome', { quantity })}
-          disabled={blank || busy}
-          onPress={() => onAdd(value)}
-        />
+        {actions.map(action => (
+          <Pill
+            key={action}
+            look={action === sheet.mainAction ? 'filled' : 'outlined'}
+            {...saveButton(action, units, current)}
+            onPress={() => send({ type: 'save', action })}
+          />
+        ))}
       </PillRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  result: { maxWidth: '50%', paddingRight: 8, textAlign: 'right' },
-  timesKey: {
-    width: 52,
-    alignSelf: 'stretch',
-    borderRadius: 7,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
+  entry: { maxWidth: '62%', paddingRight: 12, textAlign: 'right' },
 });

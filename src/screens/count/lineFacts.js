@@ -6,10 +6,6 @@ import { formatMoney } from '../../utils/format.js';
 
 // What a row of the count and its quantity sheet both say.
 
-/** The snapshot, or for an item that is not counted yet the price that it would be counted at. */
-export const unitPriceOf = row =>
-  row.quantity === null ? row.price : row.unitPriceSnapshot;
-
 export function describeLineTotal(row, money) {
   return row.quantity === null || row.unitPriceSnapshot === null
     ? null

@@ -1,63 +1,38 @@
 import { useMemo } from 'react';
-import { useOverlay } from '../../components/overlays/Overlays.js';
 import { showToast } from '../../components/feedback/toasts.js';
 import { announce } from '../../components/feedback/useAnnouncement.js';
 import { t } from '../../i18n/index.js';
 import { addQuantity, removeFromCount } from '../../store/count/counting.js';
+import { afterScans } from '../../store/count/scanning.js';
 import { describeQuantity, nameOf } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
-import QuantitySheet from './QuantitySheet.js';
-import useOfferReopen from './useOfferReopen.js';
-import useUndo from './useUndo.js';
 
-/** What a row of the count can do. `onCounted` runs after its sheet has saved a change. */
+/** What a row of the count can do. */
 export default function useRowActions({
   inventoryId,
-  locked,
   holdOrder,
   reorder,
-  onCounted,
+  openSheet,
+  undo,
 }) {
   const attempt = useAttempt();
-  const open = useOverlay();
-  const offerReopen = useOfferReopen(inventoryId);
-  const undo = useUndo(inventoryId);
 
   return useMemo(() => {
     const perform = thunk => {
       holdOrder();
-      return attempt(thunk);
+      return attempt(afterScans(thunk));
     };
     return {
       perform,
+      edit: row => openSheet(row.id),
       async add(row, difference) {
         const added = await perform(
           addQuantity(inventoryId, row.id, difference),
         );
         announce(added && describeQuantity(nameOf(row), added.change.result));
       },
-      async edit(row) {
-        if (locked && !(await offerReopen())) {
-          return;
-        }
-        let saved = false;
-        const onSaved = () => {
-          saved = true;
-        };
-        await open(close => (
-          <QuantitySheet
-            inventoryId={inventoryId}
-            itemId={row.id}
-            onSaved={onSaved}
-            close={close}
-          />
-        ));
-        if (saved) {
-          onCounted();
-        }
-      },
       async remove(row) {
-        if (await attempt(removeFromCount(inventoryId, row.id))) {
+        if (await perform(removeFromCount(inventoryId, row.id))) {
           reorder();
           showToast({
             title: nameOf(row),
@@ -67,15 +42,5 @@ export default function useRowActions({
         }
       },
     };
-  }, [
-    attempt,
-    holdOrder,
-    inventoryId,
-    locked,
-    offerReopen,
-    onCounted,
-    open,
-    reorder,
-    undo,
-  ]);
+  }, [attempt, holdOrder, inventoryId, openSheet, reorder, undo]);
 }

@@ -1,21 +1,17 @@
 import { useCallback } from 'react';
 import { showToast } from '../../components/feedback/toasts.js';
-import { t } from '../../i18n/index.js';
 import { undo } from '../../store/count/counting.js';
-import { describeUndone, nameOf } from '../../utils/describe.js';
+import { afterScans } from '../../store/count/scanning.js';
+import { describeUndone } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
 
-/** Undoes the newest change, and says which one that was unless the screen shows it (`quiet`). */
-export default function useUndo(inventoryId, { quiet } = {}) {
+/** Undoes the newest change. `show` gets a FeedbackCard's props that say so, and the entry. */
+export default function useUndo(inventoryId, show = showToast) {
   const attempt = useAttempt();
   return useCallback(async () => {
-    const entry = await attempt(undo(inventoryId));
-    if (entry && !quiet) {
-      showToast({
-        title: entry.kind === 'price' ? t('change.price') : nameOf(entry),
-        detail: describeUndone(entry),
-        tone: 'slate',
-      });
+    const entry = await attempt(afterScans(undo(inventoryId)));
+    if (entry) {
+      show(describeUndone(entry), entry);
     }
-  }, [attempt, inventoryId, quiet]);
+  }, [attempt, inventoryId, show]);
 }

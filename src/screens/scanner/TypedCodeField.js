@@ -1,22 +1,15 @@
-import { useRef } from 'react';
-import Field, { VERBATIM } from '../../components/forms/Field.js';
+import { useState } from 'react';
 import IconButton from '../../components/controls/IconButton.js';
 import { CheckIcon } from '../../components/display/icons.js';
-import useCodeInput from '../../components/scanning/useCodeInput.js';
+import Field, { VERBATIM } from '../../components/forms/Field.js';
 import { t } from '../../i18n/index.js';
 
+/** The one place where what a person types by hand is a code. */
 export default function TypedCodeField({ onCode, autoFocus }) {
-  const typed = useRef('');
-  const input = useCodeInput({
-    onChange: text => {
-      typed.current = text;
-    },
-    onEnter: send,
-  });
+  const [code, setCode] = useState('');
 
-  function send(code) {
-    typed.current = '';
-    input.ref.current.clear();
+  function send() {
+    setCode('');
     if (code.trim()) {
       onCode(code);
     }
@@ -27,16 +20,20 @@ export default function TypedCodeField({ onCode, autoFocus }) {
       label={t('scanner.codeField')}
       hideLabel
       placeholder={t('scanner.codeField')}
+      value={code}
+      onChangeText={setCode}
+      onSubmitEditing={send}
+      submitBehavior="submit"
+      blurOnSubmit={false}
       enterKeyHint="go"
       autoComplete="off"
       autoFocus={autoFocus}
       {...VERBATIM}
-      {...input}
       trailing={
         <IconButton
           icon={CheckIcon}
           label={t('scanner.useCode')}
-          onPress={() => send(typed.current)}
+          onPress={send}
         />
       }
     />

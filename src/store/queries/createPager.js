@@ -78,6 +78,9 @@ export default function createPager() {
     /** Changes rows where they stand. */
     patch(fresh) {
       const byId = new Map(fresh.map(row => [row.id, row]));
+      if (!state.rows.some(row => byId.has(row.id))) {
+        return;
+      }
       publish({
         rows: state.rows.map(row =>
           byId.has(row.id) ? { ...row, ...byId.get(row.id) } : row,

@@ -12,11 +12,11 @@ const reloadRows = pager => pager.reload();
  */
 export default function usePagedList(
   listRows,
-  { refresh = reloadRows, ignoreLines } = {},
+  { refresh = reloadRows, ...options } = {},
 ) {
   const dispatch = useDispatch();
   const [pager] = useState(createPager);
-  const revision = useRevision({ ignoreLines });
+  const revision = useRevision(options);
   const loaded = useRef(revision);
 
   useEffect(() => {

@@ -3,17 +3,17 @@ import { useContext, useEffect, useReducer, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 /**
- * A number that changes when the database does. On a hidden screen it stands still until the
- * screen is shown again, so a scan never pays for lists that nobody sees.
+ * A number that changes when the database does. It stands still while `paused` or on a hidden
+ * screen, so a scan never pays for lists that nobody sees.
  */
-export default function useRevision({ ignoreLines } = {}) {
+export default function useRevision({ ignoreLines, paused } = {}) {
   const navigation = useContext(NavigationContext);
   const [, shown] = useReducer(times => times + 1, 0);
   useEffect(() => navigation?.addListener('focus', shown), [navigation]);
 
   const seen = useRef(0);
   seen.current = useSelector(({ workspace }) =>
-    navigation?.isFocused() === false
+    paused || navigation?.isFocused() === false
       ? seen.current
       : workspace.revision + (ignoreLines ? 0 : workspace.lineRevision),
   );

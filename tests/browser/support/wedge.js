@@ -1,26 +1,44 @@
+const NAMED_KEYS = {
+  '\n': { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+  '\t': { key: 'Tab', windowsVirtualKeyCode: 9 },
+};
+
+/** For each page, its debugging session and the time of its last key. */
+const keyboards = new WeakMap();
+
 /**
- * Types codes as a Bluetooth or USB scanner does: each key goes to whatever has the focus, without
- * waiting for the page to take the last one.
+ * Each key goes to whatever has the focus, without waiting for the page to take the last one. It
+ * carries its own time, as a real key does, so a busy machine cannot change what it means.
  */
-export async function typeAsScanner(page, codes, { gapMs = 0 } = {}) {
-  const session = await page.context().newCDPSession(page);
-  const sent = [];
-  const press = (key, text, windowsVirtualKeyCode) => {
-    for (const event of [{ type: 'keyDown', text }, { type: 'keyUp' }]) {
-      sent.push(
-        session.send('Input.dispatchKeyEvent', {
-          key,
-          windowsVirtualKeyCode,
-          ...event,
-        }),
-      );
-    }
-  };
-  for (const code of codes) {
-    [...code].forEach(character => press(character, character));
-    press('Enter', '\r', 13);
-    await new Promise(resolve => setTimeout(resolve, gapMs));
+async function pressKeys(page, text, { pauseMs, keyMs }) {
+  if (!keyboards.has(page)) {
+    const session = await page.context().newCDPSession(page);
+    keyboards.set(page, { session, at: 0 });
   }
+  const keyboard = keyboards.get(page);
+  keyboard.at = Math.max(keyboard.at + pauseMs, Date.now());
+  const sent = [...text].flatMap(character => {
+    const key = NAMED_KEYS[character] ?? { key: character, text: character };
+    keyboard.at += keyMs;
+    return [
+      { ...key, type: 'keyDown' },
+      { ...key, type: 'keyUp', text: undefined },
+    ].map(event =>
+      keyboard.session.send('Input.dispatchKeyEvent', {
+        ...event,
+        timestamp: keyboard.at / 1000,
+      }),
+    );
+  });
   await Promise.all(sent);
-  await session.detach();
 }
+
+/** Types codes as a Bluetooth or USB scanner does. */
+export const typeAsScanner = (page, codes, { ending = '\n' } = {}) =>
+  pressKeys(page, codes.map(code => code + ending).join(''), {
+    pauseMs: 400,
+    keyMs: 1,
+  });
+
+export const typeByHand = (page, text) =>
+  pressKeys(page, text, { pauseMs: 400, keyMs: 150 });

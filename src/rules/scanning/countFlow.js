@@ -1,0 +1,362 @@
+// What each scan, key and answer does in a count. Its promise: a scan is counted on its own item,
+// or is the question on screen, or is announced as not counted. See docs/scanning.md.
+//
+// The state is the one question on screen, or null:
+//   quantity  the sheet    { row, typed, mainAction, packSize, inPacks, hasSaved }
+//   create    quick-create { draft, offers, isLinking }
+//   pick      which item   { matches }
+//   pack      how many a pack holds { item, code }
+// Each also has an `id`, the `scan` that raised it, if one did, and the `error` of its last answer.
+// A scan is `{ id, code, tally, typed }`: how often it was read, and a quantity typed for it.
+import { AppError } from '../AppError.js';
+import { cleanCode } from '../codes.js';
+import { ONE } from '../quantity.js';
+import {
+  amountOf,
+  attempt,
+  blankDraft,
+  draftWithKey,
+  readDraft,
+  readSheet,
+  unitOf,
+} from './entries.js';
+import { withKey } from './keyRuns.js';
+
+const subjectOf = ({ row, item, scan }) => (row ?? item)?.name ?? scan?.code;
+
+const notCounted = (subject, error) => ({
+  say: 'notCounted',
+  subject,
+  error,
+  sound: error && 'failed',
+});
+
+const lookUp = scan => ({ task: { name: 'lookUp', code: scan.code, scan } });
+
+const openSheet = (itemId, sheet) => ({
+  task: { name: 'readRow', itemId, sheet, scan: sheet.scan },
+});
+
+export const isWrite = ({ name }) => name !== 'lookUp' && name !== 'readRow';
+
+/** A write that answers the question. The question closes once it is saved, and else shows why not. */
+const answerWith = task => ({ task: { ...task, isAnswer: true } });
+
+const refuseAnswer = (question, error) => ({
+  question: { ...question, error, isLinking: false },
+  notice: { sound: 'failed' },
+});
+
+function close(question) {
+  const losesCount = question.scan && !question.hasSaved;
+  return {
+    question: null,
+    notice:
+      losesCount || question.typed ? notCounted(subjectOf(question)) : null,
+  };
+}
+
+function saveSheet(question, action, settings) {
+  const { value: quantity, error } = readSheet(question, settings);
+  if (error) {
+    return refuseAnswer(question, error);
+  }
+  const { id: itemId, name: subject } = question.row;
+  return quantity === null
+    ? {}
+    : answerWith({ name: action, itemId, quantity, subject });
+}
+
+function saveDraft(question, { needsName, ...options }, settings) {
+  const { value, error } = readDraft(question, { needsName }, settings);
+  if (error) {
+    return refuseAnswer(question, error);
+  }
+  const subject = value.values.name ?? value.values.barcode;
+  return answerWith({ name: 'create', ...value, subject, ...options });
+}
+
+/** What the next scan does to the question on screen. One that needs a person stays. */
+function giveWay(question, settings) {
+  if (question?.kind === 'quantity') {
+    return question.typed.trim()
+      ? saveSheet(question, question.mainAction, settings)
+      : close(question);
+  }
+  return question?.kind === 'create' && !question.isLinking
+    ? saveDraft(question, {}, settings)
+    : {};
+}
+
+function onScan(question, { id, code: raw, isCovered }, settings) {
+  const { value: code, error } = attempt(() => cleanCode(raw));
+  if (!code) {
+    return error ? { notice: notCounted(raw, error) } : {};
+  }
+  const scan = { id, code, tally: 1, typed: '', isCovered };
+  const first = giveWay(question, settings);
+  if (first.task) {
+    return { task: { ...first.task, nextScan: scan } };
+  }
+  // An invalid entry makes no sound here: the scan's own outcome will.
+  const notice = first.question ? null : first.notice;
+  return { ...first, notice, ...lookUp(scan) };
+}
+
+function askAbout(scan, { matches, offers, asksNames }, { continuous }) {
+  const { id, code, typed } = scan;
+  const ask = question => ({
+    question: { id, scan, ...question },
+    notice: { sound: 'unknown' },
+  });
+  if (matches.length > 1) {
+    return ask({ kind: 'pick', matches });
+  }
+  if (matches.length === 1) {
+    const [{ item, packSize, code: storedCode }] = matches;
+    return packSize === null
+      ? ask({ kind: 'pack', item, code: storedCode })
+      : openSheet(item.id, { id, scan, typed, packSize, mainAction: 'add' });
+  }
+  const isNearMiss = offers.some(offer => offer.reason !== 'name');
+  if (asksNames || isNearMiss) {
+    return ask({
+      kind: 'create',
+      draft: blankDraft({ barcode: code }),
+      offers,
+    });
+  }
+  return {
+    task: {
+      name: 'create',
+      values: { barcode: code },
+      quantity: ONE,
+      scan,
+      // Its 1 is saved already, so a number typed next must replace it.
+      sheet: continuous ? null : { id, mainAction: 'set' },
+    },
+  };
+}
+
+function onLookedUp(question, scan, found, settings) {
+  const [match, another] = found.matches;
+  const subject = match && !another ? match.item.name : scan.code;
+  const isPlain = match && !another && match.packSize && !match.asksQuantity;
+  if (settings.continuous && isPlain) {
+    const { item, packSize } = match;
+    const quantity = amountOf(scan, settings) * packSize;
+    return {
+      task: { name: 'add', itemId: item.id, quantity, packSize, subject, scan },
+    };
+  }
+  const keepsTally = settings.continuous && question?.kind !== 'quantity';
+  if (keepsTally && question?.scan?.code === scan.code) {
+    const tally = question.scan.tally + 1;
+    return {
+      question: { ...question, scan: { ...question.scan, tally } },
+      notice: { sound: 'found', say: 'tallied', subject, tally },
+    };
+  }
+  return question || scan.isCovered
+    ? { notice: notCounted(subject, new AppError('answerFirst')) }
+    : askAbout(scan, found, settings);
+}
+
+function onRowRead({ sheet }, row) {
+  const { packSize = 1, typed = '' } = sheet;
+  const inPacks = packSize > 1;
+  return {
+    question: { ...sheet, kind: 'quantity', row, typed, packSize, inPacks },
+    notice: sheet.scan && { sound: 'found' },
+  };
+}
+
+/** A beep for each count, and words too where it is not what the user is looking at. */
+function noticeOfSaving({ name, subject, code, packSize, nextScan }, result) {
+  if (name === 'link') {
+    return { say: 'linked', subject, code };
+  }
+  if (name === 'remove') {
+    return { say: 'removed', subject };
+  }
+  if (name === 'pick') {
+    return null;
+  }
+  const say = (packSize > 1 || nextScan) && 'counted';
+  return { sound: 'counted', say, subject, packSize, change: result.change };
+}
+
+function onSaved(question, task, result) {
+  if (task.keepsSheet) {
+    const hasSaved = question.hasSaved || result !== null;
+    return { question: { ...question, hasSaved, error: null } };
+  }
+  // A link returns its step of the history. The count joins it, so that one Undo takes both.
+  const step = task.name === 'link' ? result : null;
+  const next = task.scanAgain ? { ...task.scanAgain, step } : task.nextScan;
+  return {
+    question: task.isAnswer ? null : question,
+    notice: noticeOfSaving(task, result),
+    ...(next && lookUp(next)),
+    ...(task.sheet && openSheet(result.change.itemId, task.sheet)),
+  };
+}
+
+function onFailed(question, { task, error }) {
+  const { scan, nextScan, itemId } = task;
+  if (task.isAnswer) {
+    const showsError = ['quantity', 'create'].includes(question.kind);
+    return {
+      ...(showsError
+        ? refuseAnswer(question, error)
+        : { notice: { sound: 'failed', say: 'notSaved', error } }),
+      ...(nextScan && lookUp(nextScan)),
+    };
+  }
+  const retry = scan
+    ? { type: 'scan', code: scan.code }
+    : { type: 'open', itemId };
+  return {
+    notice: { ...notCounted(task.subject ?? scan?.code, error), retry },
+  };
+}
+
+/** Hands `next` the scan as quick-create now has it: the code in the field, and any quantity. */
+function withCorrectedScan(question, settings, next) {
+  const { id, scan, draft } = question;
+  const asScanned = { scan, draft: { ...draft, name: '', price: '' } };
+  const { value, error } = readDraft(asScanned, {}, settings);
+  return error
+    ? refuseAnswer(question, error)
+    : next({
+        id,
+        code: value.values.barcode,
+        tally: scan?.tally ?? 1,
+        typed: draft.quantity,
+      });
+}
+
+const linkThenScan = ({ item, code, packSize }, scanAgain) =>
+  answerWith({
+    name: 'link',
+    itemId: item.id,
+    subject: item.name,
+    code,
+    packSize,
+    scanAgain,
+  });
+
+const edited = (question, changes) => ({
+  question: { ...question, ...changes, error: null },
+});
+
+/** For each kind of question, the answers that it takes. */
+const ANSWERS = {
+  quantity: {
+    key: (question, { key }, settings) =>
+      key === 'Enter'
+        ? saveSheet(question, question.mainAction, settings)
+        : edited(question, { typed: withKey(question.typed, key) }),
+    edit: (question, { text }) => edited(question, { typed: text }),
+    countIn: (question, { inPacks }) => edited(question, { inPacks }),
+    step: (question, { by }) =>
+      answerWith({
+        name: 'add',
+        itemId: question.row.id,
+        quantity: by * unitOf(question) * ONE,
+        keepsSheet: true,
+      }),
+    save: (question, { action }, settings) =>
+      saveSheet(question, action, settings),
+    remove: ({ row }) =>
+      answerWith({ name: 'remove', itemId: row.id, subject: row.name }),
+    tapOutside: question => (question.typed.trim() ? {} : close(question)),
+  },
+
+  create: {
+    key(question, { key }, settings) {
+      const { draft, isLinking } = question;
+      if (isLinking) {
+        return {};
+      }
+      if (key !== 'Enter') {
+        return edited(question, { draft: draftWithKey(draft, key) });
+      }
+      return draft.name || draft.quantity
+        ? saveDraft(question, {}, settings)
+        : {};
+    },
+    edit: (question, { field, text }) =>
+      edited(question, { draft: { ...question.draft, [field]: text } }),
+    create: (question, { sharesBarcode }, settings) =>
+      saveDraft(question, { needsName: true, sharesBarcode }, settings),
+    nameLater(question, { stopAsking }, settings) {
+      const draft = { ...question.draft, name: '' };
+      const step = saveDraft({ ...question, draft }, { stopAsking }, settings);
+      return step.task ? step : refuseAnswer(question, step.question.error);
+    },
+    showLinking: (question, { isLinking }) => edited(question, { isLinking }),
+    link: (question, { item }, settings) =>
+      withCorrectedScan(question, settings, scan =>
+        linkThenScan({ item, code: scan.code, packSize: null }, scan),
+      ),
+    takeOffer: (question, { offer }, settings) =>
+      withCorrectedScan(question, settings, scan =>
+        offer.packSize === null
+          ? { question: { ...offer, kind: 'pack', id: scan.id, scan } }
+          : linkThenScan(offer, scan),
+      ),
+    countOwner: (question, event, settings) =>
+      withCorrectedScan(question, settings, scan => ({
+        question: null,
+        ...lookUp(scan),
+      })),
+  },
+
+  pick: {
+    pick: ({ scan }, { itemId }) =>
+      answerWith({ name: 'pick', code: scan.code, itemId, scanAgain: scan }),
+  },
+
+  pack: {
+    packSize: ({ item, code, scan }, { packSize }) =>
+      linkThenScan({ item, code, packSize }, scan),
+  },
+};
+
+const EVENTS = {
+  scan: onScan,
+  open: (question, { id, itemId }) =>
+    question ? {} : openSheet(itemId, { id, mainAction: 'set' }),
+  addItem: (question, { id, name }) => ({
+    question: question ?? {
+      id,
+      kind: 'create',
+      draft: blankDraft({ name }),
+      offers: [],
+    },
+  }),
+  key: (question, { key }) =>
+    question || key === 'Enter' ? {} : { notice: { searchKey: key } },
+  cancel: question => (question ? close(question) : {}),
+  failed: onFailed,
+  done(question, { task, result }, settings) {
+    if (task.name === 'lookUp') {
+      return onLookedUp(question, task.scan, result, settings);
+    }
+    return task.name === 'readRow'
+      ? onRowRead(task, result)
+      : onSaved(question, task, result);
+  },
+};
+
+/**
+ * Returns the next `question`, a `notice` for the user and a `task` for the database, whose outcome
+ * must be the next event: 'done' or 'failed'. An event with `to` is meant only for the question
+ * with that id. `settings` are `{ continuous, decimals, groupMark }`.
+ */
+export function countFlow(question, event, settings) {
+  const isStale = event.to !== undefined && event.to !== question?.id;
+  const handle = ANSWERS[question?.kind]?.[event.type] ?? EVENTS[event.type];
+  return { question, ...(!isStale && handle?.(question, event, settings)) };
+}
