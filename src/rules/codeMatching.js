@@ -16,6 +16,8 @@ const EAN_8_BODY = /^(?:000000)?([3-9]\d{6})$/;
 // GS1 leaves EAN-13s and UPC-As that start with 2 to each shop. On a scale's label five digits name
 // the item, and the rest hold a weight or a price.
 const SCALE_LABEL = /^(?:02\d|002)(?!00000)\d{5}/;
+// A long number, a GS1 field, or a symbology prefix.
+const MAY_HAVE_OTHER_SPELLINGS = /(?:\d[ -]?){7}|^\d\d\S{6}|^\]/;
 
 export const spanOf = key => [key, key];
 
@@ -85,9 +87,9 @@ export function equivalentSpans(code) {
   return [...keys.filter(Boolean).map(spanOf), ...fallbackSpans(code)];
 }
 
-/** Where a search looks besides the text: nowhere, unless the query may be a code's other spelling. */
+/** Where a search looks besides the text. */
 export const spansToSearch = query =>
-  /(?:\d[ -]?){4}|^\]/.test(query) ? equivalentSpans(query) : [];
+  MAY_HAVE_OTHER_SPELLINGS.test(query) ? equivalentSpans(query) : [];
 
 /** The first entry for each item. */
 export function onePerItem(entries) {

@@ -9,13 +9,10 @@ import {
 } from '../../rules/codeMatching.js';
 import { bareCode, codeKey } from '../../rules/codes.js';
 import { onOtherLayouts } from '../../rules/keyboardLayouts.js';
-import { fold } from '../../rules/text.js';
-import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
-import { ITEM_ROW, listStoredCodes } from './storedCodes.js';
+import { listItemsNaming } from './codesInNames.js';
+import { listStoredCodes } from './storedCodes.js';
 
 const MOST_OFFERS = 3;
-/** A shorter code is in many names by chance. */
-const SHORTEST_IN_NAME = 4;
 /** More codes than this with one start are a shop's own numbering, not one item's scale labels. */
 const MOST_SCALE_LABELS = 30;
 
@@ -74,16 +71,7 @@ const NEAR_MISSES = {
     }));
   },
   async name(tx, code) {
-    const query = fold(bareCode(code));
-    if (query.length < SHORTEST_IN_NAME) {
-      return [];
-    }
-    const { sql, params } = nameOrder({ query, limit: MOST_OFFERS });
-    const items = await tx.all(
-      `SELECT ${ITEM_ROW} FROM ${ITEMS_BY_NAME} WHERE deletedAt IS NULL
-       AND instr(searchText, ?) BETWEEN 1 AND instr(searchText, char(10)) AND NOT unnamed AND ${sql}`,
-      [query, ...params],
-    );
+    const items = await listItemsNaming(tx, bareCode(code), MOST_OFFERS);
     return items.map(item => ({ item }));
   },
 };

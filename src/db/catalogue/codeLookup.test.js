@@ -185,6 +185,7 @@ test.each([
   ],
   [{ barcode: '212345000007' }, '0212345012994', 'scale', { code: '212345*' }],
   [{ name: 'Filtro Fram PH3614' }, 'PH3614', 'name'],
+  [{ name: `Cola ${EAN} 1L` }, EAN, 'name'],
 ])(
   '%j is offered for %j, but not matched',
   async (item, code, reason, link = {}) => {

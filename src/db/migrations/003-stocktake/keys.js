@@ -29,6 +29,10 @@ CREATE TRIGGER codesTextChanged AFTER UPDATE OF codesText ON items BEGIN
   WHERE low = (SELECT max(low) FROM searchBlocks WHERE low <= new.searchText) AND words IS NOT NULL;
 END;`;
 
+const NAMES_WITH_LONG_NUMBERS = `
+CREATE INDEX namesWithLongNumbers ON items (name)
+WHERE NOT unnamed AND name GLOB '*[0-9][0-9][0-9][0-9][0-9][0-9][0-9][0-9]*';`;
+
 // Codes that had keys of their own, such as two lots of one product, now share one. Each keeps its
 // pick, so the item joins the primary key.
 const PICKS = `
@@ -46,7 +50,7 @@ export default async function keys(tx) {
        CASE codeKey WHEN barcodeKey THEN barcode WHEN skuKey THEN sku END AS code
      FROM codePicks LEFT JOIN items ON items.id = itemId`,
   );
-  await tx.exec(SEARCH_BY_MORE_CODES + PICKS);
+  await tx.exec(SEARCH_BY_MORE_CODES + NAMES_WITH_LONG_NUMBERS + PICKS);
   const rows = picks.map(({ inventoryId, oldKey, itemId, code }) => [
     inventoryId,
     codeKey(code ?? oldKey),
