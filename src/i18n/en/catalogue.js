@@ -17,6 +17,7 @@ export default {
     notes: 'Notes',
     moreCodes: 'More codes',
     code: 'Code {{number}}',
+    codeTaken: 'Added to this item',
     addCode: 'Add another code',
     removeCode: 'Remove code {{number}}',
     scan: {

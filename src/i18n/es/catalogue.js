@@ -17,6 +17,7 @@ export default {
     notes: 'Notas',
     moreCodes: 'Más códigos',
     code: 'Código {{number}}',
+    codeTaken: 'Agregado a este artículo',
     addCode: 'Agregar otro código',
     removeCode: 'Quitar el código {{number}}',
     scan: {

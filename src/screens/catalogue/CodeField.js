@@ -37,6 +37,7 @@ export default function CodeField({
       name={name}
       next={next}
       label={label}
+      takesScan
       {...VERBATIM}
       trailing={
         <IconButton icon={ScanBarcodeIcon} label={scanLabel} onPress={scan} />

@@ -25,6 +25,8 @@ import {
 } from '../../utils/format.js';
 import AbsentPage from '../common/AbsentPage.js';
 import Page from '../common/Page.js';
+import useScans from '../common/useScans.js';
+import useCatalogueScan from './useCatalogueScan.js';
 
 const FACTS = Object.keys(ITEM_FIELDS).filter(field => field !== 'name');
 
@@ -78,6 +80,7 @@ export default function ItemDetailScreen({ navigation, route }) {
   const item = query.data;
   const photoUri = usePhotoUri(item?.photoLocalPath);
   const photoSize = Math.min(useWindowDimensions().width - 2 * GUTTER, 420);
+  useScans(useCatalogueScan(navigation.replace));
 
   if (!item) {
     return (

@@ -27,6 +27,7 @@ import CodeField from './CodeField.js';
 import MoreCodesEditor from './MoreCodesEditor.js';
 import PhotoEditor from './PhotoEditor.js';
 import useMoreCodes from './useMoreCodes.js';
+import useStrayCodes from './useStrayCodes.js';
 
 function ItemForm({ item, navigation, params }) {
   const dispatch = useDispatch();
@@ -46,6 +47,7 @@ function ItemForm({ item, navigation, params }) {
     context: money,
   });
   const moreCodes = useMoreCodes(stored.codes);
+  useStrayCodes(form, moreCodes);
   const allowLeaving = useLeaveGuard(
     form.formState.isDirty || moreCodes.isDirty || photo.draft !== undefined,
   );

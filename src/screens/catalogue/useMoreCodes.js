@@ -57,6 +57,7 @@ export default function useMoreCodes(stored) {
     isDirty: form.formState.isDirty,
     add: code => rows.append(asTyped({ code }), { shouldFocus: !code }),
     remove: rows.remove,
+    typedCodes: () => form.getValues('codes').map(({ code }) => code),
     /** Resolves to `codeChanges`, or to null once it has shown what is wrong. */
     async readChanges(barcode) {
       let changes = null;

@@ -4,6 +4,7 @@ import AppText from '../../components/display/AppText.js';
 import { CheckIcon } from '../../components/display/icons.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import { showToast } from '../../components/feedback/toasts.js';
+import useTask from '../../components/forms/useTask.js';
 import PagedList from '../../components/lists/PagedList.js';
 import { useOverlay } from '../../components/overlays/Overlays.js';
 import Footer from '../../components/page/Footer.js';
@@ -12,9 +13,9 @@ import { suggestionsFor, useUnnamed } from '../../store/catalogue/unnamed.js';
 import { useInventory } from '../../store/inventories/inventories.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import { describeChange } from '../../utils/describe.js';
-import useTask from '../../components/forms/useTask.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
+import { useRefusedScans } from '../common/useScans.js';
 import useOfferReopen from '../count/useOfferReopen.js';
 import useUndo from '../count/useUndo.js';
 import LinkSteps from './LinkSteps.js';
@@ -33,6 +34,7 @@ export default function UnnamedScreen({ navigation, route }) {
   const undo = useUndo(inventoryId);
   // One at a time, or a double tap would leave a second panel waiting.
   const task = useTask();
+  useRefusedScans();
 
   const name = row =>
     open(close => <NamePanel row={row} close={close} />, HOLDS_TEXT);

@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { readEnteredCode } from '../../db/catalogue/enteredCode.js';
 import { findMatches } from '../../db/catalogue/codeLookup.js';
 import {
   changeItemCodes,
@@ -16,6 +15,7 @@ import {
   deleteItem,
   updateItem,
 } from '../../db/catalogue/itemWrites.js';
+import { setPhoto } from '../../db/syncing/photoQueue.js';
 import { keepPhoto } from '../../device/photos';
 import { forgetPhoto } from './photos.js';
 import usePagedList from '../queries/usePagedList.js';
@@ -53,11 +53,21 @@ export function useItem(id) {
 export const findItems = code =>
   read(async tx => (await findMatches(tx, code)).map(({ item }) => item));
 
-export const enteredCode = (text, burst) =>
-  read(tx => readEnteredCode(tx, text, burst));
-
 export const barcodeOwner = (barcode, exceptId) =>
   read(tx => findBarcodeOwner(tx, barcode, exceptId));
+
+/** Returns the item as it was before its photo changed. */
+async function writeItem(tx, id, values, codes, photoPath) {
+  const itemId = id ?? (await createItem(tx, values));
+  if (codes) {
+    await changeItemCodes(tx, itemId, codes, values);
+  }
+  const before = await updateItem(tx, itemId, values);
+  if (photoPath !== undefined) {
+    await setPhoto(tx, itemId, photoPath);
+  }
+  return before;
+}
 
 /**
  * `photo` is a draft to keep, null to remove the item's photo, or undefined to leave it. `codes` is
@@ -66,22 +76,12 @@ export const barcodeOwner = (barcode, exceptId) =>
 export const saveItem =
   (id, values, { photo, codes } = {}) =>
   async dispatch => {
-    const kept = photo ? await keepPhoto(photo) : null;
-    const all =
-      photo === undefined
-        ? values
-        : { ...values, photoLocalPath: kept, photoRemoteUrl: null };
+    const kept = photo && (await keepPhoto(photo));
     try {
       const before = await dispatch(
-        write(async tx => {
-          const itemId = id ?? (await createItem(tx, all));
-          if (codes) {
-            await changeItemCodes(tx, itemId, codes, values);
-          }
-          return id && updateItem(tx, id, all);
-        }),
+        write(tx => writeItem(tx, id, values, codes, kept)),
       );
-      if (id && photo !== undefined) {
+      if (photo !== undefined) {
         await forgetPhoto(before.photoLocalPath);
       }
     } catch (error) {
