@@ -46,3 +46,4 @@ export { default as XIcon } from 'lucide-react-native/icons/x';
 export { default as ZapIcon } from 'lucide-react-native/icons/zap';
 export { default as ZapOffIcon } from 'lucide-react-native/icons/zap-off';
 export { default as ZoomInIcon } from 'lucide-react-native/icons/zoom-in';
+export { default as ZoomOutIcon } from 'lucide-react-native/icons/zoom-out';
