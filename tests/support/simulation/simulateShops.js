@@ -15,8 +15,8 @@ const CLOCK_ERRORS = [0, 0, 5000, -DAY_MS, 400 * DAY_MS];
 const REFUSED_EDITS = ['inventoryClosed', 'itemGone'];
 
 /**
- * Three phones start as guests, edit, undo, settle, sync and move between two accounts. Their clocks
- * go wrong and are corrected, a fifth of the calls lose their request or reply, and edits and other
+ * Three phones edit, undo, settle and sync, as guests who merge and on two accounts. Their clocks go
+ * wrong and are corrected, a fifth of the calls lose their request or reply, and edits and other
  * phones' syncs cut in. Throws unless they end up agreeing, with every count accounted for.
  */
 export async function simulateShops(server, seed) {
@@ -111,6 +111,13 @@ export async function simulateShops(server, seed) {
     phone
       .signIn(email)
       .catch(error => assert.equal(error.code, 'serverUnreachable', error));
+  async function signOut(phone) {
+    await phone.manager.signOut();
+    if (random() < 0.5) {
+      phone.home = shopOf(phone);
+      await phone.manager.keepAsGuest();
+    }
+  }
 
   try {
     for (let step = 0; step < STEPS; step++) {
@@ -120,12 +127,12 @@ export async function simulateShops(server, seed) {
         await edit(phone);
       } else if (!phone.status.signedIn) {
         await online(phone, () => signIn(phone, shopOf(phone)));
-      } else if (roll < 0.9) {
+      } else if (roll < 0.88) {
         await online(phone, phone.sync);
-      } else if (roll < 0.93) {
+      } else if (roll < 0.91) {
         await online(phone, () => signIn(phone, pick(shops)));
       } else if (roll < 0.95) {
-        await phone.manager.signOut();
+        await online(phone, () => signOut(phone));
       } else {
         phone.clock.error = pick(CLOCK_ERRORS);
       }
