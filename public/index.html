@@ -9,6 +9,8 @@
     <meta name="theme-color" content="#233E55" />
     <meta name="color-scheme" content="only light" />
     <title>Stock Count</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <!-- src/assets/icon.svg, inline because browsers fetch an icon again while offline. -->
     <link
       rel="icon"
@@ -27,6 +29,15 @@
       }
       #root {
         display: flex;
+      }
+      /* Shown while the script downloads. */
+      #root:empty::before {
+        content: 'Stock Count';
+        margin: auto;
+        color: white;
+        font:
+          bold 22px system-ui,
+          sans-serif;
       }
     </style>
   </head>
