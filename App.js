@@ -5,13 +5,24 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Overlays } from './src/components/overlays/Overlays.js';
 import { Toasts } from './src/components/feedback/toasts.js';
+import { completeInstallation } from './src/device/installation';
+import { declareLanguage } from './src/device/locale';
+import { appLanguage } from './src/i18n/index.js';
 import Navigation from './src/navigation/Navigation.js';
 import StartScreen from './src/screens/StartScreen.js';
 import { createAppStore } from './src/store/app/createAppStore.js';
 import { closeApp, openApp, useIsOpen } from './src/store/app/workspace.js';
 
 function Content() {
-  return useIsOpen() ? (
+  const isOpen = useIsOpen();
+  useEffect(() => {
+    // Not earlier, so that its downloads do not hold up the first screen.
+    if (isOpen) {
+      completeInstallation();
+    }
+  }, [isOpen]);
+
+  return isOpen ? (
     <>
       <Overlays>
         <Navigation />
@@ -26,6 +37,7 @@ function Content() {
 export default function App() {
   const [store] = useState(createAppStore);
   useEffect(() => {
+    declareLanguage(appLanguage());
     store.dispatch(openApp());
     return () => {
       store.dispatch(closeApp());

@@ -1,4 +1,5 @@
 import { chooseFile } from './browser/chooseFile.web.js';
+import { failInStorage } from './browser/storageErrors.web.js';
 import { failingAs } from './support/deviceError.js';
 import {
   PHOTO_QUALITY,
@@ -51,9 +52,9 @@ export async function discardPhoto(draft) {
 export async function writePhoto(bytes) {
   const name = newPhotoName();
   const photo = new Response(new Blob([bytes], { type: PHOTO_TYPE }));
-  await failingAs('fileNotWritten', async () =>
-    (await openStore()).put(storeKey(name), photo),
-  );
+  await openStore()
+    .then(store => store.put(storeKey(name), photo))
+    .catch(cause => failInStorage(cause, 'fileNotWritten'));
   return name;
 }
 

@@ -23,6 +23,8 @@ export function setLocale({ languageTag, languageCodes }) {
   formatTag = languageTag;
 }
 
+export const appLanguage = () => translator.language;
+
 export const formattingLocale = () => formatTag;
 
 export const t = (key, params) => translator.t(key, params);

@@ -1,4 +1,6 @@
-import { deviceError, ignoreFailure } from '../support/deviceError.js';
+import { deviceError } from '../support/deviceError.js';
+import { switchToWaitingRelease } from './releases.web.js';
+import { failInStorage } from './storageErrors.web.js';
 
 // A page that is being reloaded can hold the lock for a moment longer.
 const LOCK_WAIT_MS = 1500;
@@ -12,10 +14,10 @@ function takeLock() {
       .request(
         'stock-count-databases',
         { signal: AbortSignal.timeout(LOCK_WAIT_MS) },
-        () => new Promise(release => resolve(release)),
+        () => new Promise(unlock => resolve(unlock)),
       )
-      .catch(cause => reject(deviceError('databaseInUse', cause)));
-  });
+      .catch(reject);
+  }).catch(cause => failInStorage(cause, 'databaseInUse'));
 }
 
 function prepareFilePool() {
@@ -24,27 +26,26 @@ function prepareFilePool() {
   );
   return new Promise((resolve, reject) => {
     worker.onerror = () => reject(new Error('The storage worker did not load'));
-    worker.onmessage = ({ data: { error, isLocked } }) => {
-      if (isLocked) {
-        reject(deviceError('databaseInUse'));
-      } else if (error) {
-        reject(new Error(error));
-      } else {
-        resolve();
-      }
-    };
-  }).finally(() => worker.terminate());
+    worker.onmessage = ({ data: { error } }) =>
+      error ? reject(new Error(error)) : resolve();
+  })
+    .catch(failInStorage)
+    .finally(() => worker.terminate());
 }
 
 async function claimOnce() {
-  const release = await takeLock();
+  // Browsers give files, locks and the camera only to HTTPS pages and to localhost.
+  if (!window.isSecureContext) {
+    throw deviceError('needsHttps');
+  }
+  const unlock = await takeLock();
   try {
+    await switchToWaitingRelease();
     await prepareFilePool();
   } catch (error) {
-    release();
+    unlock();
     throw error;
   }
-  navigator.storage.persist().catch(ignoreFailure);
 }
 
 /**

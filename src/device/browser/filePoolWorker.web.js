@@ -37,6 +37,5 @@ async function preparePool() {
 
 preparePool().then(
   () => self.postMessage({}),
-  error =>
-    self.postMessage({ error: String(error), isLocked: isLocked(error) }),
+  error => self.postMessage({ error: String(error) }),
 );
