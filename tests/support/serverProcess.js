@@ -20,15 +20,20 @@ export function addressPrintedBy(child) {
 }
 
 /**
- * The real server as a child process on a free loopback port, run from the package's root. Its data
+ * The real server as a child process on a free loopback port, run from the package at `root`. Its data
  * is in a temporary folder unless `env` says where. Returns `{ url, stop(signal) }`.
  */
-export async function startServerProcess({ web = false, env = {} } = {}) {
+export async function startServerProcess({
+  web = false,
+  env = {},
+  root = '.',
+} = {}) {
   const scratch = mkdtempSync(join(tmpdir(), 'stock-count-'));
   const child = spawn(
     process.execPath,
     ['server/main.js', ...(web ? ['--web'] : [])],
     {
+      cwd: root,
       env: {
         PORT: '0',
         DATA_DIR: scratch,

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-const CHROMIUM =
+export const CHROMIUM =
   process.env.CHROMIUM ??
   execSync('command -v chromium', { encoding: 'utf8' }).trim();
 

@@ -5,6 +5,7 @@ import { startServerProcess } from '../../support/serverProcess.js';
 import { asUser } from './asUser.js';
 import { writeFilm } from './film.js';
 import { launchOptions } from './launchOptions.js';
+import { workerIs } from './ownPhone.js';
 
 /** Starts the real server and Chromium for one test. `film` is what the camera sees, on a loop. */
 export async function openShop(
@@ -44,6 +45,7 @@ export async function openShop(
       requests: [],
     };
     await page.getByRole('tablist').waitFor();
+    await workerIs('active', user);
     await user.setOnline(online);
     page.on(
       'request',
