@@ -1,3 +1,4 @@
+import { toRecord } from '../../src/db/storage/tables.js';
 import { RECORD_KINDS } from '../../src/rules/records/kinds.js';
 import { toSyncedRow } from '../../src/rules/records/protocol.js';
 import { startPhone } from './testPhone.js';
@@ -16,7 +17,7 @@ export async function downloadAccount(serverUrl) {
   };
   for (const kind of RECORD_KINDS) {
     const rows = await phone.rows(kind);
-    account[kind] = rows.map(row => toSyncedRow(kind, row));
+    account[kind] = rows.map(row => toSyncedRow(kind, toRecord(kind, row)));
   }
   await phone.stop();
   return account;

@@ -1,4 +1,4 @@
-import { findItemsInCount } from '../../src/db/count/codePicks.js';
+import { lookUpInCount } from '../../src/db/count/codePicks.js';
 import { listHistory } from '../../src/db/count/history.js';
 import { listInventories } from '../../src/db/inventories/inventoryReads.js';
 import { getItem, listItems } from '../../src/db/catalogue/itemReads.js';
@@ -17,11 +17,12 @@ export async function readStoredData(tx) {
   }
   const inventories = [];
   for (const inventory of await listInventories(tx)) {
+    const { matches } = await lookUpInCount(tx, inventory.id, SHARED_CODE);
     inventories.push({
       ...inventory,
       rows: await listCountView(tx, inventory.id, 'counted', ALL),
       history: await listHistory(tx, inventory.id, ALL),
-      sharedCodeMeans: await findItemsInCount(tx, inventory.id, SHARED_CODE),
+      sharedCodeMeans: matches.map(({ item }) => item),
     });
   }
   return {
@@ -36,9 +37,14 @@ export async function readStoredData(tx) {
 const pick = (record, fields) =>
   Object.fromEntries(fields.split(' ').map(field => [field, record[field]]));
 
+/** Up to format 2, a conflict was one number that stayed on the device. Now it is synced. */
+const hasOldConflict = row => Number.isInteger(row.rivalQuantity);
+
 const shownRow = row => ({
   ...pick(row, 'id name itemDeleted quantity unitPriceSnapshot repriced'),
-  otherCounts: row.rivalQuantity === null ? [] : [row.rivalQuantity],
+  otherCounts: hasOldConflict(row)
+    ? [row.rivalQuantity]
+    : (row.otherCounts ?? []).map(count => count.quantity),
 });
 
 const shownInventory = inventory => ({
@@ -58,6 +64,10 @@ const shownInventory = inventory => ({
  */
 export const shownPart = stored => ({
   ...stored,
+  pending:
+    stored.pending +
+    stored.inventories.flatMap(({ rows }) => rows).filter(hasOldConflict)
+      .length,
   items: stored.items.map(item => ({
     ...pick(item, 'id name price barcode sku notes'),
     hasPhoto: item.photoLocalPath !== null,
