@@ -1,6 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   act,
   fireEvent,
@@ -9,14 +11,22 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import JSZip from 'jszip';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Share from 'react-native-share';
+import { Provider } from 'react-redux';
 import App from '../../App.js';
+import { Toasts } from '../../src/components/feedback/toasts.js';
+import { Overlays } from '../../src/components/overlays/Overlays.js';
 import { setCount } from '../../src/db/count/countWrites.js';
+import { t } from '../../src/i18n/index.js';
+import ExportScreen from '../../src/screens/export/ExportScreen.js';
+import { createAppStore } from '../../src/store/app/createAppStore.js';
+import { closeApp, openApp, read } from '../../src/store/app/workspace.js';
 import { phone } from '../native/phone.js';
 import { readWorkbook } from '../support/readWorkbook.js';
 import { stockShop } from '../support/shopData.js';
 import { openTestDatabase } from '../support/testDatabase.js';
-import { gone, HAMMER, labelled, sees, tap, tapLabel, WAIT } from './user.js';
+import { HAMMER, labelled, sees, tap, tapLabel, WAIT } from './user.js';
 
 const NOT_WRITTEN = /^The file could not be written/;
 const XLSX_NAME = /^Bodega enero \d{4}-\d\d-\d\d\.xlsx$/;
@@ -48,35 +58,76 @@ const ITEMS = [
   { name: 'Brocha', price: 123450, barcode: 'B-1', sku: 'PIN-1' },
 ];
 
-/**
- * Starts the app with three hammers counted, and the brush not. They are stored beforehand, since
- * tapping them in takes longer than any of these tests.
- */
-async function startApp() {
+// Tapping a count in, and drawing the screens under this one, would take most of these tests' time.
+
+/** Stores a count of three hammers, with the brush not counted, and gives its id. */
+async function storeCount(change = () => {}) {
   phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };
   const path = phone.databasePath('stock-guest.db');
   mkdirSync(dirname(path), { recursive: true });
   const db = await openTestDatabase(path);
   const { inventoryId, itemIds } = await stockShop(db, ITEMS);
   await db.write(tx => setCount(tx, inventoryId, itemIds[0], 3000));
+  await db.write(change);
   await db.close();
-  return render(<App />);
+  return inventoryId;
 }
 
-async function goToExport() {
-  await tap('Inventories');
-  await tap('Bodega enero');
-  await sees('Close inventory');
-  await tapLabel('Export');
+const Stack = createNativeStackNavigator();
+let store;
+
+/** Draws that count's Export screen alone, on the app's own store. */
+async function openExport(change) {
+  const params = {
+    inventoryId: await storeCount(change),
+    name: 'Bodega enero',
+  };
+  store = createAppStore();
+  await store.dispatch(openApp());
+  render(
+    <GestureHandlerRootView>
+      <Provider store={store}>
+        <Overlays>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen
+                name="Export"
+                component={ExportScreen}
+                initialParams={params}
+              />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </Overlays>
+        <Toasts />
+      </Provider>
+    </GestureHandlerRootView>,
+  );
   await sees(/^1 row · /);
 }
 
-async function openExport() {
-  const app = await startApp();
-  await goToExport();
-  return app;
+async function closeStore() {
+  await store?.dispatch(closeApp());
+  store = null;
 }
 
+async function restartAsWholeApp() {
+  screen.unmount();
+  await closeStore();
+  phone.kill();
+  render(<App />);
+}
+
+/** Taps Generate, and holds the export at its first read until the function it gives is called. */
+async function startGenerating() {
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  fireEvent.press(button('Generate'));
+  store.dispatch(read(() => held));
+  await labelled('Making the file');
+  return release;
+}
+
+afterEach(closeStore);
 afterEach(() => jest.restoreAllMocks());
 
 test('the preview and the file follow the columns and both switches', async () => {
@@ -125,7 +176,7 @@ test('the switches work again after a press on a handle that was no drag', async
 });
 
 test('the choice is there after a restart, with the place of a column that is off', async () => {
-  const app = await openExport();
+  await openExport();
   const actionsOf = async label =>
     (await labelled(label)).props.accessibilityActions.map(a => a.label);
   expect(await actionsOf('Item')).toEqual(['Move down']);
@@ -136,10 +187,12 @@ test('the choice is there after a restart, with the place of a column that is of
   await tapLabel('Add a totals sheet');
   const [before] = await generate();
 
-  app.unmount();
-  phone.kill();
-  render(<App />);
-  await goToExport();
+  await restartAsWholeApp();
+  await tap('Inventories');
+  await tap('Bodega enero');
+  await sees('Close inventory');
+  await tapLabel('Export');
+  await sees(/^1 row · /);
   expect(columnOrder().join(' ')).toBe(
     'SKU Item Barcode Price Quantity Notes Total',
   );
@@ -179,12 +232,36 @@ test('Generate shows that it is working, and a second tap starts nothing', async
     .map(button)
     .forEach(pill => fireEvent.press(pill));
   await isWorking('Generate');
-  expect(button('Save to…')).toBeDisabled();
   await waitFor(() => expect(open).toHaveBeenCalled(), WAIT);
+  await waitFor(() => expect(button('Save to…')).toBeDisabled(), WAIT);
   closeSheet({ success: true });
   await isReady('Generate');
   expect(open).toHaveBeenCalledTimes(1);
   expect(phone.scratchFiles()).toHaveLength(1);
+});
+
+test('Cancel makes no file and is no error, and the next export works', async () => {
+  await openExport();
+  const release = await startGenerating();
+  await tap('Cancel');
+  release();
+  await isReady('Generate');
+  expect([phone.shared, phone.scratchFiles()].flat()).toEqual([]);
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('progressbar')).toBeNull();
+  expect((await generate())[0].rows).toHaveLength(2);
+});
+
+test('an item that was counted twice is asked about before a file is made', async () => {
+  const otherCounts = JSON.stringify([{ quantity: 5000 }]);
+  await openExport(tx =>
+    tx.run('UPDATE countLines SET otherCounts = ?', [otherCounts]),
+  );
+  await tap('Generate');
+  await sees('1 item was counted twice');
+  expect(phone.shared).toEqual([]);
+  await tap(t('conflicts.goOn'));
+  await waitFor(() => expect(phone.shared).toHaveLength(1), WAIT);
 });
 
 test.each(['ios', 'android'])(
@@ -227,10 +304,7 @@ test('a failed write says what to do, leaves no file, and can be tried again', a
 test('the catalogue has no switches, its own choice, and blank quantities and totals', async () => {
   await openExport();
   await tapLabel('SKU');
-  await tapLabel('Back');
-  await gone('Generate');
-  await tapLabel('Back');
-  await tap('Catalogue');
+  await restartAsWholeApp();
   await tapLabel('Export the catalogue');
   await sees(/^2 rows · Catalogue /);
   expect(screen.queryByLabelText('Add a totals sheet')).toBeNull();
@@ -245,7 +319,8 @@ test('the catalogue has no switches, its own choice, and blank quantities and to
 });
 
 test('Export all data shows its progress, reports a failed write, and shares a zip offline', async () => {
-  await startApp();
+  await storeCount();
+  render(<App />);
   await phone.setOnline(false);
   await tap('Settings');
   phone.diskFull = true;

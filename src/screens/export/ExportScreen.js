@@ -15,6 +15,7 @@ import { useInventory } from '../../store/inventories/inventories.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
+import { useRefusedScans } from '../common/useScans.js';
 import ColumnList from './ColumnList.js';
 import ExportFooter from './ExportFooter.js';
 import ExportPreview from './ExportPreview.js';
@@ -45,6 +46,7 @@ function usePreset(inventoryId) {
 export default function ExportScreen({ route }) {
   const { inventoryId, name } = route.params;
   const [preset, choose] = usePreset(inventoryId);
+  useRefusedScans();
 
   return (
     <Page title={`${t('export.title')} · ${name}`}>

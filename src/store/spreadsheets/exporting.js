@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { saveFile, shareFile } from '../../device/files';
 import { withWorkspace } from '../app/workspace.js';
+import { afterScans } from '../count/scanning.js';
 import useQuery from '../queries/useQuery.js';
 import { buildArchive, buildExport, previewExport } from './exportFiles.js';
 
@@ -22,7 +23,7 @@ export function useExportPreview(inventoryId, preset) {
 /** Resolves to false if the user cancelled, or dismissed the system's sheet. */
 const buildAndDeliver = (build, deliver) => async dispatch => {
   try {
-    return await deliver(await dispatch(withWorkspace(build)));
+    return await deliver(await dispatch(afterScans(withWorkspace(build))));
   } catch (error) {
     if (error.code === 'exportCancelled') {
       return false;
