@@ -16,15 +16,16 @@ const EXAMPLE_PRICE = 899000;
 export default function MoneyCard() {
   const attempt = useAttempt();
   const money = useMoney();
-  // Text that is not a currency code yet. A whole code is saved as soon as it is typed.
+  // The text being typed, and the currency from before it.
   const [draft, setDraft] = useState(null);
 
-  async function type(text) {
+  // A whole code is saved at once, and taken back if more follows: `pesos` passes through `pes`.
+  function type(text) {
+    const before = draft?.before ?? money.currencyCode;
     const { value, error } = tryReading(readCurrencyCode, text);
-    setDraft({ text, error });
-    if (value) {
-      await attempt(saveMoney({ currencyCode: value }));
-      setDraft(latest => (latest?.text === text ? null : latest));
+    setDraft({ text, error, before });
+    if (value || (draft && !draft.error)) {
+      attempt(saveMoney({ currencyCode: value ?? before }));
     }
   }
 
@@ -34,6 +35,7 @@ export default function MoneyCard() {
         label={t('settings.currency')}
         value={draft?.text ?? money.currencyCode}
         onChangeText={type}
+        onBlur={() => setDraft(typed => (typed?.error ? typed : null))}
         error={draft?.error}
         hint={t('settings.example', {
           price: formatMoney(EXAMPLE_PRICE, money),
