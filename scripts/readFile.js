@@ -8,6 +8,10 @@ import {
   openImport,
   prepareRows,
 } from '../src/store/spreadsheets/importFiles.js';
+import {
+  problemText,
+  problemsOf,
+} from '../src/store/spreadsheets/importSummary.js';
 
 async function readItemsAt(path) {
   const source = await openImport({
@@ -32,9 +36,11 @@ async function readItemsAt(path) {
   const read = readItems(rows);
   return {
     items: read.flatMap(({ item }) => item ?? []),
-    errors: read.flatMap(({ row, error }) =>
-      error ? { row, reason: errorText(error) } : [],
-    ),
+    errors: read.flatMap(problemsOf).map(problem => ({
+      row: problem.row,
+      column: problem.column,
+      reason: problemText(problem),
+    })),
   };
 }
 

@@ -2,8 +2,11 @@ import ExcelJS from 'exceljs';
 import {
   openImport,
   prepareRows,
+  runImport,
 } from '../../src/store/spreadsheets/importFiles.js';
-import { pickedFile } from './testShop.js';
+import { problemsOf } from '../../src/store/spreadsheets/importSummary.js';
+import { stockShop } from './shopData.js';
+import { openShop, pickedFile } from './testShop.js';
 
 export const csvFile = (text, encoding) =>
   pickedFile('items.csv', new Uint8Array(Buffer.from(text, encoding)));
@@ -34,9 +37,7 @@ export async function readItemsOf(file, decimals = 2) {
   const read = readItems(rows);
   return {
     items: read.flatMap(({ item }) => item ?? []),
-    errors: read.flatMap(({ row, error }) =>
-      error ? [[row, error.code]] : [],
-    ),
+    errors: read.flatMap(problemsOf).map(({ row, code }) => [row, code]),
   };
 }
 
@@ -55,6 +56,25 @@ export const storedItems = ({ db }) =>
        ORDER BY name, barcode, sku, notes, price`,
     ),
   );
+
+/** A shop with these items. Its `run` imports a file, or lines of CSV under `header`. */
+export async function importingShop(header, items = [], options = {}) {
+  const shop = await openShop(options);
+  const { itemIds } = await stockShop(shop.db, items);
+  async function run(lines, duplicateRule = 'update', controls = {}) {
+    const file = Array.isArray(lines)
+      ? csvFile([header, ...lines].join('\n'))
+      : await lines;
+    const source = await openImport(file, options);
+    const choices = {
+      mapping: source.mapping,
+      duplicateRule,
+      inventoryName: 'Till',
+    };
+    return runImport(shop, source, choices, controls);
+  }
+  return { ...shop, itemIds, run, items: () => storedItems(shop) };
+}
 
 /** The export and import functions, on the SheetJS code that runs where there is no Buffer. */
 export function loadWithoutBuffer() {

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { number, object } from 'yup';
+import { Controller, useController, useForm } from 'react-hook-form';
+import { mixed } from 'yup';
 import AppText from '../../components/display/AppText.js';
 import Card from '../../components/display/Card.js';
 import Dropdown from '../../components/forms/Dropdown.js';
@@ -8,48 +8,67 @@ import Footer from '../../components/page/Footer.js';
 import Pill from '../../components/controls/Pill.js';
 import RadioRow from '../../components/controls/RadioRow.js';
 import ScrollBody from '../../components/page/ScrollBody.js';
-import { t } from '../../i18n/index.js';
-import { ITEM_FIELDS } from '../../rules/fields.js';
+import FormField from '../../components/forms/FormField.js';
+import { errorText, t } from '../../i18n/index.js';
+import { INVENTORY_FIELDS } from '../../rules/fields.js';
+import { MAX_LENGTH } from '../../rules/limits.js';
+import { mappingFault } from '../../store/spreadsheets/importFiles.js';
 import { shorten } from '../../utils/format.js';
-import ImportPreview from './ImportPreview.js';
+import { formSchema } from '../../utils/formSchema.js';
+import ImportPreview, { fieldTitle } from './ImportPreview.js';
 
 // The picker takes a null value for "nothing chosen yet".
 const UNMAPPED = -1;
 const RULES = ['update', 'skip'];
 
-const schema = object({
-  mapping: object({
-    name: number().required(() => t('import.nameColumnRequired')),
+const schema = formSchema(
+  { inventoryName: INVENTORY_FIELDS.name },
+  {},
+  (_, typed) => typed === undefined,
+).shape({
+  mapping: mixed().test((mapping, { createError }) => {
+    const code = mappingFault(mapping);
+    return !code || createError({ message: errorText({ code }) });
   }),
 });
 
-/** The mapping, its preview and the duplicate rule. `onRun` gets `{ mapping, duplicateRule }`. */
+function firstChoices({ mapping, asInventory, fileName }) {
+  const name = fileName
+    .replace(/\.\w+$/, '')
+    .slice(0, MAX_LENGTH.inventoryName);
+  return asInventory
+    ? { mapping, inventoryName: name }
+    : { mapping, duplicateRule: 'update' };
+}
+
+/** The mapping and its preview. `onRun` gets `{ mapping }` with `duplicateRule` or `inventoryName`. */
 export default function ImportChoices({
   source,
   choices,
   error,
+  picking,
   onRun,
   onPickAnother,
 }) {
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: choices ?? {
-      mapping: source.mapping,
-      duplicateRule: 'update',
-    },
+  const form = useForm({
+    defaultValues: choices ?? firstChoices(source),
     resolver: yupResolver(schema),
   });
-  const mapping = useWatch({ control, name: 'mapping' });
-  const missingName = formState.errors.mapping?.name?.message;
+  const { control, handleSubmit, formState } = form;
+  const {
+    field: { value: mapping, onChange: setMapping },
+  } = useController({ control, name: 'mapping' });
+  const run = handleSubmit(({ inventoryName, ...chosen }) =>
+    onRun({
+      ...chosen,
+      inventoryName: inventoryName && INVENTORY_FIELDS.name(inventoryName),
+    }),
+  );
   const columns = [
     { value: UNMAPPED, label: t('import.noColumn') },
     ...source.columns.map(({ index, header, sample }) => ({
       value: index,
-      label: [
-        header || t('import.column', { number: index + 1 }),
-        sample && `(${shorten(sample)})`,
-      ]
-        .filter(Boolean)
-        .join(' '),
+      label: sample ? `${header} (${shorten(sample)})` : header,
     })),
   ];
 
@@ -65,56 +84,65 @@ export default function ImportChoices({
               })}
             </AppText>
           )}
+          {source.asInventory && (
+            <FormField
+              form={form}
+              name="inventoryName"
+              label={t('import.inventoryName')}
+            />
+          )}
+          {(mapping.barcode ?? mapping.sku) === null && (
+            <AppText kind="note" tone="warning">
+              {t('import.noCodes')}
+            </AppText>
+          )}
           <AppText kind="note">{t('import.mappingText')}</AppText>
-          {Object.keys(ITEM_FIELDS).map(name => (
-            <Controller
-              key={name}
-              control={control}
-              name={`mapping.${name}`}
-              render={({ field }) => (
-                <Dropdown
-                  label={t(`item.${name}`)}
-                  options={columns}
-                  value={field.value ?? UNMAPPED}
-                  onChange={index =>
-                    field.onChange(index === UNMAPPED ? null : index)
-                  }
-                />
-              )}
+          {source.fields.map(({ key }) => (
+            <Dropdown
+              key={key}
+              label={fieldTitle(key)}
+              options={columns}
+              value={mapping[key] ?? UNMAPPED}
+              onChange={index =>
+                setMapping({
+                  ...mapping,
+                  [key]: index === UNMAPPED ? null : index,
+                })
+              }
             />
           ))}
         </Card>
-        <Card title={t('import.ruleTitle')}>
-          <Controller
-            control={control}
-            name="duplicateRule"
-            render={({ field }) => (
-              <RadioRow
-                label={t('import.ruleTitle')}
-                options={RULES.map(value => ({
-                  value,
-                  title: t(`import.${value}`),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Card>
-        {mapping.name !== null && (
+        {!source.asInventory && (
+          <Card title={t('import.ruleTitle')}>
+            <Controller
+              control={control}
+              name="duplicateRule"
+              render={({ field }) => (
+                <RadioRow
+                  label={t('import.ruleTitle')}
+                  options={RULES.map(value => ({
+                    value,
+                    title: t(`import.${value}`),
+                  }))}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Card>
+        )}
+        {!mappingFault(mapping) && (
           <ImportPreview source={source} mapping={mapping} />
         )}
       </ScrollBody>
-      <Footer error={missingName ?? error}>
+      <Footer error={formState.errors.mapping?.message ?? error}>
         <Pill
           look="outlined"
           title={t('import.anotherFile')}
+          busy={picking}
           onPress={onPickAnother}
         />
-        <Pill
-          title={t('import.run')}
-          onPress={handleSubmit(values => onRun(values))}
-        />
+        <Pill title={t('import.run')} onPress={run} />
       </Footer>
     </>
   );

@@ -1,34 +1,43 @@
 import AppText from '../../components/display/AppText.js';
 import Table from '../../components/display/Table.js';
 import Waiting from '../../components/feedback/Waiting.js';
-import { errorText, t } from '../../i18n/index.js';
-import { useImportPreview } from '../../store/spreadsheets/importing.js';
+import { t } from '../../i18n/index.js';
 import { useMoney } from '../../store/app/workspace.js';
-import { formatMoney } from '../../utils/format.js';
+import { useImportPreview } from '../../store/spreadsheets/importing.js';
+import { formatMoney, formatQuantity } from '../../utils/format.js';
+import RowProblem from './RowProblem.js';
 
-const WIDTHS = { name: 160, price: 106, barcode: 130, sku: 92, notes: 160 };
+export const fieldTitle = key => t([`item.${key}`, `columns.${key}`]);
 
-/** The first rows, as they will be stored. */
+function cellsOf({ row, item, quantity, moreCodes }, money) {
+  if (!item) {
+    return { row: String(row), name: t('import.leftOut') };
+  }
+  const { price, barcode } = item;
+  return {
+    ...item,
+    row: String(row),
+    price: price === null ? '' : formatMoney(price, money),
+    barcode: moreCodes.length ? `${barcode} +${moreCodes.length}` : barcode,
+    quantity: quantity === null ? '' : formatQuantity(quantity),
+  };
+}
+
+/** The first rows as they will be stored, and what is wrong with any of them. */
 export default function ImportPreview({ source, mapping }) {
   const money = useMoney();
   const query = useImportPreview(source, mapping, money.decimals);
   if (!query.data) {
     return <Waiting {...query} />;
   }
-  const columns = Object.keys(WIDTHS)
-    .filter(key => mapping[key] !== null)
-    .map(key => ({
+  const columns = source.fields
+    .filter(({ key }) => mapping[key] !== null)
+    .map(({ key, width, isAmount }) => ({
       key,
-      title: t(`item.${key}`),
-      width: WIDTHS[key],
-      numeric: key === 'price',
+      title: fieldTitle(key),
+      width,
+      numeric: isAmount,
     }));
-  const rows = query.data.map(({ row, item, error }) => ({
-    ...item,
-    row: String(row),
-    price: item && item.price !== null ? formatMoney(item.price, money) : '',
-    error: error && errorText(error),
-  }));
   return (
     <>
       <AppText kind="title" role="heading">
@@ -40,8 +49,13 @@ export default function ImportPreview({ source, mapping }) {
           { key: 'row', title: t('import.row'), width: 48 },
           ...columns,
         ]}
-        rows={rows}
+        rows={query.data.map(row => cellsOf(row, money))}
       />
+      {query.data
+        .flatMap(row => row.problems)
+        .map((problem, place) => (
+          <RowProblem key={place} problem={problem} />
+        ))}
     </>
   );
 }

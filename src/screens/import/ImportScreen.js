@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useState } from 'react';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import Footer from '../../components/page/Footer.js';
 import { FileSpreadsheetIcon } from '../../components/display/icons.js';
@@ -8,42 +7,33 @@ import ProgressBar from '../../components/display/ProgressBar.js';
 import ScrollBody from '../../components/page/ScrollBody.js';
 import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
-import { importItems, pickImport } from '../../store/spreadsheets/importing.js';
+import { pickImport } from '../../store/spreadsheets/importing.js';
 import Page from '../common/Page.js';
 import ImportChoices from './ImportChoices.js';
 import ImportSummary from './ImportSummary.js';
+import LatePill from './LatePill.js';
+import useImportRun from './useImportRun.js';
 
-export default function ImportScreen({ navigation }) {
-  const dispatch = useDispatch();
+/** With the parameter `asInventory`, the file's quantities become a closed inventory. */
+export default function ImportScreen({ navigation, route }) {
+  const asInventory = Boolean(route.params?.asInventory);
+  const context = asInventory ? 'inventory' : undefined;
   const task = useTask();
-  const [{ source, choices, summary }, setJob] = useState({});
-  const [progress, setProgress] = useState(null);
-  const cancelled = useRef(false);
-  const cancel = useRef(() => {
-    cancelled.current = true;
-  }).current;
-  useEffect(() => cancel, [cancel]);
+  const { progress, cancel, ...importing } = useImportRun();
+  const [{ source, choices, summary, picks = 0 }, setJob] = useState({});
 
   const pick = () =>
     task.run(async () => {
-      setJob({});
-      setJob({ source: await pickImport() });
+      const picked = await pickImport({ asInventory });
+      if (picked) {
+        setJob({ source: picked, picks: picks + 1 });
+      }
     });
 
   const run = chosen =>
     task.run(async () => {
-      cancelled.current = false;
-      setJob({ source, choices: chosen });
-      setProgress(0);
-      try {
-        const watch = {
-          onProgress: setProgress,
-          isCancelled: () => cancelled.current,
-        };
-        setJob({ summary: await dispatch(importItems(source, chosen, watch)) });
-      } finally {
-        setProgress(null);
-      }
+      setJob({ source, choices: chosen, picks });
+      setJob({ summary: await importing.run(source, chosen) });
     });
 
   function currentStep() {
@@ -65,7 +55,11 @@ export default function ImportScreen({ navigation }) {
             </EmptyState>
           </ScrollBody>
           <Footer>
-            <Pill look="outlined" title={t('common.cancel')} onPress={cancel} />
+            <LatePill
+              look="outlined"
+              title={t('common.cancel')}
+              onPress={cancel}
+            />
           </Footer>
         </>
       );
@@ -73,9 +67,11 @@ export default function ImportScreen({ navigation }) {
     if (source) {
       return (
         <ImportChoices
+          key={picks}
           source={source}
           choices={choices}
           error={task.error}
+          picking={task.busy}
           onRun={run}
           onPickAnother={pick}
         />
@@ -86,8 +82,8 @@ export default function ImportScreen({ navigation }) {
         <ScrollBody>
           <EmptyState
             icon={FileSpreadsheetIcon}
-            title={t('import.pickTitle')}
-            text={t('import.pickText')}
+            title={t('import.pickTitle', { context })}
+            text={t('import.pickText', { context })}
           />
         </ScrollBody>
         <Footer error={task.error}>
@@ -97,5 +93,5 @@ export default function ImportScreen({ navigation }) {
     );
   }
 
-  return <Page title={t('import.title')}>{currentStep()}</Page>;
+  return <Page title={t('import.title', { context })}>{currentStep()}</Page>;
 }

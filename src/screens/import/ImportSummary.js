@@ -2,62 +2,78 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import Card from '../../components/display/Card.js';
 import Fact from '../../components/display/Fact.js';
-import Footer from '../../components/page/Footer.js';
 import PagedList from '../../components/lists/PagedList.js';
-import Pill from '../../components/controls/Pill.js';
-import { errorText, t } from '../../i18n/index.js';
-import { GUTTER, layout, surfaces } from '../../theme/index.js';
+import Footer from '../../components/page/Footer.js';
+import { t } from '../../i18n/index.js';
+import { COUNTED_REMARKS } from '../../store/spreadsheets/importSummary.js';
+import { GUTTER, layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
 import { formatNumber } from '../../utils/format.js';
+import LatePill from './LatePill.js';
+import RowProblem from './RowProblem.js';
 
-const renderError = ({ item: error }) => (
-  <View accessible style={styles.error}>
-    <AppText kind="strong">{`${t('import.row')} ${error.row}`}</AppText>
-    <AppText kind="note" numberOfLines={6}>
-      {errorText(error)}
-    </AppText>
-  </View>
-);
+const renderProblem = ({ item }) => <RowProblem problem={item} />;
+
+function figuresOf({ lines, unchanged }) {
+  if (lines !== undefined) {
+    return ['lines', 'created'];
+  }
+  return ['created', 'updated', ...(unchanged ? ['unchanged'] : []), 'skipped'];
+}
 
 export default function ImportSummary({ summary, onDone }) {
-  const { errors, rounded } = summary;
+  const { errors, negative, lines } = summary;
+  const rowsWithErrors = new Set(
+    errors.map(({ sheet, row }) => `${sheet} ${row}`),
+  ).size;
+  const context = lines === undefined ? undefined : 'inventory';
   const header = (
     <View style={styles.header}>
       <Card title={t('import.finished')}>
-        {['created', 'updated', 'skipped'].map(outcome => (
+        {figuresOf(summary).map(figure => (
           <Fact
-            key={outcome}
-            label={t(`import.${outcome}`)}
-            value={formatNumber(summary[outcome])}
+            key={figure}
+            label={t(`import.${figure}`, { context })}
+            value={formatNumber(summary[figure])}
           />
         ))}
         <Fact
           label={t('import.errors')}
-          value={formatNumber(errors.length)}
-          tone={errors.length > 0 && 'danger'}
+          value={formatNumber(rowsWithErrors)}
+          tone={rowsWithErrors > 0 && 'danger'}
         />
-        {rounded > 0 && (
-          <AppText kind="note">{counting('import.rounded', rounded)}</AppText>
+        {negative.length > 0 && (
+          <Fact
+            label={t('import.negative')}
+            value={formatNumber(negative.length)}
+          />
         )}
+        {lines === 0 && (
+          <AppText kind="note" tone="danger">
+            {t('import.noLines')}
+          </AppText>
+        )}
+        {['repeated', ...COUNTED_REMARKS]
+          .filter(remark => summary[remark] > 0)
+          .map(remark => (
+            <AppText key={remark} kind="note">
+              {counting(`import.${remark}`, summary[remark])}
+            </AppText>
+          ))}
       </Card>
     </View>
   );
+  const rows = [...errors, ...negative].map((problem, place) => ({
+    ...problem,
+    id: String(place),
+  }));
   return (
     <>
       <View style={layout.fill}>
-        <PagedList
-          list={{
-            rows: errors.map((error, place) => ({
-              ...error,
-              id: String(place),
-            })),
-          }}
-          header={header}
-          renderRow={renderError}
-        />
+        <PagedList list={{ rows }} header={header} renderRow={renderProblem} />
       </View>
       <Footer>
-        <Pill title={t('common.done')} onPress={onDone} />
+        <LatePill title={t('common.done')} onPress={onDone} />
       </Footer>
     </>
   );
@@ -65,5 +81,4 @@ export default function ImportSummary({ summary, onDone }) {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: GUTTER, paddingHorizontal: 1 },
-  error: { ...surfaces.lineCard, padding: GUTTER, gap: 2 },
 });

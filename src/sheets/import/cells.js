@@ -6,6 +6,7 @@ import { AppError } from '../../rules/AppError.js';
 /** SheetJS's number for the error that stands in for a formula with no saved result. */
 const NOT_CALCULATED = 0x2b;
 export const NOT_CALCULATED_TEXT = '#GETTING_DATA';
+const LONGEST_QUOTE = 60;
 const ERROR_TEXT =
   /^#(?:N\/[AD]|[¡¿]?(?:DIV\/0|VALUE|VALOR|REF|NAME|NOMBRE|NUM|NULL|NULO|SPILL|ERROR)[!?])$/;
 
@@ -44,4 +45,17 @@ export function checkNoDate(cell) {
   if (isDate(cell)) {
     throw new AppError('cellIsDate', { value: cellText(cell) });
   }
+}
+
+/** A cell as a message quotes it. */
+export const quoted = cell => cellText(cell).trim().slice(0, LONGEST_QUOTE);
+
+/** Notes on a row, for the summary, that a cell was not taken as it stood. */
+export function remark(row, { field, header }, code, params = {}) {
+  row.remarks = [...row.remarks, { field, column: header, code, params }];
+}
+
+/** Keeps what a cell held before it was tidied, since a stored item may hold just that. */
+export function noteWritten(row, { field }, value) {
+  row.written = { ...row.written, [field]: value };
 }

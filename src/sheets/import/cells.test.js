@@ -16,7 +16,7 @@ async function column(field, cells, decimals = 2) {
   ]);
   const source = await openImport(file);
   return previewImport(source, source.mapping, { decimals }).map(
-    ({ item, error }) => (item ? item[field] : error.code),
+    ({ item, problems }) => problems[0]?.code ?? item[field],
   );
 }
 
@@ -72,6 +72,15 @@ describe('prices', () => {
     'S/. 4.50',
     'Bs 4,50',
     'Q4.50',
+    'SAR 4.50',
+    '4,50 zł',
+    'Rs.4.50',
+    'RM4.50',
+    'KSh 4.50',
+    '4,50 kr.',
+    '4.50 د.إ',
+    '$4.50 MXN',
+    'USD $ 4.50',
     ' 4.5 ',
     '４.５',
   ])('%s is 4.50', async text =>
@@ -84,11 +93,20 @@ describe('prices', () => {
     [0, 0],
     [formatted(8990, '[$S/-280A] #,##0.00'), 899000],
     [{ formula: '2*3', result: 6 }, 600],
-    ['variable', 'priceNotNumber'],
+    ['variable', null],
+    ['N/A', null],
+    ['-', null],
+    ['99¢', 99],
+    ['5 ¢', 5],
+    ['$.50', 50],
+    ['500/=', 50000],
+    ['199¢', 'priceNotNumber'],
+    ['99p', 'priceNotNumber'],
+    ['5K', 'priceNotNumber'],
     ['2 mil', 'priceNotNumber'],
     ['2 x 500', 'priceNotNumber'],
     ['1.2.3', 'priceNotNumber'],
-    [true, 'priceNotNumber'],
+    [true, null],
     ['-$3', 'priceNegative'],
     ['(3.00)', 'priceNegative'],
     [-3, 'priceNegative'],
@@ -110,10 +128,16 @@ describe('prices', () => {
     ]);
   });
 
-  test('a price that is not a number is named in its error', async () => {
-    const source = await openImport(csvFile('name;price\nQueso;variable'));
-    const [{ error }] = previewImport(source, source.mapping, { decimals: 2 });
-    expect(error.params).toEqual({ value: 'variable' });
+  test('a price that is not a number is listed with its column, and its item is kept', async () => {
+    const source = await openImport(csvFile('name;PVP\nQueso;2 x 500'));
+    expect(
+      previewImport(source, source.mapping, { decimals: 2 }),
+    ).toMatchObject([
+      {
+        item: { name: 'Queso', price: null },
+        problems: [{ column: 'PVP', params: { value: '2 x 500' }, kept: true }],
+      },
+    ]);
   });
 
   test('the preview follows a convention that shows only far below it', async () => {
@@ -149,6 +173,8 @@ describe('barcodes', () => {
     ['7,801,234,567,894', '7801234567894'],
     ['="0042"', '0042'],
     ['1E5', '1E5'],
+    ['ACME,123,blue', 'ACME,123,blue'],
+    ['7805550001117,7805550002221', '7805550001117,7805550002221'],
     ['10.0', '10.0'],
     [0, null],
     ['0', null],
@@ -175,6 +201,29 @@ describe('barcodes', () => {
 });
 
 describe('notes', () => {
+  test('lose their HTML, and nothing that only looks like it', async () => {
+    const cells = [
+      '<p>Steel &amp; oak</p>',
+      '<style>p {}</style><p class="a">One\n<b>two</b></p><ul><li>1 &lt; 2&nbsp;</li></ul>',
+      '<p></p>',
+      'Bolt <M8> & nut, a<b, R&D',
+    ];
+    expect(await column('notes', cells)).toEqual([
+      'Steel & oak',
+      'One two\n1 < 2',
+      null,
+      cells[3],
+    ]);
+  });
+
+  test('are cut to 2,000 characters, but not through an emoji', async () => {
+    const start = 'n'.repeat(1999);
+    expect(await column('notes', ['n'.repeat(2100), `${start}📦`])).toEqual([
+      `${start}n`,
+      start,
+    ]);
+  });
+
   test('are text whatever their cell holds', async () => {
     const richText = [
       { text: 'Frágil ' },

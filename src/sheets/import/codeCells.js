@@ -1,6 +1,7 @@
 import { SSF } from 'xlsx';
 import { AppError } from '../../rules/AppError.js';
-import { codeKey } from '../../rules/codes.js';
+import { isGtin } from '../../rules/codes.js';
+import { ITEM_FIELDS } from '../../rules/fields.js';
 import { cellText, checkNoDate } from './cells.js';
 
 /** A spreadsheet keeps 15 digits of a number and turns the rest into zeros. */
@@ -48,16 +49,40 @@ export function codeText(cell) {
 /** The digits under a retail barcode are printed in groups, and some people type them so. */
 function withoutGrouping(code) {
   const digits = code.replace(/\s/g, '');
-  const isRetail = /^\d{12,13}$/.test(digits) && codeKey(digits) !== digits;
+  const isRetail = /^\d{12,13}$/.test(digits) && isGtin(digits);
   return isRetail ? digits : code;
 }
 
-export function barcodeText(cell) {
+export function hasCode(cell) {
+  const code = cellText(cell).trim();
+  return code !== '' && !PLACEHOLDER.test(code);
+}
+
+/** The GTINs that a cell lists. None if it holds anything else too: `ACME,123,blue` is one code. */
+export function gtinsIn(cell) {
+  const parts = cellText(cell).match(/[^\s,;|/'="]+/g) ?? [];
+  const codes = parts.map(part => part.replace(/\.00?$/, ''));
+  return codes.every(code => /^(?:\d{8}|\d{11,14})$/.test(code) && isGtin(code))
+    ? codes
+    : [];
+}
+
+export function addCodes(row, codes) {
+  row.moreCodes = [...row.moreCodes, ...codes.map(code => ({ code }))];
+}
+
+export function readBarcode(cell, column, row) {
   const code = codeText(cell);
   if (!/\D/.test(code)) {
-    return code;
+    return ITEM_FIELDS.barcode(code);
   }
-  return (
-    code.match(SAVED_AS_AMOUNT)?.[1].replace(/\D/g, '') ?? withoutGrouping(code)
+  const [first, ...others] = gtinsIn(code);
+  addCodes(row, others);
+  return ITEM_FIELDS.barcode(
+    first ??
+      code.match(SAVED_AS_AMOUNT)?.[1].replace(/\D/g, '') ??
+      withoutGrouping(code),
   );
 }
+
+export const readSku = cell => ITEM_FIELDS.sku(codeText(cell));

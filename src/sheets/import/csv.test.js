@@ -118,8 +118,7 @@ test.each([
     'rowsSwallowed',
   ],
   ['a total', 'TOTAL,15,', 'totalsRow'],
-  ['a formula’s error', 'Tray,#N/A,', 'cellError'],
-  ['a name over 200 characters', `${'n'.repeat(201)},1,`, 'textTooLong'],
+  ['a formula’s error for a name', '#N/A,1,', 'cellError'],
 ])('%s is a row error', async (_, line, code) => {
   const { items, errors } = await read(
     `name,price,notes\nMug,1,\n${line}\nCup,2,"a, b\nc"\n`,
@@ -128,7 +127,7 @@ test.each([
   expect(items.map(item => item.name)).toEqual(['Mug', 'Cup']);
 });
 
-test.each(['"Tube;1\nPipe;2\n', '"Acme" tube;1\nPipe;2\n"Cup";3\n'])(
+test.each(['"Tube;1\nPipe;2\n', '"Acme tube;1\nPipe;2\n"Cup";3\n'])(
   'a stray quote that swallows later rows is refused with its row',
   lines =>
     expect(read(`name;price\nMug;1\n${lines}`)).rejects.toMatchObject({
@@ -136,3 +135,28 @@ test.each(['"Tube;1\nPipe;2\n', '"Acme" tube;1\nPipe;2\n"Cup";3\n'])(
       params: { row: 3 },
     }),
 );
+
+test('a name that starts with a quotation is read as written', async () => {
+  const { items } = await read(
+    'name,notes\n"Don Juan" mayonesa,"a,""b"" c\n""d"" e"\n"Acme" tube 2","Big" one\n',
+  );
+  expect(items).toEqual([
+    fullItem({ name: '"Don Juan" mayonesa', notes: 'a,"b" c\n"d" e' }),
+    fullItem({ name: '"Acme" tube 2"', notes: '"Big" one' }),
+  ]);
+});
+
+test('no side cell drops its item', async () => {
+  const { items, errors } = await read(
+    `name,price,barcode,notes\nA,-3,#N/A,#REF!\n${'n'.repeat(201)},1,,`,
+  );
+  expect(items).toEqual([
+    fullItem({ name: 'A' }),
+    fullItem({ name: 'n'.repeat(200), price: 100 }),
+  ]);
+  expect(errors.map(([, code]) => code)).toEqual([
+    'priceNegative',
+    'cellError',
+    'cellError',
+  ]);
+});

@@ -41,6 +41,19 @@ function closeUpQuotes(text, separator) {
   return text.replace(new RegExp(opening, 'g'), separator);
 }
 
+/** Quotes each cell that only starts with a quotation, such as `"Don Juan" mayonesa`. */
+function quoteQuotations(text, separator) {
+  const end = `[${separator}\\n]`;
+  const plain = `[^"${separator}\\n]`;
+  const quoted = `"[^"]*(?:""[^"]*)*"(?= *(?:${end}|$))`;
+  const quotation = `"${plain}+"${plain}[^${separator}\\n]*`;
+  return text.replace(
+    new RegExp(`(^|${end})(?:${quoted}|(${quotation}))`, 'g'),
+    (whole, before, cell) =>
+      cell ? `${before}"${cell.replaceAll('"', '""')}"` : whole,
+  );
+}
+
 function parseRows(text, delimiter) {
   const rows = [];
   let row = 0;
@@ -69,7 +82,7 @@ export function csvSheet(content) {
   const text = content.replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '');
   const { separator, spaced } = guessDialect(text);
   const rows = parseRows(
-    spaced ? closeUpQuotes(text, separator) : text,
+    quoteQuotations(spaced ? closeUpQuotes(text, separator) : text, separator),
     separator,
   );
   const header = findHeader(rows);

@@ -1,7 +1,25 @@
-/** The ISO codes that English and Spanish price lists write beside a price or in its header. */
-export const CURRENCY_CODES = new Set(
-  `USD EUR GBP CAD AUD NZD CHF JPY CNY INR PKR PHP SGD HKD MYR AED ZAR NGN KES GHS JMD TTD
-  MXN GTQ HNL NIO CRC PAB CUP DOP COP VES PEN BOB CLP ARS UYU PYG BRL XAF`.split(
-    /\s+/,
+import currencyOfRegion from 'country-to-currency';
+import signOfCurrency from 'currency-symbol-map/map.js';
+
+const CURRENCY_SIGN = /^[a-z]{0,3}\p{Sc}[a-z]{0,3}$/u;
+const bare = sign =>
+  sign
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s./]/g, '');
+
+// One list has the newest currencies, and the other the retired ones.
+const codes = new Set(
+  [...Object.values(currencyOfRegion), ...Object.keys(signOfCurrency)].map(
+    bare,
   ),
 );
+const signs = new Set(Object.values(signOfCurrency).map(bare));
+
+export const isCurrencyCode = word => codes.has(word);
+
+/** Whether text is a currency's code or sign, or both: `SAR`, `S/.`, `zł`, `US$`, `$ CLP`. */
+export function isCurrency(text) {
+  const word = bare(text);
+  return CURRENCY_SIGN.test(word) || codes.has(word) || signs.has(word);
+}

@@ -15,12 +15,14 @@ import {
   openImport,
   previewImport,
 } from '../../store/spreadsheets/importFiles.js';
+import { unzipWorkbook } from './unzip.js';
 
 const fixture = name =>
   new Uint8Array(readFileSync(`tests/fixtures/import/${name}`));
 const EXPECTED = JSON.parse(
   readFileSync('tests/fixtures/import/expected.json'),
 );
+const withoutBuffer = loadWithoutBuffer();
 const MB = 1024 * 1024;
 const SHEET = 'xl/worksheets/sheet1.xml';
 
@@ -60,7 +62,7 @@ describe.each(Object.entries(EXPECTED))('%s', (name, { items, errorRows }) => {
   });
 
   test('previews the same without Buffer, whatever its name says', async () => {
-    const app = loadWithoutBuffer();
+    const app = withoutBuffer;
     const source = await app.openImport(pickedFile('download', fixture(name)));
     const rows = app.previewImport(source, source.mapping, { decimals: 2 });
     expect(rows.flatMap(({ item }) => item ?? [])).toEqual(items);
@@ -106,6 +108,25 @@ describe('a workbook', () => {
     );
   });
 
+  test('keeps none of its blank rows in memory, and its rows keep their numbers', async () => {
+    const blanks = Array.from(
+      { length: 20000 },
+      (_, i) =>
+        `<row r="${i + 9}" s="1"><c r="A${i + 9}" s="1"/><c r="B${i + 9}" s="1"></c></row>`,
+    );
+    const last =
+      '<row r="30000"><c r="A30000"/><c r="B30000"><v>1</v></c></row>';
+    const file = await withSheetXml(xml =>
+      xml.replace('</sheetData>', `${blanks.join('')}${last}$&`),
+    );
+    const parts = await unzipWorkbook(await file.read());
+    expect(parts.get(SHEET).match(/<row /g)).toHaveLength(9);
+    expect((await readItemsOf(file)).errors.at(-1)).toEqual([
+      30000,
+      'nameRequired',
+    ]);
+  });
+
   test('keeps an emoji written as a character reference', async () => {
     const file = withSheetXml(xml =>
       xml.replace('Arroz 1kg', 'Arroz &#128230;&#x1F4E6;'),
@@ -140,6 +161,36 @@ describe('a workbook', () => {
     return fc.assert(property, { seed: 3, numRuns: 150 });
   });
 });
+
+test.each(['biff8', 'biff5', 'biff4', 'biff2', 'xlml', 'html'])(
+  'an .xls file in the form %s is read, with and without Buffer',
+  async bookType => {
+    const rows = [
+      ['Nombre', 'Precio', 'Código de barras', 'SKU'],
+      ['Jabón & té', 4.79, { t: 'n', v: 7801234567894, z: '0' }, '0042'],
+    ];
+    // SheetJS writes no accents in the oldest forms.
+    const written = Buffer.from(await sheetJsFile(rows, bookType).read());
+    const file = csvFile(
+      written.toString('latin1').replace('Jab_n & t_', 'Jabón & té'),
+      'latin1',
+    );
+    for (const app of [{ openImport, previewImport }, withoutBuffer]) {
+      const source = await app.openImport(file);
+      const [{ item }] = app.previewImport(source, source.mapping, {
+        decimals: 2,
+      });
+      expect(item).toEqual(
+        fullItem({
+          name: 'Jabón & té',
+          price: 479,
+          barcode: '7801234567894',
+          sku: '0042',
+        }),
+      );
+    }
+  },
+);
 
 describe('refusals', () => {
   test('a file over 20 MB is refused unread', async () => {
@@ -190,7 +241,14 @@ describe('refusals', () => {
       'fileDamaged',
       () => withDeclaredSize(3000 * MB),
     ],
-    ['an .xls', 'fileOldExcel', () => sheetJsFile([['Name'], ['x']], 'xls')],
+    [
+      'half an .xls',
+      'fileDamaged',
+      async () => {
+        const bytes = await sheetJsFile([['Name'], ['x']], 'xls').read();
+        return pickedFile('a.xls', bytes.subarray(0, 1200));
+      },
+    ],
     ['an .ods', 'fileKind', () => sheetJsFile([['Name'], ['x']], 'ods')],
     ['a PDF', 'fileKind', () => csvFile('%PDF-1.7\n')],
     ['a web page', 'fileKind', () => csvFile('<!DOCTYPE html>\n<p>name,price')],

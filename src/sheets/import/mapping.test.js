@@ -51,6 +51,22 @@ test.each([
   ],
   ['sku', ['SKU', 'Código interno', 'Código (SKU)', 'Item No.', 'Referencia']],
   ['notes', ['Notas', 'Notes:', 'Observaciones']],
+  [
+    'quantity',
+    [
+      'Qty.',
+      'Cantidad',
+      'In stock [Centro]',
+      'En inventario [Centro]',
+      'Current Quantity Main St',
+      'inventory_Main_Outlet',
+      'Variant Inventory Qty',
+      'Quantity On Hand',
+      'Cantidad a la mano',
+      'Stock actual',
+      'Existencias',
+    ],
+  ],
 ])('the usual headers for %s are mapped', (field, headers) => {
   expect(headers.map(header => mapped(header))).toEqual(
     headers.map(header => ({ [field]: header })),
@@ -68,6 +84,11 @@ test.each([
   'Nombre del proveedor',
   'Barcode type',
   'constructor',
+  'In stock?',
+  'Low stock [Centro]',
+  'Stock mínimo',
+  'Stock (min)',
+  'New Quantity Main St',
 ])('%s is left for the user', header => {
   expect(mapped(header)).toEqual({});
 });

@@ -4,11 +4,14 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { AppError } from '../../rules/AppError.js';
 import { cellText } from './cells.js';
 import { csvSheet } from './csvSheet.js';
-import { PREVIEW_ROWS, checkFileSize, checkRowCount } from './limits.js';
-import { workbookSheet } from './workbookSheet.js';
+import { checkFileSize, checkRowCount } from './limits.js';
+import { xlsSheet } from './xlsSheet.js';
+import { xlsxSheet } from './xlsxSheet.js';
 
 const ZIP = '504b0304';
-const OFFICE_CONTAINER = 'd0cf11e0';
+/** Excel 5 to 2003 wrap a workbook in a container. Older versions, and many tills, do not. */
+const OLD_EXCEL = /^(?:d0cf11e0|090[0248](?:0[468]|10)00)$/;
+const MARKED_UP_TABLE = /<table[\s>]/i;
 // Several control characters, or the start of a PDF, RTF, JSON, XML or HTML file.
 const NOT_CSV =
   // eslint-disable-next-line no-control-regex
@@ -24,28 +27,24 @@ function isUtf8(bytes) {
   }
 }
 
-/** A workbook with a password is wrapped in the same container as an old .xls. */
-function containerRefusal(bytes) {
-  const marker = [...'EncryptedPackage'].join('\0');
-  const isProtected = legacyHookDecode(bytes, 'windows-1252').includes(marker);
-  return new AppError(isProtected ? 'fileProtected' : 'fileOldExcel');
-}
-
 /** Goes by the content, since a file's name and type are often wrong. */
 function sheetOf(bytes, name) {
   const signature = toHex(bytes.subarray(0, 4));
   if (signature === ZIP) {
-    return workbookSheet(bytes);
+    return xlsxSheet(bytes);
   }
-  if (signature === OFFICE_CONTAINER) {
-    throw containerRefusal(bytes);
+  if (OLD_EXCEL.test(signature)) {
+    return xlsSheet(bytes);
   }
   const text = legacyHookDecode(
     bytes,
     isUtf8(bytes) ? 'utf-8' : 'windows-1252',
   );
+  if (/^\s*</.test(text) && MARKED_UP_TABLE.test(text)) {
+    return xlsSheet(text.trimStart());
+  }
   if (NOT_CSV.test(text.slice(0, 1000))) {
-    throw new AppError(/\.xlsx$/i.test(name) ? 'fileDamaged' : 'fileKind');
+    throw new AppError(/\.xlsx?$/i.test(name) ? 'fileDamaged' : 'fileKind');
   }
   return csvSheet(text);
 }
@@ -68,7 +67,7 @@ function itemRowsOf({ header, isOwnExport }, rows) {
 }
 
 /**
- * Opens `{ name, size, read }` as a table: its `headerCells`, its `previewRows` and `allRows()`.
+ * Opens `{ name, size, read }` as a table: its `headerCells`, its `firstRows` and `allRows()`.
  * A row is `{ row, cells, fault }`, numbered as a spreadsheet shows it. Throws each refusal.
  */
 export async function openTable(file) {
@@ -86,11 +85,12 @@ export async function openTable(file) {
   let rows;
   return {
     headerCells: header.cells,
-    previewRows: firstRows.slice(0, PREVIEW_ROWS),
+    firstRows,
     allRows: () => (rows ??= itemRowsOf(sheet, readRows())),
     rowCount,
-    sheetName: sheet.sheetName ?? null,
+    sheetName: sheet.name ?? null,
     otherSheets: sheet.otherSheets ?? [],
+    codeSheet: sheet.codeSheet,
     isOwnExport: sheet.isOwnExport ?? false,
   };
 }

@@ -4,11 +4,20 @@ import { NOT_CALCULATED_TEXT } from './cells.js';
 
 // What is done to a workbook's XML before SheetJS reads it. Each character here is one byte.
 
+export const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
+
 const CHARACTER_REFERENCE = /&#(x[\da-f]{1,6}|\d{1,7});/gi;
 const ESCAPE = /_x([\da-f]{4})_/gi;
 const FORMULA_WITHOUT_RESULT =
   /<c ([^<>]*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 const SHARED_STRING_CELL = /\bt=["']s["'][^<>]*>\s*<[^<>]*>\s*(\d+)/g;
+// SheetJS reads no further than plain text that comes before a formatted run.
+const PLAIN_BEFORE_RUN =
+  /<((?:\w+:)?)(?:si|is)>(?=\s*<\1t\b[^<>]*(?:\/>|>[^<]*<\/\1t>)\s*<\1r>)/g;
+// Only those that give their own place: the others are counted to find what comes next.
+const BLANK_CELL =
+  /<(?:\w+:)?c r=[^<>]*(?:\/>|><\/(?:\w+:)?c>)(?!<(?:\w+:)?c(?:>| [^r]))/g;
+const BLANK_ROW = /<(?:\w+:)?row r=[^<>]*(?:\/>|>\s*<\/(?:\w+:)?row>)\s*/g;
 
 function asUtf8(reference, digits) {
   const point = Number(`0${digits}`);
@@ -28,12 +37,38 @@ function markNotCalculated(cell, attributes) {
     : `<c ${attributes.replace(/\bt="\w+"/, '')} t="e"><v>${NOT_CALCULATED_TEXT}</v></c>`;
 }
 
-/** Rewrites what SheetJS would misread in silence: `&#128512;`, CR LF, a formula with no result. */
-export const repairXml = xml =>
+/**
+ * Rewrites what SheetJS would misread in silence: `&#128512;`, CR LF, a formula with no result, and
+ * a cell that is partly formatted.
+ */
+const repairXml = xml =>
   xml
     .replace(CHARACTER_REFERENCE, asUtf8)
     .replace(ESCAPE, keepReturn)
-    .replace(FORMULA_WITHOUT_RESULT, markNotCalculated);
+    .replace(FORMULA_WITHOUT_RESULT, markNotCalculated)
+    .replace(PLAIN_BEFORE_RUN, '$&<$1r></$1r>');
+
+const withoutBlanks = xml => xml.replace(BLANK_CELL, '').replace(BLANK_ROW, '');
+
+/**
+ * Gathers a part's chunks of bytes into the text for SheetJS. A sheet's blank rows are dropped as
+ * they arrive: formatting whole columns can leave a million of them.
+ */
+export function xmlCollector(path) {
+  const keep = SHEET_PART.test(path) ? withoutBlanks : xml => xml;
+  const kept = [];
+  let lastRow = '';
+  return {
+    take(chunk) {
+      const xml = lastRow + isomorphicDecode(chunk);
+      const start = xml.lastIndexOf('<', xml.lastIndexOf('row r='));
+      const cut = start > 0 ? start : xml.length;
+      kept.push(keep(xml.slice(0, cut)));
+      lastRow = xml.slice(cut);
+    },
+    text: () => repairXml(kept.join('') + keep(lastRow)),
+  };
+}
 
 /** Counts a sheet's filled rows without parsing it, and cuts it off after the first `keep`. */
 export function surveySheet(xml, keep) {

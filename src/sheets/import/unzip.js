@@ -1,10 +1,15 @@
 import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import { AppError } from '../../rules/AppError.js';
+import { letScreenPaint } from '../letScreenPaint.js';
 import { checkUnpackedSize } from './limits.js';
+import { xmlCollector } from './sheetXml.js';
+import { refusalFor } from './workbooks.js';
 
 // SheetJS's own unzip checks neither sizes nor checksums, and can loop for ever on a damaged file.
 // JSZip checks checksums, and fflate gives sizes without inflating. Neither does both.
+
+const BYTES_BETWEEN_PAINTS = 2000000;
 
 /** The unpacked size that the zip's directory declares. */
 function declaredSize(bytes) {
@@ -18,22 +23,28 @@ function declaredSize(bytes) {
   return size;
 }
 
-/** Gives the stretch of `room` that it fills. A false size cannot make it fill more. */
-function inflateInto(room, entry) {
+/** Hands over an entry in chunks, and resolves to its size. A false size cannot take it past `room`. */
+function inflate(entry, room, take) {
   let length = 0;
+  let painted = 0;
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
     stream.on('error', reject);
     stream.on('data', chunk => {
-      if (length + chunk.length > room.length) {
+      length += chunk.length;
+      if (length > room) {
         stream.pause();
         reject(new AppError('fileDamaged'));
         return;
       }
-      room.set(chunk, length);
-      length += chunk.length;
+      take?.(chunk);
+      if (length - painted > BYTES_BETWEEN_PAINTS) {
+        painted = length;
+        stream.pause();
+        letScreenPaint().then(() => length <= room && stream.resume());
+      }
     });
-    stream.on('end', () => resolve(room.subarray(0, length)));
+    stream.on('end', () => resolve(length));
     stream.resume();
   });
 }
@@ -44,15 +55,15 @@ async function readParts(bytes) {
   if (!entries.some(({ name }) => /^\/?xl[\\/]workbook\d*\.xml$/i.test(name))) {
     throw new AppError('fileKind');
   }
-  const size = declaredSize(bytes);
-  checkUnpackedSize(size);
-  let room = new Uint8Array(size);
+  let room = declaredSize(bytes);
+  checkUnpackedSize(room);
   const parts = new Map();
   for (const entry of entries) {
-    const part = await inflateInto(room, entry);
-    room = room.subarray(part.length);
-    if (/\.(xml|rels)$/i.test(entry.name)) {
-      parts.set(entry.name.replaceAll('\\', '/'), part);
+    const path = entry.name.replaceAll('\\', '/');
+    const xml = /\.(xml|rels)$/i.test(path) ? xmlCollector(path) : null;
+    room -= await inflate(entry, room, xml?.take);
+    if (xml) {
+      parts.set(path, xml.text());
     }
   }
   // This inflates with no bound, so it waits until the sizes are known to be true.
@@ -60,12 +71,8 @@ async function readParts(bytes) {
   return parts;
 }
 
-/** A workbook's XML parts, as a map from path to bytes. */
-export function unzipWorkbook(bytes) {
-  return readParts(bytes).catch(cause => {
-    const code = /encrypted/i.test(cause.message)
-      ? 'fileProtected'
-      : 'fileDamaged';
-    throw cause instanceof AppError ? cause : new AppError(code, {}, { cause });
+/** A workbook's XML parts, as a map from path to text with one character for each byte. */
+export const unzipWorkbook = bytes =>
+  readParts(bytes).catch(cause => {
+    throw refusalFor(cause);
   });
-}

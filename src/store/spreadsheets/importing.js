@@ -6,9 +6,9 @@ import useQuery from '../queries/useQuery.js';
 import { withWorkspace } from '../app/workspace.js';
 
 /** Resolves to the opened file, or null if the user picked none. */
-export async function pickImport() {
+export async function pickImport(options) {
   const file = await pickSpreadsheet();
-  return file && openImport(file);
+  return file && openImport(file, options);
 }
 
 export function useImportPreview(source, mapping, decimals) {
@@ -20,7 +20,7 @@ export function useImportPreview(source, mapping, decimals) {
   );
 }
 
-export const importItems = (source, choices, watch) => async dispatch => {
+export const importFile = (source, choices, watch) => async dispatch => {
   const summary = await dispatch(
     withWorkspace(workspace => runImport(workspace, source, choices, watch)),
   );
