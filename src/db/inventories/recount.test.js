@@ -34,9 +34,19 @@ const day = fc.array(
   { minLength: 15, maxLength: 50 },
 );
 
-async function count(steps) {
+let db;
+beforeAll(async () => {
   let time = 1e12;
-  const db = await openTestDatabase(undefined, { now: () => ++time });
+  db = await openTestDatabase(undefined, { now: () => ++time });
+});
+
+async function count(steps) {
+  // Much quicker than migrating a new database for each day.
+  await db.write(tx =>
+    tx.exec(
+      'DELETE FROM countLines; DELETE FROM items; DELETE FROM inventories',
+    ),
+  );
   const write = (work, ...args) => db.write(tx => work(tx, ...args));
   const values = shopItems(ITEMS);
   const { itemIds } = await stockShop(db, values);
@@ -256,7 +266,10 @@ test('counting the rest as zero changes no count, leaves nothing expected, and i
       }));
       const before = await write(linesOf, inventoryId);
 
-      expect(await write(countRest, inventoryId)).toBe(rest.length);
+      expect(await write(countRest, inventoryId)).toEqual({
+        items: rest.length,
+        expected: sum(rest, id => papers[1].get(id)?.quantity > 0),
+      });
       expect(await write(zeroRest, inventoryId)).toBe(rest.length);
       expect(await write(linesOf, inventoryId)).toMatchObject({
         ...before,

@@ -79,6 +79,8 @@ export default {
       '{{number}} item that is not counted will be counted as 0. Undo takes it back.',
     text_other:
       '{{number}} items that are not counted will be counted as 0. One Undo takes them all back.',
+    expected_one: '{{number}} expected item will then be short.',
+    expected_other: '{{number}} expected items will then be short.',
     yes: 'Count as zero',
     done_one: '{{number}} item counted as zero',
     done_other: '{{number}} items counted as zero',

@@ -78,6 +78,8 @@ export default {
     text_one: '{{number}} artículo sin contar quedará en 0. Se puede deshacer.',
     text_other:
       '{{number}} artículos sin contar quedarán en 0. Se puede deshacer en un solo paso.',
+    expected_one: 'Pasará a faltar {{number}} artículo esperado.',
+    expected_other: 'Pasarán a faltar {{number}} artículos esperados.',
     yes: 'Dejar en cero',
     done_one: '{{number}} artículo contado como cero',
     done_other: '{{number}} artículos contados como cero',

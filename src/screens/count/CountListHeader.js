@@ -13,7 +13,7 @@ import { t } from '../../i18n/index.js';
 import { keepPrices, updatePrices } from '../../store/count/counting.js';
 import { colors, GUTTER, layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
-import { formatNumber } from '../../utils/format.js';
+import { formatNumber, shorten } from '../../utils/format.js';
 import ConflictBanner from '../conflicts/ConflictBanner.js';
 import LateChangesBanner from '../conflicts/LateChangesBanner.js';
 import UnnamedBanner from '../unnamed/UnnamedBanner.js';
@@ -71,7 +71,7 @@ export default function CountListHeader({
         <MenuRow
           icon={CompareIcon}
           tone="navy"
-          title={t('differences.from', { name: baselineName })}
+          title={t('differences.from', { name: shorten(baselineName) })}
           onPress={() =>
             navigation.navigate('Differences', { inventoryId: id })
           }

@@ -21,6 +21,7 @@ import InventoryFormPanel from '../inventories/InventoryFormPanel.js';
 import useMenu from '../inventories/useMenu.js';
 import useZeroRest from '../inventories/useZeroRest.js';
 import useAttempt from '../common/useAttempt.js';
+import AskNamesToggle from './AskNamesToggle.js';
 import ContinuousToggle from './ContinuousToggle.js';
 
 function closingSummary({ notCounted, unnamed, unpriced }) {
@@ -42,18 +43,11 @@ export default function useInventoryActions(inventory) {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const open = useOverlay();
-  const { id: inventoryId, name, status, lines, notCounted } = inventory;
+  const { id: inventoryId, name, status, notCounted } = inventory;
   const showMenu = useMenu();
   const mayGoOn = useConflictCheck();
-  const chooseBaseline = useCompare(inventory);
+  const compare = useCompare(inventory);
   const zeroRest = useZeroRest(inventoryId);
-
-  async function compare() {
-    // Before the count has begun, the differences would only give the expected numbers away.
-    if ((await chooseBaseline()) && lines > 0) {
-      navigation.navigate('Differences', { inventoryId });
-    }
-  }
 
   const showHistory = () => navigation.navigate('History', { inventoryId });
   const rename = () =>
@@ -76,6 +70,24 @@ export default function useInventoryActions(inventory) {
     }
   }
 
+  const confirmAndClose = useFlow(async dispatch => {
+    const question = {
+      title: t('count.closeTitle'),
+      text: closingSummary(inventory),
+      yes: t('count.close'),
+      no: t('count.keepCounting'),
+    };
+    if ((await mayGoOn([inventoryId])) && (await confirm(question))) {
+      await dispatch(closeInventory(inventoryId));
+    }
+  });
+
+  const toggles = (
+    <>
+      <ContinuousToggle label={t('count.continuousLong')} />
+      <AskNamesToggle inventoryId={inventoryId} />
+    </>
+  );
   const rows = [
     { icon: HistoryIcon, title: t('history.title'), action: showHistory },
     { icon: CompareIcon, title: t('compare.title'), action: compare },
@@ -97,22 +109,7 @@ export default function useInventoryActions(inventory) {
   return {
     export: () => navigation.navigate('Export', { inventoryId, name }),
     reopen: () => attempt(reopenInventory(inventoryId)),
-    async close() {
-      const question = {
-        title: t('count.closeTitle'),
-        text: closingSummary(inventory),
-        yes: t('count.close'),
-        no: t('count.keepCounting'),
-      };
-      if ((await mayGoOn([inventoryId])) && (await confirm(question))) {
-        await attempt(closeInventory(inventoryId));
-      }
-    },
-    showMenu: () =>
-      showMenu({
-        title: name,
-        top: <ContinuousToggle label={t('count.continuousLong')} />,
-        rows,
-      }),
+    close: confirmAndClose,
+    showMenu: () => showMenu({ title: name, top: toggles, rows }),
   };
 }

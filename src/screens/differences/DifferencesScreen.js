@@ -1,108 +1,47 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import Pill from '../../components/controls/Pill.js';
-import RadioRow from '../../components/controls/RadioRow.js';
-import AppText from '../../components/display/AppText.js';
 import {
   CompareIcon,
   ShareIcon,
-  TriangleAlertIcon,
+  UndoIcon,
 } from '../../components/display/icons.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
-import Notice from '../../components/feedback/Notice.js';
-import PagedList from '../../components/lists/PagedList.js';
-import { useOverlayShowing } from '../../components/overlays/Overlays.js';
+import { withdrawUndo } from '../../components/feedback/toasts.js';
 import { t } from '../../i18n/index.js';
-import { useMoney } from '../../store/app/workspace.js';
-import { useDifferences } from '../../store/inventories/differences.js';
+import { useCanUndo } from '../../store/count/countLists.js';
 import { useInventory } from '../../store/inventories/inventories.js';
-import { GUTTER, layout } from '../../theme/index.js';
-import { counting } from '../../utils/describe.js';
 import AbsentPage from '../common/AbsentPage.js';
 import Page from '../common/Page.js';
-import ConflictBanner from '../conflicts/ConflictBanner.js';
-import { ColumnBand } from '../count/CountListHeader.js';
 import useCounting from '../count/useCounting.js';
-import useZeroRest from '../inventories/useZeroRest.js';
-import DifferenceRow from './DifferenceRow.js';
-import DifferenceSums from './DifferenceSums.js';
+import useUndo from '../count/useUndo.js';
+import DifferenceList from './DifferenceList.js';
 import useCompare from './useCompare.js';
-
-const VIEWS = ['all', 'short', 'over', 'notCounted'];
-const titleOf = group => t(`differences.groups.${group}`);
-
-function Differences({ inventory }) {
-  const money = useMoney();
-  const { bottom } = useSafeAreaInsets();
-  const [view, setView] = useState('all');
-  const { sums, list } = useDifferences(inventory, view, {
-    paused: useOverlayShowing(),
-  });
-  const { openSheet } = useCounting(inventory.id);
-
-  const zeroRest = {
-    title: t('zeroRest.title'),
-    onPress: useZeroRest(inventory.id),
-  };
-  const header = sums && (
-    <View style={styles.header}>
-      <AppText kind="note">{t('differences.between', inventory)}</AppText>
-      <DifferenceSums sums={sums} money={money} />
-      <ConflictBanner inventory={inventory} />
-      {sums.notCounted > 0 && (
-        <Notice
-          icon={TriangleAlertIcon}
-          text={counting('differences.notCounted', sums.notCounted)}
-          actions={inventory.status === 'open' ? [zeroRest] : []}
-        />
-      )}
-      <RadioRow
-        label={t('count.views')}
-        options={VIEWS.map(value => ({ value, title: titleOf(value) }))}
-        value={view}
-        onChange={setView}
-      />
-    </View>
-  );
-  const renderRow = ({ item: row, index }) => (
-    <>
-      {row.group !== list.rows[index - 1]?.group && (
-        <ColumnBand
-          title={titleOf(row.group)}
-          column={t('differences.column')}
-        />
-      )}
-      <DifferenceRow row={row} money={money} onRecount={openSheet} />
-    </>
-  );
-  return (
-    <View style={layout.fill}>
-      <PagedList
-        list={list}
-        renderRow={renderRow}
-        header={header}
-        empty={<EmptyState title={t(`differences.empty.${view}`)} />}
-        bottomSpace={GUTTER + bottom}
-      />
-    </View>
-  );
-}
 
 function Comparison({ inventory, navigation }) {
   const { id: inventoryId, name } = inventory;
   const compare = useCompare(inventory);
+  const { openSheet } = useCounting(inventoryId);
+  const undo = useUndo(inventoryId);
+  const canUndo = useCanUndo(inventoryId) && inventory.status === 'open';
+  useFocusEffect(useCallback(() => withdrawUndo, []));
   const exportIt = () => navigation.navigate('Export', { inventoryId, name });
   return (
     <Page
       title={t('differences.title')}
       actions={[
+        {
+          icon: UndoIcon,
+          label: t('count.undo'),
+          disabled: !canUndo,
+          onPress: undo,
+        },
         { icon: CompareIcon, label: t('compare.title'), onPress: compare },
         { icon: ShareIcon, label: t('export.title'), onPress: exportIt },
       ]}
     >
       {inventory.baselineId ? (
-        <Differences inventory={inventory} />
+        <DifferenceList inventory={inventory} onRecount={openSheet} />
       ) : (
         <EmptyState
           icon={CompareIcon}
@@ -128,5 +67,3 @@ export default function DifferencesScreen({ navigation, route }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingTop: 10, gap: 6 } });

@@ -27,14 +27,18 @@ export default function InventoriesScreen({ navigation }) {
   const money = useMoney();
   const open = useOverlay();
   const showMenu = useMenu();
-  const combine = useCombine(data);
   const openCount = inventoryId =>
-    inventoryId && navigation.navigate('Count', { inventoryId });
+    navigation.navigate('Count', { inventoryId });
+  const combine = useCombine(data, openCount);
 
-  const startInventory = () =>
-    open(close => <InventoryFormPanel close={close} />, {
+  async function startInventory() {
+    const id = await open(close => <InventoryFormPanel close={close} />, {
       holdsText: true,
-    }).then(openCount);
+    });
+    if (id) {
+      openCount(id);
+    }
+  }
 
   const menu = {
     title: t('tabs.inventories'),
@@ -47,7 +51,7 @@ export default function InventoriesScreen({ navigation }) {
       data?.length > 1 && {
         icon: CombineIcon,
         title: t('combine.title'),
-        action: () => combine().then(openCount),
+        action: combine,
       },
     ],
   };

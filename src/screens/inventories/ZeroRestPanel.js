@@ -7,7 +7,7 @@ import { layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
 import { LongWriteButtons, useLongWrite } from './LongWrite.js';
 
-/** Asks, counts the `rest` as zero, and closes with the number of lines that it wrote. */
+/** Asks, counts the `rest` (a `countRest`) as zero, and closes with the number of lines that it wrote. */
 export default function ZeroRestPanel({ inventoryId, rest, close }) {
   const task = useTask();
   const write = useLongWrite(close);
@@ -16,8 +16,13 @@ export default function ZeroRestPanel({ inventoryId, rest, close }) {
   return (
     <Panel title={t('zeroRest.question')} onClose={write.cancel}>
       <AppText style={layout.centredText}>
-        {counting('zeroRest.text', rest)}
+        {counting('zeroRest.text', rest.items)}
       </AppText>
+      {rest.expected > 0 && (
+        <AppText kind="strong" style={layout.centredText}>
+          {counting('zeroRest.expected', rest.expected)}
+        </AppText>
+      )}
       <LongWriteButtons
         write={write}
         failure={task.error}
