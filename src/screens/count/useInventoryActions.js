@@ -18,6 +18,7 @@ import { counting } from '../../utils/describe.js';
 import useConflictCheck from '../conflicts/useConflictCheck.js';
 import useCompare from '../differences/useCompare.js';
 import InventoryFormPanel from '../inventories/InventoryFormPanel.js';
+import useFlow from '../inventories/useFlow.js';
 import useMenu from '../inventories/useMenu.js';
 import useZeroRest from '../inventories/useZeroRest.js';
 import useAttempt from '../common/useAttempt.js';
