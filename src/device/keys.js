@@ -59,7 +59,9 @@ function keysOf(change, last, { value, autoCorrect }) {
   // Scanners built into a phone write a whole code at once. So does autocorrection, a word.
   const text = keyed ?? (autoCorrect === false ? found[0] : null);
   return (text?.match(/[\n\r\t]|[^\n\r\t]+/g) ?? []).map(part =>
-    Object.hasOwn(ENDINGS, part) ? { key: ENDINGS[part] } : { text: part },
+    Object.hasOwn(ENDINGS, part)
+      ? { key: ENDINGS[part] }
+      : { text: part, isPasted: !keyed },
   );
 }
 
@@ -77,7 +79,11 @@ export function useFieldKeys(onPress, props) {
     return onPress({ ...press, at: timeStamp }, { inField: !field.wasLeft });
   }
 
+  // Left to the system, Enter drops the focus before the app has moved it, and the next keys are lost.
+  const leavesAtEnter = !props.multiline && !props.submitBehavior;
+
   return {
+    ...(leavesAtEnter && { submitBehavior: 'submit' }),
     onChange({ nativeEvent: change }) {
       const keys = keysOf(change, field, props);
       field.text = change.text;
@@ -92,9 +98,13 @@ export function useFieldKeys(onPress, props) {
       field.isTaken = false;
     },
     onSubmitEditing(event) {
-      if (!report({ key: 'Enter' }, event?.nativeEvent)) {
-        props.onSubmitEditing?.(event);
+      if (report({ key: 'Enter' }, event?.nativeEvent)) {
+        return;
       }
+      if (leavesAtEnter) {
+        Keyboard.dismiss();
+      }
+      props.onSubmitEditing?.(event);
     },
     onFocus(event) {
       field.wasLeft = false;
@@ -124,6 +134,7 @@ export function KeyListener({ onPress, inModal }) {
   const idle = useRef(null);
   const { onChangeText, ...reporting } = useFieldKeys(onPress, {
     autoCorrect: false,
+    submitBehavior: 'submit',
   });
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { phone } from '../../tests/native/phone.js';
 import { typeInto } from '../../tests/native/typeInto.js';
 import Field, { VERBATIM } from '../components/forms/Field.js';
@@ -106,14 +107,22 @@ describe.each(['ios', 'android'])('on %s', system => {
     expect(field()).toHaveDisplayValue('hammer');
   });
 
-  test('a paste is no scan, but a whole code written with its Enter is', () => {
+  test('dictation is no scan, but a whole code written with its Enter is', () => {
     render(<Form {...VERBATIM} />);
-    typeInto(field, ['hammer']);
+    typeInto(field, ['big', ' red', ' claw', ' hammer']);
     wait();
     typeInto(field, [CODE, '\n']);
     expect(heard).toEqual([`scan ${CODE}`]);
-    expect(field()).toHaveDisplayValue('hammer');
+    expect(field()).toHaveDisplayValue('big red claw hammer');
   });
+});
+
+test('a field keeps the focus at Enter, until the app knows that a person pressed it', () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  render(<Form />);
+  expect(field()).toHaveProp('submitBehavior', 'submit');
+  typeInto(field, 'saw\n', BY_HAND);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('changes that Android merged for a busy app are still one scan', () => {

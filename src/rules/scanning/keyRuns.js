@@ -1,8 +1,8 @@
 // Tells a Bluetooth or USB scanner's keys from a person's, by their speed.
 //
 // A press is `{ text, at }`, or `{ key, at }` for 'Enter', 'Tab' and 'Backspace'. `text` holds
-// several characters when a phone reports several keys at once. A run is presses in quick
-// succession: it ends as a scan or as typing.
+// several characters when a phone reports several keys at once, or text that `isPasted` or dictated.
+// A run is presses in quick succession: it ends as a scan or as typing.
 
 const SLOWEST_KEY_MS = 60;
 /** Fingers can roll over two or three keys at that speed, so a short code must come faster. */
@@ -67,7 +67,8 @@ export function hearPress(keys, press) {
 /** Where Tab cannot be heard, a scanner's run that just stops is a scan too. Else returns null. */
 export function hearSilence({ run }) {
   const isHeldKey = new Set(textOf(run)).size === 1;
-  return run.length >= FEWEST_PRESSES_WITH_NO_END &&
+  const keyed = run.filter(press => !press.isPasted);
+  return keyed.length >= FEWEST_PRESSES_WITH_NO_END &&
     isFromScanner(run) &&
     !isHeldKey
     ? asScan(run, run.at(-1).at + LONGEST_STALL_MS)
