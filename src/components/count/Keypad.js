@@ -16,7 +16,7 @@ function Keypad({ onKey }) {
   return (
     <View style={styles.pad}>
       {keys.map(key => (
-        <View key={key} style={[styles.place, key === '0' && styles.double]}>
+        <View key={key} style={[styles.place, key === '0' && styles.rest]}>
           <Tap
             label={SIGN_NAMES[key] && t(`keypad.${SIGN_NAMES[key]}`)}
             onPress={() => onKey(key)}
@@ -41,7 +41,7 @@ export default memo(Keypad);
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   place: { width: '25%', padding: 2 },
-  double: { width: '50%' },
+  rest: { width: '75%' },
   key: { ...surfaces.lineCard, borderRadius: 8, alignItems: 'center' },
   sign: { backgroundColor: colors.band },
 });

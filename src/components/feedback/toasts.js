@@ -18,7 +18,9 @@ const config = {
 function showLatest() {
   const visibilityTime = latest.until - Date.now();
   if (visibilityTime > 0) {
-    Toast.show({ type: 'card', props: latest.card, visibilityTime });
+    const { atTop, ...props } = latest.card;
+    const place = atTop && { position: 'top' };
+    Toast.show({ type: 'card', props, visibilityTime, ...place });
   } else {
     Toast.hide();
   }
@@ -50,7 +52,7 @@ export function Toasts({ overSheet }) {
   );
 }
 
-/** Takes the props of a FeedbackCard. */
+/** Takes the props of a FeedbackCard, and `atTop` for a screen whose foot must stay in view. */
 export function showToast(card) {
   const lingers = card.onUndo || card.tone === 'danger';
   latest = { card, until: Date.now() + (lingers ? 6000 : 2500) };

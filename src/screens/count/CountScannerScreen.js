@@ -1,11 +1,12 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import TotalsHeader from '../../components/count/TotalsHeader.js';
 import FeedbackCard from '../../components/feedback/FeedbackCard.js';
 import { t } from '../../i18n/index.js';
 import { useMoney } from '../../store/app/workspace.js';
 import { useLastChange } from '../../store/count/countLists.js';
 import { useInventory } from '../../store/inventories/inventories.js';
+import { GUTTER } from '../../theme/index.js';
 import { describeChange, subjectOfChange } from '../../utils/describe.js';
 import AbsentPage from '../common/AbsentPage.js';
 import ConflictBanner from '../conflicts/ConflictBanner.js';
@@ -47,7 +48,8 @@ export default function CountScannerScreen({ route }) {
   const money = useMoney();
   const [counted, setCounted] = useState(null);
   const { scan, openSheet } = useCounting(inventoryId, {
-    // A toast would cover the card and its Undo, so the card itself tells of a pack.
+    toastsAtTop: true,
+    // The card itself tells of a pack.
     onNotice(notice) {
       const isPack = notice.packSize > 1;
       if (isPack) {
@@ -73,7 +75,11 @@ export default function CountScannerScreen({ route }) {
       banner={
         <>
           <TotalsHeader slim inventory={query.data} money={money} />
-          <ConflictBanner inventory={query.data} />
+          {query.data.conflicts > 0 && (
+            <View style={styles.conflicts}>
+              <ConflictBanner inventory={query.data} />
+            </View>
+          )}
         </>
       }
       card={
@@ -95,5 +101,6 @@ export default function CountScannerScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  conflicts: { marginHorizontal: GUTTER, marginVertical: 6 },
   switchFirst: { flexDirection: 'row-reverse' },
 });

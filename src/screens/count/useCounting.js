@@ -56,8 +56,8 @@ function useInputs(session, screen) {
  * waits for every scan and resolves to whether no question is left.
  *
  * The screen may pass `onScan()`, `onCounted({ byAnswer })` for when a run of changes has been saved,
- * `onSearchKey(key)` for what is typed with nothing open, and `onNotice(notice)`, which returns
- * true if it shows that notice itself.
+ * `onSearchKey(key)` for what is typed with nothing open, `toastsAtTop`, and `onNotice(notice)`,
+ * which returns true if it shows that notice itself.
  */
 export default function useCounting(inventoryId, handlers = {}) {
   const dispatch = useDispatch();
@@ -89,8 +89,9 @@ export default function useCounting(inventoryId, handlers = {}) {
         } else if (notice.searchKey) {
           screen.current.onSearchKey?.(notice.searchKey);
         } else if (notice.say && !screen.current.onNotice?.(notice)) {
+          const atTop = screen.current.toastsAtTop;
           const onUndo = notice.say === 'removed' ? undo : undefined;
-          showToast({ ...describeNotice(notice), onUndo });
+          showToast({ ...describeNotice(notice), onUndo, atTop });
         }
       }
 
