@@ -126,7 +126,11 @@ global.Buffer = nodeBuffer;
 // Modules may read the locale as they load, before the first test.
 resetState();
 
-beforeEach(() => phone.reset());
+beforeEach(() => {
+  // React records a stack for every element, and Jest makes each 100 frames long.
+  Error.stackTraceLimit = 10;
+  return phone.reset();
+});
 
 afterAll(() => {
   phone.kill();

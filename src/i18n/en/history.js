@@ -6,7 +6,7 @@ export default {
     price: 'Price updated',
     zero: 'Counted as zero',
     link: 'Code {{code}} linked',
-    merge: '{{difference}} from an unnamed item · now {{result}}',
+    merge: 'Linked {{code}}: {{difference}} · now {{result}}',
     lines_one: '{{number}} line',
     lines_other: '{{number}} lines',
     overtaken: 'Not undone: another phone has changed this since.',

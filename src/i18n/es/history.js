@@ -6,7 +6,7 @@ export default {
     price: 'Precio actualizado',
     zero: 'Contado como cero',
     link: 'Código {{code}} vinculado',
-    merge: '{{difference}} de un artículo sin nombre · ahora {{result}}',
+    merge: '{{code}} vinculado: {{difference}} · ahora {{result}}',
     lines_one: '{{number}} línea',
     lines_other: '{{number}} líneas',
     overtaken: 'No se deshizo: otro teléfono lo cambió después.',

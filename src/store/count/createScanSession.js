@@ -63,7 +63,10 @@ export default function createScanSession({ perform, playSound, getSettings }) {
       }
     } finally {
       unfinished -= 1;
-      publish();
+      // Drawing a question that a waiting scan is about to replace would only slow that scan.
+      if (!(unfinished && published && question)) {
+        publish();
+      }
     }
     // Lists are redrawn once for a run of scans, and not under a sheet that is being tapped.
     if (unreported && !unfinished && !question?.hasSaved) {

@@ -5,6 +5,7 @@ import {
   SCAN_WRITES,
   writeAsksNames,
 } from '../../db/count/scanTasks.js';
+import { isWrite } from '../../rules/scanning/countFlow.js';
 import { numberMarks } from '../../utils/format.js';
 import { signalScan } from '../app/phone.js';
 import { read, withWorkspace, write } from '../app/workspace.js';
@@ -17,13 +18,45 @@ const CHANGES_CATALOGUE = ['create', 'link'];
 /** For each open database, its counts' sessions by inventory id. */
 const sessions = new WeakMap();
 
-function thunkOf(task, inventoryId) {
-  const { name } = task;
-  if (name in SCAN_READS) {
-    return read(tx => SCAN_READS[name](tx, inventoryId, task));
+function startSession(inventoryId, dispatch, getState) {
+  let hasCatalogueNews = false;
+
+  // Once for a run of unknown codes, since it makes every list read again.
+  async function reportCatalogueChange() {
+    if (!hasCatalogueNews) {
+      hasCatalogueNews = true;
+      await session.whenIdle();
+      hasCatalogueNews = false;
+      dispatch(dataWritten());
+    }
   }
-  const commit = CHANGES_CATALOGUE.includes(name) ? write : changeLine;
-  return commit(tx => SCAN_WRITES[name](tx, inventoryId, task));
+
+  const session = createScanSession({
+    async perform(task) {
+      const { name } = task;
+      if (!isWrite(task)) {
+        return dispatch(read(tx => SCAN_READS[name](tx, inventoryId, task)));
+      }
+      const result = await dispatch(
+        changeLine(tx => SCAN_WRITES[name](tx, inventoryId, task)),
+      );
+      if (CHANGES_CATALOGUE.includes(name)) {
+        reportCatalogueChange();
+      }
+      return result;
+    },
+    playSound: sound => dispatch(signalScan(sound)),
+    getSettings() {
+      const { continuousScan, money } = getState().workspace.settings;
+      const { groupMark } = numberMarks();
+      return {
+        continuous: continuousScan,
+        decimals: money.decimals,
+        groupMark,
+      };
+    },
+  });
+  return session;
 }
 
 /** A count's one scan session. It outlives the screens, so leaving one drops no waiting scan. */
@@ -32,15 +65,7 @@ export const scanSession =
   (dispatch, getState, { workspace: { db } }) => {
     const byId = sessions.get(db) ?? {};
     sessions.set(db, byId);
-    byId[inventoryId] ??= createScanSession({
-      perform: task => dispatch(thunkOf(task, inventoryId)),
-      playSound: sound => dispatch(signalScan(sound)),
-      getSettings() {
-        const { continuousScan, money } = getState().workspace.settings;
-        const { groupMark } = numberMarks();
-        return { continuous: continuousScan, ...money, groupMark };
-      },
-    });
+    byId[inventoryId] ??= startSession(inventoryId, dispatch, getState);
     return byId[inventoryId];
   };
 
