@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { countContents } from '../../db/syncing/guestCopy.js';
+import { countContents } from '../../db/syncing/guestReads.js';
 import useQuery from '../queries/useQuery.js';
 import { read } from './workspace.js';
 

@@ -40,7 +40,19 @@ export function ownPhone(
     await page.goto(url);
     return { ...asUser(page), cdp: (...call) => session.send(...call) };
   }
-  return { start };
+
+  /** Ends the browser with no chance to write anything. Playwright makes it a process group's leader. */
+  async function kill() {
+    const session = await browser.browser().newBrowserCDPSession();
+    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+    const closed = browser.waitForEvent('close');
+    process.kill(
+      -processInfo.find(({ type }) => type === 'browser').id,
+      'SIGKILL',
+    );
+    await closed;
+  }
+  return { start, kill };
 }
 
 /** Waits until the page's service worker registration has a worker in that place. */
