@@ -3,32 +3,19 @@ import { test } from 'node:test';
 import {
   EMAIL,
   PASSWORD,
+  deleteAccount,
   nextAuthorization,
+  openAccount,
+  seesAlert,
   signIn,
   sync,
 } from './support/account.js';
-import { openShop } from './support/shop.js';
 import { setQuantity, startCount, stockCatalogue } from './support/steps.js';
-
-/** A shop whose owner has two items and an open, empty inventory in a new account. */
-async function openAccount(context) {
-  const shop = await openShop(context);
-  const owner = await shop.newDevice({ online: true });
-  await stockCatalogue(owner);
-  await startCount(owner);
-  await owner.tap('Back');
-  await signIn(owner, 'Create account');
-  await owner.sees(/^Synced$/);
-  return { shop, owner };
-}
 
 async function openCount(user) {
   await user.tap('Inventories', 'tab');
   await user.tapText('Bodega enero');
 }
-
-const seesAlert = (user, text) =>
-  user.role('alert').filter({ hasText: text }).waitFor();
 
 test('a guest with data is asked to merge or replace, and can back out', async context => {
   const { shop, owner } = await openAccount(context);
@@ -96,6 +83,20 @@ test('a line that two devices counted is flagged and logged', async context => {
   await owner.role('button', 'Dismiss').waitFor({ state: 'hidden' });
 });
 
+test('a guest in another currency is told so, and finds its prices in the sync log', async context => {
+  const { shop } = await openAccount(context);
+  const guest = await shop.newDevice({ online: true, locale: 'en-GB' });
+  await stockCatalogue(guest);
+  await signIn(guest, 'Sign in');
+  await guest.sees('This phone’s prices are in GBP, and the account’s in USD.');
+  await guest.sees(/2 items are on both sides/);
+  await guest.picture('merge-currencies');
+  await guest.tap('Merge');
+  await guest.tap('Sync log');
+  await guest.sees('Price: GBP 8,990.00');
+  await guest.picture('sync-log-merge');
+});
+
 test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async context => {
   const { owner } = await openAccount(context);
   const authorization = nextAuthorization(owner);
@@ -107,7 +108,7 @@ test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async 
   await owner.tap('Sync now');
   assert.equal(await owner.field('E-mail').inputValue(), EMAIL);
   await owner.picture('expired-sign-in');
-  await owner.tap('Create an account');
+  await owner.type('E-mail', 'rosa@example.com');
   await owner.sees(/Another account opens its own data/);
   await owner.picture('other-account');
   await owner.tap('Back');
@@ -127,9 +128,7 @@ test('a 401 leads to sign-in, and counts made meanwhile sync afterwards', async 
 test('deleting the account offline explains, and changes nothing', async context => {
   const { owner } = await openAccount(context);
   await owner.setOnline(false);
-  await owner.tap('Delete account');
-  await owner.type('Type DELETE to confirm', 'delete');
-  await owner.tap('Delete everything');
+  await deleteAccount(owner);
   await seesAlert(owner, /needs a connection/);
   await owner.picture('delete-offline');
   await owner.tap('Close');

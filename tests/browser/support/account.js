@@ -1,3 +1,6 @@
+import { openShop } from './shop.js';
+import { startCount, stockCatalogue } from './steps.js';
+
 export const EMAIL = 'ana@example.com';
 export const PASSWORD = 'una clave larga';
 
@@ -25,3 +28,24 @@ export const nextAuthorization = user =>
   user.page
     .waitForRequest(/\/sync\/pull/)
     .then(request => request.headers().authorization);
+
+/** A shop whose owner has two items and an open, empty inventory in a new account. */
+export async function openAccount(context) {
+  const shop = await openShop(context);
+  const owner = await shop.newDevice({ online: true });
+  await stockCatalogue(owner);
+  await startCount(owner);
+  await owner.tap('Back');
+  await signIn(owner, 'Create account');
+  await owner.sees(/^Synced$/);
+  return { shop, owner };
+}
+
+export const seesAlert = (user, text) =>
+  user.role('alert').filter({ hasText: text }).waitFor();
+
+export async function deleteAccount(user) {
+  await user.tap('Delete account');
+  await user.type('Type DELETE to confirm', 'delete');
+  await user.tap('Delete everything');
+}
