@@ -9,6 +9,7 @@ import {
 import { showToast } from '../components/feedback/toasts.js';
 import { useOverlayShowing } from '../components/overlays/Overlays.js';
 import { t } from '../i18n/index.js';
+import OnlyCopyNotice from '../screens/browser/OnlyCopyNotice.js';
 import CatalogueScreen from '../screens/catalogue/CatalogueScreen.js';
 import InventoriesScreen from '../screens/inventories/InventoriesScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
@@ -20,7 +21,12 @@ import {
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
-const renderTabBar = props => <TabBar {...props} />;
+const renderTabBar = props => (
+  <>
+    <OnlyCopyNotice />
+    <TabBar {...props} />
+  </>
+);
 
 /** Acts once when something has happened, and only on the tabs: never in the middle of a count. */
 function useOnceOnTabs(hasHappened, act) {

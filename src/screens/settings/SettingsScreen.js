@@ -4,6 +4,7 @@ import Toggle from '../../components/controls/Toggle.js';
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../store/account/account.js';
 import { saveSettings, useSettings } from '../../store/app/workspace.js';
+import BrowserCard from '../browser/BrowserCard.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
 import ExportAllCard from '../export/ExportAllCard.js';
@@ -28,6 +29,7 @@ export default function SettingsScreen() {
           />
         </Card>
         <ExportAllCard />
+        <BrowserCard />
       </ScrollBody>
     </Page>
   );
