@@ -104,8 +104,13 @@ function reunite(kind, own, guest, clock) {
 }
 
 /** Another account's photo can be uploaded again from its file, but never fetched by its address. */
-const asNew = guest =>
-  guest.photoLocalPath === null ? { ...guest, photoRemoteUrl: null } : guest;
+function asNew(guest) {
+  if (!guest.photoRemoteUrl || guest.photoLocalPath) {
+    return guest;
+  }
+  const { photoRemoteUrl, ...stamps } = guest.stamps;
+  return { ...guest, photoRemoteUrl: null, stamps };
+}
 
 /**
  * The account's record once it has taken in the guest's, as `{ record, lost }`. `own` is the one

@@ -65,7 +65,7 @@ export async function planMove(
   { chooseMerge, fromAccount },
 ) {
   if (!(await holdsData(source))) {
-    return 'replace';
+    return 'merge';
   }
   const server = connect(login);
   await checkClock(source, server);
@@ -115,7 +115,7 @@ export function copyWorkspace(device, { from, to, plan }) {
     visitWorkspace(device, to, async target => {
       const { db, settings } = target;
       await settings.update(withSettingsOf(source, plan, db.clock));
-      if (plan === 'replace') {
+      if (plan === 'replace' || !(await holdsData(source))) {
         return;
       }
       const foreignPrices =

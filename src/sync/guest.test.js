@@ -198,7 +198,7 @@ test('extra codes join items, move with them, and can still be undone', async ()
     saveItemCodes,
     codes(owner, ['333', 1], ['800', 6], ['900', 12]),
   );
-  await guest.write(saveItemCodes, codes(guest, ['333', 1], ['800', 8]));
+  await guest.write(saveItemCodes, codes(guest, ['333', null], ['800', 8]));
   await guest.write(linkCode, guest.inventoryId, ...codes(guest, ['444', 1]));
   await merge();
   expect(await catalogueOf(owner, 'name, barcode')).toEqual([

@@ -1,13 +1,8 @@
-import { saveValue } from '../db/storage/settings.js';
+import { failWrite, saveValue } from '../db/storage/settings.js';
 import { GUEST } from '../db/storage/workspace.js';
-import { AppError } from '../rules/AppError.js';
 
 const ACCOUNT_KEY = 'account';
 const LOGIN_KEY = 'stock-count.login';
-
-const failWrite = cause => {
-  throw new AppError('writeFailed', {}, { cause });
-};
 
 /**
  * Whose workspace opens at launch: `{ userId, email, serverUrl }`, or null for the guest's. It can

@@ -16,11 +16,13 @@ const firstSettings = currencyCode => ({
   exportPreset: FIRST_EXPORT_PRESET,
 });
 
+export function failWrite(cause) {
+  const code = cause.code === 'diskFull' ? 'diskFull' : 'writeFailed';
+  throw new AppError(code, {}, { cause });
+}
+
 export const saveValue = (keyValue, key, value) =>
-  keyValue.setItem(key, JSON.stringify(value)).catch(cause => {
-    const code = cause.code === 'diskFull' ? 'diskFull' : 'writeFailed';
-    throw new AppError(code, {}, { cause });
-  });
+  keyValue.setItem(key, JSON.stringify(value)).catch(failWrite);
 
 /** One owner's settings, kept as one JSON value in the key-value store. */
 export async function openSettings(keyValue, owner, { currencyCode }) {

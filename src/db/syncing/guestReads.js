@@ -1,4 +1,5 @@
 import { v5 as derivedUuid } from 'uuid';
+import { unitsPerScan } from '../../rules/codeMatching.js';
 import { moneyFieldsOf } from '../../rules/guestRecords.js';
 import { matchItems } from '../../rules/matchItems.js';
 
@@ -27,13 +28,16 @@ export async function hasPrices(tx) {
 async function listIdentities(tx) {
   const rows = await tx.all(
     `SELECT id, createdAt, deletedAt, name, skuKey, barcodeKey, (
-       SELECT json_group_array(codeKey) FROM itemCodes code
-       WHERE itemId = items.id AND code.deletedAt IS NULL AND packSize = 1) AS extraKeys
+       SELECT json_group_array(json_object('code', code, 'packSize', packSize, 'key', codeKey))
+       FROM itemCodes WHERE itemId = items.id AND itemCodes.deletedAt IS NULL) AS extraCodes
      FROM items`,
   );
-  return rows.map(({ barcodeKey, extraKeys, ...item }) => ({
+  return rows.map(({ barcodeKey, extraCodes, ...item }) => ({
     ...item,
-    barcodeKeys: [barcodeKey ?? [], JSON.parse(extraKeys)].flat(),
+    barcodeKeys: JSON.parse(extraCodes)
+      .filter(extra => unitsPerScan(extra) === 1)
+      .map(extra => extra.key)
+      .concat(barcodeKey ?? []),
   }));
 }
 

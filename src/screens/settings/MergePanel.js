@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import Panel from '../../components/overlays/Panel.js';
-import Pill from '../../components/controls/Pill.js';
 import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
 import { counting } from '../../utils/describe.js';
+import LatePill from '../import/LatePill.js';
 
 function Side({ title, contents }) {
   // Each number stays on the line of what it counts.
@@ -54,9 +54,9 @@ export default function MergePanel({ sides, close }) {
           />
         </View>
       )}
-      <Pill title={t('merge.merge')} onPress={() => close(plan)} />
+      <LatePill title={t('merge.merge')} onPress={() => close(plan)} />
       <AppText>{t('merge.replaceText')}</AppText>
-      <Pill
+      <LatePill
         look="danger"
         title={t('merge.replace')}
         onPress={() => close('replace')}

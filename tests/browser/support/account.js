@@ -17,7 +17,7 @@ export async function signIn(user, button) {
 /** Waits for the run's pull, since the header may still say "Synced" from the run before. */
 export async function sync(user) {
   await user.tap('Settings', 'tab');
-  const pulled = user.page.waitForResponse(/\/sync\/pull/);
+  const pulled = user.page.waitForResponse(/\/sync\/pull(?!.*limit=0)/);
   await user.tap('Sync now');
   await pulled;
   await user.sees(/^Synced$/);
