@@ -3,30 +3,19 @@ import {
   previewCombined,
 } from '../../db/inventories/combine.js';
 import { countRest, zeroRest } from '../../db/inventories/zeroRest.js';
-import { AppError } from '../../rules/AppError.js';
-import { letScreenPaint } from '../../sheets/letScreenPaint.js';
+import { createReporter } from '../../sheets/export/progress.js';
 import { read, write } from '../app/workspace.js';
 
 /** One transaction that shows its progress. Cancelled, it keeps nothing and resolves to undefined. */
-const longWrite =
-  (work, { onProgress, isCancelled }) =>
-  async dispatch => {
-    const cancelled = new AppError('cancelled');
-    async function report(fraction) {
-      onProgress(fraction);
-      await letScreenPaint();
-      if (isCancelled()) {
-        throw cancelled;
-      }
+const longWrite = (work, watch) => async dispatch => {
+  try {
+    return await dispatch(write(tx => work(tx, createReporter(watch))));
+  } catch (error) {
+    if (!watch.isCancelled()) {
+      throw error;
     }
-    try {
-      return await dispatch(write(tx => work(tx, report)));
-    } catch (error) {
-      if (error !== cancelled) {
-        throw error;
-      }
-    }
-  };
+  }
+};
 
 export const readCombinePreview = ids => read(tx => previewCombined(tx, ids));
 
