@@ -2,6 +2,7 @@ import { AppError } from './AppError.js';
 import { cleanCode } from './codes.js';
 import { MAX_LENGTH, MAX_PACK_SIZE } from './limits.js';
 import { parsePrice } from './money.js';
+import { ONE, parseQuantity } from './quantity.js';
 import { cleanText } from './text.js';
 
 // Each reader turns what was typed into what is stored, or throws the reason why it cannot.
@@ -30,9 +31,8 @@ export const ITEM_FIELDS = {
   notes: optionalText(MAX_LENGTH.notes),
 };
 
-export function readPackSize(typed) {
-  const size = /^\d+$/.test(typed.trim()) ? Number(typed) : 0;
-  if (size < 1 || size > MAX_PACK_SIZE) {
+function checkPackSize(size) {
+  if (!Number.isInteger(size) || size < 1 || size > MAX_PACK_SIZE) {
     throw new AppError('packSize', { max: MAX_PACK_SIZE });
   }
   return size;
@@ -40,7 +40,16 @@ export function readPackSize(typed) {
 
 export const CODE_FIELDS = {
   code: ITEM_FIELDS.barcode,
-  packSize: typed => (typed.trim() ? readPackSize(typed) : null),
+  packSize: typed =>
+    typed.trim()
+      ? checkPackSize(/^\s*\d+\s*$/.test(typed) && Number(typed))
+      : null,
+};
+
+/** The answer to "How many in the pack?", which may be a sum such as `4×6`. */
+export const PACK_FIELDS = {
+  packSize: (typed, { groupMark }) =>
+    checkPackSize(parseQuantity(typed, groupMark) / ONE),
 };
 
 export const INVENTORY_FIELDS = {

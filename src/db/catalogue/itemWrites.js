@@ -4,6 +4,7 @@ import {
   changedFields,
   editRecord,
 } from '../../rules/records/edits.js';
+import { placeholderName } from '../../rules/unnamedItems.js';
 import { getRecord, putRecords } from '../storage/tables.js';
 
 export async function createItem(tx, values) {
@@ -27,6 +28,9 @@ export async function updateItem(tx, id, values) {
     throw new AppError('itemGone');
   }
   const changes = changedFields(item, values);
+  if (item.unnamed && changes?.barcode) {
+    changes.name ??= placeholderName(changes.barcode);
+  }
   if (changes) {
     await putRecords(tx, 'items', [
       editRecord('items', item, changes, tx.clock),

@@ -23,6 +23,7 @@ import {
 } from '../inventories/inventoryWrites.js';
 import { listItemCodes } from './itemCodes.js';
 import { getItem } from './itemReads.js';
+import { updateItem } from './itemWrites.js';
 import {
   linkUnnamed,
   listUnnamed,
@@ -144,6 +145,13 @@ test('naming gives its price to open inventories without a question', async () =
     unnamed: 0,
     value2: 0,
   });
+});
+
+test('an unnamed item whose barcode is corrected is still unnamed', async () => {
+  const { run, back } = await openShop();
+  await run(updateItem, await run(scan, back, 'TAE'), { barcode: 'TEA' });
+  expect(await run(unitsIn, back)).toEqual({ TEA: 1 });
+  expect(await run(getInventory, back)).toMatchObject({ unnamed: 1 });
 });
 
 test('whatever is scanned, linked, undone, closed or reopened, each unit is counted once', async () => {

@@ -17,11 +17,6 @@ export async function lookUpInCount(tx, inventoryId, code) {
   return picked.length === 1 ? { ...found, matches: picked } : found;
 }
 
-export async function findItemsInCount(tx, inventoryId, code) {
-  const { matches } = await lookUpInCount(tx, inventoryId, code);
-  return matches.map(({ item }) => item);
-}
-
 /** Another spelling of the code may match other items, and keeps its own pick. */
 export async function savePick(tx, inventoryId, code, itemId) {
   const key = codeKey(code);

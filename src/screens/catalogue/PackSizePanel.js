@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import Pill from '../../components/controls/Pill.js';
+import Keypad from '../../components/count/Keypad.js';
 import AppText from '../../components/display/AppText.js';
 import CodeText from '../../components/display/CodeText.js';
 import Message from '../../components/feedback/Message.js';
@@ -7,10 +9,10 @@ import FormField from '../../components/forms/FormField.js';
 import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import Panel from '../../components/overlays/Panel.js';
 import { t } from '../../i18n/index.js';
-import { readPackSize } from '../../rules/fields.js';
+import { PACK_FIELDS } from '../../rules/fields.js';
+import { withKey } from '../../rules/scanning/keyRuns.js';
+import { numberMarks } from '../../utils/format.js';
 import { tryReading } from '../../utils/formSchema.js';
-
-const FIELDS = { packSize: readPackSize };
 
 /**
  * Asks how many of the item one scan of the code stands for. `onAnswer` may fail, and be tried again.
@@ -24,26 +26,37 @@ export default function PackSizePanel({
   onAnswer,
   onClose,
 }) {
-  const form = useFieldsForm(FIELDS, { packSize: String(initial ?? '') });
+  const form = useFieldsForm(
+    PACK_FIELDS,
+    { packSize: String(initial ?? '') },
+    { context: numberMarks() },
+  );
   const typed = useWatch({ control: form.control, name: 'packSize' });
-  const { value } = tryReading(readPackSize, typed);
+  const { value } = tryReading(PACK_FIELDS.packSize, typed, numberMarks());
   const answer = form.submit(({ packSize }) => onAnswer(packSize));
+  const press = key =>
+    form.setValue('packSize', withKey(form.getValues('packSize'), key), {
+      shouldValidate: form.formState.isSubmitted,
+    });
   return (
     <Panel title={t('pack.question')} onClose={onClose}>
-      <AppText kind="strong">{item.name}</AppText>
-      <CodeText code={code} kind="note" />
+      <View>
+        <AppText kind="strong">{item.name}</AppText>
+        <CodeText code={code} kind="note" />
+      </View>
       <FormField
         form={form}
         name="packSize"
         label={t('pack.size')}
         hint={value && describe ? describe(value) : t('pack.hint')}
-        inputMode="numeric"
-        enterKeyHint="done"
+        inputMode="none"
+        autoComplete="off"
         autoFocus
         selectTextOnFocus
         onSubmitEditing={answer}
       />
       <Message text={form.failure} />
+      <Keypad onKey={press} />
       <Pill title={t('common.save')} busy={form.busy} onPress={answer} />
     </Panel>
   );

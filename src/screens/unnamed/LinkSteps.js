@@ -80,7 +80,7 @@ export default function LinkSteps({ inventoryId, row, offers, close }) {
     <PackSizePanel
       item={item}
       code={row.barcode}
-      initial={unitsPerScan(offer ?? { code })}
+      initial={offer?.reason === 'same' ? unitsPerScan(offer) : null}
       describe={describe}
       onAnswer={finish}
       onClose={() => setItem(null)}
