@@ -8,6 +8,7 @@ import {
 import { isWrite } from '../../rules/scanning/countFlow.js';
 import { numberMarks } from '../../utils/format.js';
 import { signalScan } from '../app/phone.js';
+import { dataWritten } from '../app/slices.js';
 import { read, withWorkspace, write } from '../app/workspace.js';
 import useQuery from '../queries/useQuery.js';
 import { changeLine } from './counting.js';
