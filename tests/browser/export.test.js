@@ -3,10 +3,12 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import JSZip from 'jszip';
 import { readWorkbook } from '../support/readWorkbook.js';
+import { shopItems } from '../support/shopData.js';
 import { centreOf, slide } from './support/finger.js';
 import { openShop } from './support/shop.js';
 import {
   generate,
+  importFile,
   setQuantity,
   startCount,
   stockCatalogue,
@@ -155,4 +157,94 @@ test('Export all data downloads the zip with no network', async context => {
   }
   assert.deepEqual(rowCounts, [2, 1]);
   assert.deepEqual(user.requests, []);
+});
+
+test('a compared inventory offers the differences, which others never show', async context => {
+  const user = await exporter(context, { hasTouch: true });
+  const leaveExport = async () => {
+    await user.tap('Back');
+    await user.role('button', 'Generate').waitFor({ state: 'hidden' });
+    await user.tap('Back');
+  };
+  await leaveExport();
+  await user.tap('New inventory');
+  await user.type('Name', 'Bodega febrero');
+  await user.tap('Start counting');
+  await user.sees('Nothing counted yet');
+  await setQuantity(user, 'Brocha 2 pulgadas', '2');
+  await user.tap('More');
+  await user.tapText('Compare with');
+  await user.tap(/Bodega enero/, 'radio');
+  await user.sees('Differences');
+  await user.tap('Back');
+  await user.tap('Export');
+  await user.sees(/^1 row · /);
+  for (const name of [
+    'SKU',
+    'Barcode',
+    'Price',
+    'Total',
+    'Expected',
+    'Difference in value',
+  ]) {
+    await user.tap(name, 'switch');
+  }
+  await slide(user, handle(user, 'Expected', 8), -3 * ROW);
+  await handle(user, 'Expected', 5).waitFor();
+  await user.sees(/^2 rows · /);
+  await user.picture('export-compared');
+  assert.deepEqual(await generate(user), [
+    ['Item', 'Expected', 'Quantity', 'Difference in value'],
+    ['Brocha 2 pulgadas', 0, 2, 4380],
+    ['Martillo 16oz', 3, null, null],
+  ]);
+
+  await leaveExport();
+  await user.tapText('Bodega enero');
+  await user.tap('Export');
+  await handle(user, 'Notes', 7).waitFor();
+  assert.equal(await user.role('switch', 'Expected').count(), 0);
+  assert.deepEqual((await generate(user))[0], ['Item', 'Quantity']);
+});
+
+/** The second tap comes from within the page: sent from here, it could arrive after the file. */
+async function interrupt(user, start, stop) {
+  await user.page.evaluate(name => {
+    window.hasInterrupted = false;
+    const observer = new MutationObserver(() => {
+      if (document.querySelector('[aria-valuenow]')?.ariaValueNow > 5) {
+        observer.disconnect();
+        [...document.querySelectorAll('[role=button]')]
+          .findLast(button => (button.ariaLabel ?? button.innerText) === name)
+          .click();
+        window.hasInterrupted = true;
+      }
+    });
+    observer.observe(document.body, { subtree: true, attributes: true });
+  }, stop);
+  await user.tap(start);
+  await user.page.waitForFunction(() => window.hasInterrupted);
+}
+
+test('Cancel, or leaving the screen, stops a long export', async context => {
+  const user = await (await openShop(context)).newDevice();
+  const rows = shopItems(5000).map(
+    ({ barcode, sku }) => `Item ${sku},${barcode}`,
+  );
+  await importFile(
+    user,
+    'items.csv',
+    Buffer.from(['name,barcode', ...rows].join('\n')),
+  );
+  await user.tap('Done');
+  const downloads = [];
+  user.page.on('download', file => downloads.push(file.suggestedFilename()));
+
+  await user.tap('Export the catalogue');
+  await interrupt(user, 'Generate', 'Cancel');
+  await interrupt(user, 'Generate', 'Back');
+  await user.tap('Settings', 'tab');
+  await interrupt(user, 'Export all data', 'Cancel');
+  const { name } = await downloadFrom(user, 'Export all data');
+  assert.deepEqual(downloads, [name]);
 });
