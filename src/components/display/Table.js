@@ -9,7 +9,7 @@ import AppText from './AppText.js';
 
 /**
  * A small table that scrolls sideways. `columns` are `{ key, title, width, numeric }`. A row maps
- * those keys to text, or has an `error` that replaces every cell but the first.
+ * those keys to text.
  */
 export default function Table({ label, columns, rows }) {
   const scale = Math.min(useWindowDimensions().fontScale, BAR_FONT_SCALE);
@@ -41,19 +41,7 @@ export default function Table({ label, columns, rows }) {
         </View>
         {rows.map((row, place) => (
           <View key={place} role="row" style={styles.row}>
-            {(row.error ? columns.slice(0, 1) : columns).map(column =>
-              cell(column, row[column.key]),
-            )}
-            {Boolean(row.error) && (
-              <AppText
-                role="cell"
-                tone="danger"
-                inBar
-                style={[styles.cell, styles.error]}
-              >
-                {row.error}
-              </AppText>
-            )}
+            {columns.map(column => cell(column, row[column.key]))}
           </View>
         ))}
       </View>
@@ -71,7 +59,6 @@ const styles = StyleSheet.create({
   },
   header: { backgroundColor: colors.band, borderTopWidth: 0 },
   cell: { fontSize: 13, paddingHorizontal: 8, paddingVertical: 7 },
-  error: { width: 270, flexGrow: 600 },
   numeric: { textAlign: 'right' },
   bold: { fontWeight: '700' },
 });

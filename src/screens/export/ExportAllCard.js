@@ -7,17 +7,17 @@ import ProgressBar from '../../components/display/ProgressBar.js';
 import Message from '../../components/feedback/Message.js';
 import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
+import useProgress from '../../store/progress/useProgress.js';
 import { exportAllData } from '../../store/spreadsheets/exporting.js';
 import { layout } from '../../theme/index.js';
-import useExportProgress from './useExportProgress.js';
 
 export default function ExportAllCard() {
   const task = useTask();
-  const { fraction, follow, cancel } = useExportProgress();
+  const { fraction, follow, cancel } = useProgress();
   const title = t('settings.exportAll');
   return (
     <Card title={t('settings.data')}>
-      {fraction === null ? (
+      {fraction === null || fraction === 1 ? (
         <AppText tone="muted">{t('settings.exportAllText')}</AppText>
       ) : (
         // Above the pill, which can be the last thing in view.

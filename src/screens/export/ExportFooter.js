@@ -6,10 +6,10 @@ import { showToast } from '../../components/feedback/toasts.js';
 import useTask from '../../components/forms/useTask.js';
 import Footer from '../../components/page/Footer.js';
 import { t } from '../../i18n/index.js';
+import useProgress from '../../store/progress/useProgress.js';
 import { exportSpreadsheet } from '../../store/spreadsheets/exporting.js';
 import { GUTTER } from '../../theme/index.js';
 import useConflictCheck from '../conflicts/useConflictCheck.js';
-import useExportProgress from './useExportProgress.js';
 
 const PILLS = {
   save: { title: 'export.saveTo', look: 'outlined' },
@@ -19,9 +19,10 @@ const PILLS = {
 export default function ExportFooter({ inventoryId, preset, disabled }) {
   const task = useTask();
   const mayGoOn = useConflictCheck();
-  const { fraction, follow, cancel } = useExportProgress();
+  const { fraction, follow, cancel } = useProgress();
   const [tapped, setTapped] = useState(null);
-  const isBuilding = fraction !== null;
+  // At 1 the file is made, and the system's sheet is showing.
+  const isBuilding = fraction !== null && fraction < 1;
 
   async function deliver(how) {
     setTapped(how);
