@@ -1,8 +1,7 @@
 // Version 1.0.0's real build stores a shop in a browser, and today's build takes over at its address.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildRelease } from '../support/release.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { buildRelease, startReleasedServer } from '../support/release.js';
 import { EMAIL, PASSWORD, signIn } from './support/account.js';
 import { ownPhone, workerIs } from './support/ownPhone.js';
 import { generate } from './support/steps.js';
@@ -44,22 +43,11 @@ async function signUpInOldApp(user) {
   await user.sees(/^Synced$/);
 }
 
-/** 1.0.0's server. `update` puts today's in its place, on the same port and data. */
 async function startOldServer(context) {
-  const { root, remove } = buildRelease();
-  const env = { DATA_DIR: `${root}/data` };
-  let server = await startServerProcess({ web: true, root, env });
-  const { url } = server;
-  const stop = () => server.stop();
-  context.after(() => stop().then(remove));
-  async function update() {
-    await stop();
-    server = await startServerProcess({
-      web: true,
-      env: { ...env, PORT: new URL(url).port },
-    });
-  }
-  return { url, stop, update };
+  const release = buildRelease();
+  const server = await startReleasedServer(release, { web: true });
+  context.after(() => server.stop().then(release.remove));
+  return server;
 }
 
 const seesPhoto = ({ page }) =>

@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
+import { startServerProcess } from './serverProcess.js';
 
 const COMMIT = '791195d';
 const KEPT_BUILD = `node_modules/.cache/stock-count/${COMMIT}`;
@@ -40,4 +41,25 @@ export function buildRelease() {
     renameSync(`${KEPT_BUILD}.part`, KEPT_BUILD);
   }
   return release;
+}
+
+/** The release's server. `update` puts today's in its place, on the same port and data. */
+export async function startReleasedServer({ root }, { web, databaseUrl }) {
+  const env = {
+    DATA_DIR: mkdtempSync(`${root}/data-`),
+    DATABASE_URL: databaseUrl ?? '',
+  };
+  let server = await startServerProcess({ web, root, env });
+  const { url } = server;
+  return {
+    url,
+    stop: () => server.stop(),
+    async update() {
+      await server.stop();
+      server = await startServerProcess({
+        web,
+        env: { ...env, PORT: new URL(url).port },
+      });
+    },
+  };
 }

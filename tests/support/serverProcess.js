@@ -38,6 +38,7 @@ export async function startServerProcess({
         PORT: '0',
         DATA_DIR: scratch,
         SIGN_INS_PER_MINUTE: '10000',
+        RESERVE_MB: '0',
         ...env,
       },
     },
