@@ -81,11 +81,20 @@ export const holds = (counts, { origin }) =>
 export function mergeCounts(merged, stored, pushed) {
   const [own, theirs] = [countsOf(stored), countsOf(pushed)];
   const [ownSeen, theirSeen] = [seenOn(stored), seenOn(pushed)];
+  // A phone that has just been updated reports a conflict that may be here already, or answered.
+  const isAnswered =
+    hasSeen(ownSeen, theirs[0].origin.id) && !holds(own, theirs[0]);
+  const isOldNews = count =>
+    holds([reportedCount(count.quantity)], count) &&
+    (isAnswered ||
+      own.slice(1).some(other => other.quantity === count.quantity));
   const kept = [
     ...own.filter(
       count => holds(theirs, count) || !hasSeen(theirSeen, count.origin.id),
     ),
-    ...theirs.filter(count => !hasSeen(ownSeen, count.origin.id)),
+    ...theirs.filter(
+      count => !hasSeen(ownSeen, count.origin.id) && !isOldNews(count),
+    ),
   ];
   const line = withCounts(
     merged,
