@@ -39,7 +39,8 @@ export function codesAfterLinking(link, moreCodes) {
  * An unnamed item's line and a real item's, after the count has moved from one to the other.
  *
  * Another phone may go on counting the unnamed line, so it keeps the quantity that was moved. Another
- * may make the very same move, which `action` tells from a second count of the same size.
+ * may make the very same move, which `action` tells from a second count of the same size, and
+ * from a move to a different item.
  */
 export function moveCount(source, target, how, clock) {
   const { packSize, alreadyLinked = 0, currentPrice } = how;
@@ -47,7 +48,7 @@ export function moveCount(source, target, how, clock) {
   const added = addToQuantity(target, units, currentPrice, clock);
   const from = `${originOf(source).id} ${originOf(target)?.id}`;
   added.origin.action = derivedUuid(from, source.id);
-  const emptied = setQuantity(source, null, null, clock);
+  const emptied = setQuantity(source, null, null, clock, { action: target.id });
   return {
     source: editRecord(
       'countLines',

@@ -1,5 +1,4 @@
 import { getRecord } from '../storage/tables.js';
-import { findMatches } from './codeLookup.js';
 import { ITEMS_BY_NAME, nameOrder } from './nameOrder.js';
 import { ITEM_ROW, listEquivalents } from './storedCodes.js';
 
@@ -16,10 +15,6 @@ export function listItems(tx, { namedOnly, ...page }) {
 export async function getItem(tx, id) {
   const item = await getRecord(tx, 'items', id);
   return item?.deletedAt === null ? item : null;
-}
-
-export async function findItemsByCode(tx, code) {
-  return (await findMatches(tx, code)).map(({ item }) => item);
 }
 
 /** The name of another item that has this code or an equivalent, not as its SKU. Null if none. */

@@ -221,12 +221,12 @@ describe('on two phones', () => {
   const world = setUpSync();
 
   async function countFiveCases() {
-    const { a, b, inventoryId, itemId } = await world.shop();
+    const { a, b, inventoryId, itemIds } = await world.shop();
     const unnamedId = await a.write(scan, inventoryId, CASE, 5);
     await syncInTurn(a, b);
-    const link = (phone, alreadyLinked) =>
+    const link = (phone, { to = 0, alreadyLinked } = {}) =>
       phone.write(linkUnnamed, inventoryId, unnamedId, {
-        itemId,
+        itemId: itemIds[to],
         code: CASE,
         packSize: 12,
         alreadyLinked,
@@ -250,6 +250,16 @@ describe('on two phones', () => {
     await expectOnBoth({ units: 60000, unnamed: 0, conflicts: 0 });
   });
 
+  test('links to different items are a conflict until it is settled', async () => {
+    const { a, b, inventoryId, unnamedId, link, expectOnBoth } =
+      await countFiveCases();
+    await link(a);
+    await link(b, { to: 1 });
+    await expectOnBoth({ lines: 2, conflicts: 1 });
+    await a.write(settleLine, inventoryId, unnamedId, null);
+    await expectOnBoth({ lines: 2, conflicts: 0 });
+  });
+
   test('equal counts that each phone made and linked by itself are a conflict', async () => {
     const { a, b, inventoryId, link, expectOnBoth } = await countFiveCases();
     for (const phone of [a, b]) {
@@ -270,7 +280,7 @@ describe('on two phones', () => {
 
     await b.write(settleLine, inventoryId, unnamedId, 8000);
     const [row] = await b.read(listUnnamed, inventoryId, ALL);
-    await link(b, row.linkedQuantity);
+    await link(b, { alreadyLinked: row.linkedQuantity });
     await expectOnBoth({ units: 96000, unnamed: 0, conflicts: 0 });
   });
 });

@@ -88,6 +88,11 @@ export default {
     addRest: 'Yes, add only {{rest}}',
     addAll: 'No, add all {{quantity}}',
   },
+  conflicts: {
+    linkedTwice:
+      'Two phones linked this code to different items, so both have its count. Search for the code, and correct the wrong one.',
+    corrected: 'It is corrected',
+  },
   errors: {
     unnamedChanged: 'This item has already been named, linked or removed.',
     unnamedInConflict:

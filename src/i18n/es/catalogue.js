@@ -88,6 +88,11 @@ export default {
     addRest: 'Sí, sumar solo {{rest}}',
     addAll: 'No, sumar {{quantity}}',
   },
+  conflicts: {
+    linkedTwice:
+      'Dos teléfonos vincularon este código a artículos distintos, y se sumó a ambos. Busca el código y corrige el equivocado.',
+    corrected: 'Ya está corregido',
+  },
   errors: {
     unnamedChanged: 'Este artículo ya se nombró, se vinculó o se quitó.',
     unnamedInConflict:
