@@ -36,11 +36,16 @@ function isUndoneUnseen({ origin }, other) {
 const isSameAction = (a, b) =>
   (a.settles && b.settles) || (a.action && a.action === b.action);
 
-/** Equal counts may be two shelves, so they agree only at nothing, or as one action done twice. */
+/**
+ * Equal counts may be two shelves, so they agree only at nothing, or as one action done twice. A line
+ * that two different links emptied is now counted under two items.
+ */
 const agree = (count, other) =>
   isSameAction(count.origin, other.origin)
     ? count.quantity === other.quantity
-    : !count.quantity && !other.quantity;
+    : !count.quantity &&
+      !other.quantity &&
+      !(count.origin.action && other.origin.action);
 
 const oldestFirst = (a, b) =>
   isLater(`${a.stamp} ${a.origin.id}`, `${b.stamp} ${b.origin.id}`) ? 1 : -1;

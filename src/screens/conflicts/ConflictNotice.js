@@ -18,6 +18,15 @@ export default function ConflictNotice({ inventoryId, row, locked, perform }) {
     title: t(`conflicts.${key}`, { quantity: describeCount(quantity) }),
     onPress: () => perform(settleConflict(inventoryId, row.id, quantity)),
   });
+  if (quantities.every(quantity => quantity === null)) {
+    return (
+      <Notice
+        icon={FlagIcon}
+        text={t('conflicts.linkedTwice')}
+        actions={locked ? [] : [answer('corrected', null)]}
+      />
+    );
+  }
   const answers = [...new Set(quantities)].map(quantity =>
     answer(quantity === null ? 'remove' : 'keep', quantity),
   );
