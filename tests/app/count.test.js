@@ -37,7 +37,20 @@ test('acceptance 1: an item added by its barcode is found by a search', async ()
 });
 
 test('acceptance 2, 12, 4, 6 and 7: import, count, close and share', async () => {
-  await startCount();
+  render(<App />);
+  await tap('Import a file');
+  const csv = `nombre;precio;código;sku\nMartillo 16oz;8990;${HAMMER};FER-0012\nBrocha;1.234,50;B-1;PIN-1`;
+  phone.nextDocument = { name: 'lista.csv', bytes: Buffer.from(csv) };
+  await tap('Choose a file');
+  await sees('$1,234.50');
+  await tap('Import');
+  await tap('Done');
+  await tap('Inventories');
+  await tap('New inventory');
+  await type('Name', 'Bodega enero');
+  await tap('Start counting');
+  await sees('Nothing counted yet');
+
   await tap('Scan');
   await show('PIN-1');
   await type('Quantity', '5');

@@ -1,4 +1,6 @@
 // What a user does to the whole app under Jest.
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import {
   fireEvent,
   render,
@@ -7,6 +9,8 @@ import {
 } from '@testing-library/react-native';
 import App from '../../App.js';
 import { phone } from '../native/phone.js';
+import { stockShop } from '../support/shopData.js';
+import { openTestDatabase } from '../support/testDatabase.js';
 
 jest.setTimeout(90000);
 export const WAIT = { timeout: Number(process.env.WAIT_MS ?? 15000) };
@@ -32,20 +36,19 @@ export const gone = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), WAIT);
 export const show = code => phone.camera.show(code);
 
+/** Opens the app on an empty count of two items. They are stored beforehand, which is quicker. */
 export async function startCount() {
-  phone.locale = { languageTag: 'en-US', currencyCode: 'USD' };
+  const path = phone.databasePath('stock-guest.db');
+  mkdirSync(dirname(path), { recursive: true });
+  const db = await openTestDatabase(path);
+  await stockShop(db, [
+    { name: 'Martillo 16oz', price: 899000, barcode: HAMMER, sku: 'FER-0012' },
+    { name: 'Brocha', price: 123450, barcode: 'B-1', sku: 'PIN-1' },
+  ]);
+  await db.close();
   const app = render(<App />);
-  await tap('Import a file');
-  const csv = `nombre;precio;código;sku\nMartillo 16oz;8990;${HAMMER};FER-0012\nBrocha;1.234,50;B-1;PIN-1`;
-  phone.nextDocument = { name: 'lista.csv', bytes: Buffer.from(csv) };
-  await tap('Choose a file');
-  await sees('$1,234.50');
-  await tap('Import');
-  await tap('Done');
   await tap('Inventories');
-  await tap('New inventory');
-  await type('Name', 'Bodega enero');
-  await tap('Start counting');
+  await tap('Bodega enero');
   await sees('Nothing counted yet');
   return app;
 }
