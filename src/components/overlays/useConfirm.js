@@ -4,6 +4,7 @@ import { layout } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
 import { useOverlay } from './Overlays.js';
 import Panel from './Panel.js';
+import LatePill from '../controls/LatePill.js';
 import Pill from '../controls/Pill.js';
 import PillRow from '../controls/PillRow.js';
 
@@ -12,12 +13,13 @@ export default function useConfirm() {
   const open = useOverlay();
   return useCallback(
     async ({ title, text, yes, no = t('common.cancel'), danger }) => {
+      const YesPill = danger ? LatePill : Pill;
       const dialog = close => (
         <Panel title={title} onClose={close}>
           <AppText style={layout.centredText}>{text}</AppText>
           <PillRow>
             <Pill look="outlined" title={no} onPress={() => close(false)} />
-            <Pill
+            <YesPill
               look={danger ? 'danger' : 'filled'}
               title={yes}
               onPress={() => close(true)}
