@@ -23,5 +23,5 @@ export default function TextButton({
 
 const styles = StyleSheet.create({
   button: { gap: 6, paddingHorizontal: 8, maxWidth: '100%' },
-  title: { fontSize: 14, flexShrink: 1 },
+  title: { fontSize: 14, flexShrink: 1, textAlign: 'center' },
 });

@@ -5,8 +5,11 @@ import { withKey } from '../../rules/scanning/keyRuns.js';
 import { GUTTER } from '../../theme/index.js';
 import IconButton from '../controls/IconButton.js';
 import { ScanBarcodeIcon, SearchIcon, XIcon } from '../display/icons.js';
-import { unlessScanning } from '../scanning/keyStream.js';
+import { mayBeScanning } from '../scanning/keyStream.js';
 import Field, { VERBATIM } from './Field.js';
+
+/** Only keys at a scanner's speed wait, so that a code is not searched for digit by digit. */
+const NEXT_SCANNER_KEY_MS = 40;
 
 /** Searches at each key, with no pause. The ref has `clear()`, and `type(key)`, which also focuses. */
 export default function SearchField({ ref, initial = '', onSearch, onScan }) {
@@ -14,19 +17,22 @@ export default function SearchField({ ref, initial = '', onSearch, onScan }) {
   const [text, setText] = useState(initial);
   // Several keys can be typed before the next render.
   const latest = useRef(initial);
+  const putOff = useRef(null);
 
   function change(next) {
     latest.current = next;
     setText(next);
-    unlessScanning(() => onSearch(next));
+    clearTimeout(putOff.current);
+    if (next && mayBeScanning()) {
+      putOff.current = setTimeout(() => onSearch(next), NEXT_SCANNER_KEY_MS);
+    } else {
+      onSearch(next);
+    }
   }
-  function clear() {
-    change('');
-    onSearch('');
-  }
+  const clear = () => change('');
 
   useImperativeHandle(ref, () => ({
-    clear: () => latest.current && clear(),
+    clear,
     type(key) {
       change(withKey(latest.current, key));
       input.current.focus();

@@ -5,6 +5,7 @@ import { HEARS_TAB, KeyListener, useFieldKeys } from '../../device/keys';
 import {
   hearPress,
   hearSilence,
+  mayBeScan,
   NO_KEYS,
   patienceMs,
 } from '../../rules/scanning/keyRuns.js';
@@ -19,7 +20,6 @@ const listeners = [];
 const watchers = new Set();
 let keys = NO_KEYS;
 let timer = null;
-let afterTyping = null;
 
 /**
  * `onScan(code)` gets each scan. `onKey(key)` gets what a person types outside any field, and
@@ -34,13 +34,8 @@ export function listenForScans(listener) {
   };
 }
 
-/** Runs `work` now or, while keys come as fast as a scanner's, once they turn out to be typing. */
-export function unlessScanning(work) {
-  afterTyping = timer && keys.run.length > 1 ? work : null;
-  if (!afterTyping) {
-    work();
-  }
-}
+/** Whether keys are coming as fast as a scanner's, so that their text may yet be taken back. */
+export const mayBeScanning = () => timer !== null && mayBeScan(keys.run);
 
 const sendKey = key => Boolean(listeners.at(-1)?.onKey?.(key));
 
@@ -51,8 +46,6 @@ function passOnTyping(presses) {
     isTaken = !press.field && !press.sent && sendKey(press.text ?? press.key);
     press.sent = true;
   }
-  afterTyping?.();
-  afterTyping = null;
   return isTaken;
 }
 
@@ -69,7 +62,6 @@ function takeBack(run) {
 }
 
 function passOnScan({ code, run }) {
-  afterTyping = null;
   takeBack(run);
   const field = run[0].field?.current;
   if (field?.takesScan) {

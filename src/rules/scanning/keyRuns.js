@@ -9,22 +9,24 @@ const SLOWEST_KEY_MS = 60;
 const MS_PER_KEY_IN_SHORT_CODES = [15, 30, 45];
 /** A Bluetooth link can stall this long in the middle of a code. */
 const LONGEST_STALL_MS = 300;
+/** Until its speed shows, a run waits only this long: a typed digit must not join the next code. */
+const LONGEST_FIRST_GAP_MS = 90;
 const FEWEST_PRESSES_WITH_NO_END = 4;
 
 export const NO_KEYS = { run: [], endingUntil: -Infinity };
 
 const textOf = run => run.map(press => press.text).join('');
 
-const isScannerSpeed = (gaps, ms) =>
-  gaps > 0 &&
-  ms <= gaps * (MS_PER_KEY_IN_SHORT_CODES[gaps - 1] ?? SLOWEST_KEY_MS);
+const isScannerSpeed = (keys, ms) =>
+  ms <= keys * (MS_PER_KEY_IN_SHORT_CODES[keys - 1] ?? SLOWEST_KEY_MS);
 
-const isFromScanner = run =>
-  isScannerSpeed(textOf(run).length - 1, run.at(-1).at - run[0].at);
+export const mayBeScan = run =>
+  run.length > 1 &&
+  run.at(-1).at - run[0].at <= (textOf(run).length - 1) * SLOWEST_KEY_MS;
 
 /** How long after its last key a run may still go on. */
 export const patienceMs = run =>
-  isFromScanner(run) ? LONGEST_STALL_MS : SLOWEST_KEY_MS;
+  mayBeScan(run) ? LONGEST_STALL_MS : LONGEST_FIRST_GAP_MS;
 
 function goesOn(run, { text = '', at }) {
   const gap = at - (run.at(-1)?.at ?? -Infinity);
@@ -69,7 +71,7 @@ export function hearSilence({ run }) {
   const isHeldKey = new Set(textOf(run)).size === 1;
   const keyed = run.filter(press => !press.isPasted);
   return keyed.length >= FEWEST_PRESSES_WITH_NO_END &&
-    isFromScanner(run) &&
+    isScannerSpeed(textOf(run).length - 1, run.at(-1).at - run[0].at) &&
     !isHeldKey
     ? asScan(run, run.at(-1).at + LONGEST_STALL_MS)
     : null;

@@ -33,6 +33,10 @@ test.each([
   ['a slow Bluetooth scanner is heard', [[0, `${CODE}\n`, 60]], [CODE], ''],
   ['a little slower is typing', [[0, '1234\n', 61]], [], '1234\n'],
   ['a stall does not split a code', [[0, '78012'], [300, '34567894\n']], [CODE], ''],
+  ['a hiccup after the first key does not split a code', [[0, '7'], [90, '801234567894\n']], [CODE], ''],
+  ['nor does a stall after the second', [[0, '78', 60], [300, '01234567894\n']], [CODE], ''],
+  ['brisk typing is not waited for', [[0, '24', 61], [100, `${CODE}\n`]], [CODE], '24'],
+  ['Enter may stall after Tab', [[0, `${CODE}\t`], [300, '\n']], [CODE], ''],
   ['a stall before Enter does not lose it', [[0, CODE], [250, '\n']], [CODE], ''],
   ['a longer pause is a person', [[0, CODE], [301, '\n']], [], `${CODE}\n`],
   ['a one-character code is a scan', [[0, '1\n']], ['1'], ''],
@@ -40,7 +44,8 @@ test.each([
   ['a quick pair and a slow Enter are typing', [[0, '24'], [90, '\n']], [], '24\n'],
   ['a number before a code is no part of it', [[0, '5'], [100, `${CODE}\n`]], [CODE], '5'],
   ['a number straight after a code is typing', [[0, `${CODE}\n`], [50, '2\n', 100]], [CODE], '2\n'],
-  ['Enter long after a code is typing', [[0, `${CODE}\n`], [400, '\n']], [CODE], '\n'],
+  ['Enter a moment after a code is typing', [[0, `${CODE}\n`], [100, '\n']], [CODE], '\n'],
+  ['Backspace after a code is typing', [[0, `${CODE}\n\b`]], [CODE], '\b'],
   ['no scanner presses Backspace', [[0, 'abcd\b']], [], 'abcd\b'],
 ])('%s', (name, parts, scans, typed) => {
   expect(hear(parts)).toMatchObject({ scans, typed });
@@ -54,4 +59,19 @@ test.each([
   [[0, '000000', 30], undefined],
 ])('with no ending that can be heard, %j is the scan %s', (part, code) => {
   expect(hearSilence(hear([part]).keys)?.scan.code).toBe(code);
+});
+
+test('text that a phone reports in pieces is one run, and a scan unless it was pasted', () => {
+  const pieces = ['78', '0123', '4567', '894'];
+  const codeOf = (gap, isPasted) =>
+    hearSilence(
+      pieces.reduce(
+        (keys, text, i) =>
+          hearPress(keys, { text, at: i * gap, isPasted }).keys,
+        NO_KEYS,
+      ),
+    )?.scan.code;
+  expect(codeOf(240, false)).toBe(CODE);
+  expect(codeOf(241, false)).toBeUndefined();
+  expect(codeOf(240, true)).toBeUndefined();
 });
