@@ -19,8 +19,8 @@ const catchers = [];
 let lastTypedIn = null;
 
 function catchKeys() {
-  if (!TextInput.State.currentlyFocusedInput()) {
-    catchers.at(-1)?.current?.focus();
+  if (catchers.length && !TextInput.State.currentlyFocusedInput()) {
+    catchers.at(-1).current?.focus();
   }
 }
 
