@@ -110,6 +110,21 @@ const IN_A_COUNT = {
     await user.seesLines('Bolt: 3', 'Honey: 6', 'Brush: 1');
   },
 
+  async 'History takes a scan, and Export announces that it does not'(user) {
+    await switchOnContinuous(user);
+    await user.tap('More');
+    await user.tap('History');
+    await user.sees('No changes yet');
+    await user.scan(HONEY);
+    await user.sees('+1 · now 1');
+    await user.tap('Back');
+    await user.seesLines('Honey: 1');
+    await user.tap('Export');
+    await user.role('button', 'Generate').waitFor();
+    await user.scan(BRUSH);
+    await user.sees('Not counted. Go back to the count');
+  },
+
   async 'codes may end with Tab, or with two keys'(user) {
     await switchOnContinuous(user);
     for (const ending of ['\t', '\t\n', '\n\n']) {

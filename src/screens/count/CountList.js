@@ -66,8 +66,7 @@ export default function CountList({ ref, inventory, counting, undo, onScan }) {
   useImperativeHandle(ref, () => ({
     clearSearch: () => search.current.clear(),
     typeInSearch: key => search.current.type(key),
-    // The latest line is on top of Counted; in Not counted the user keeps their place.
-    showLatest: () => reorder({ fromTop: view === 'counted' }),
+    showLatest: list.showLatest,
   }));
 
   const renderRow = useCallback(

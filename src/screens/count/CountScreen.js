@@ -55,21 +55,10 @@ function Count({ inventory, counting, list, navigation }) {
   const canUndo = useCanUndo(inventoryId) && !locked;
   const typing = useKeyboardOpen();
   useKeepAwake();
-
-  const isBackFromCamera = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (isBackFromCamera.current) {
-        isBackFromCamera.current = false;
-        list.current.showLatest();
-      }
-      return withdrawUndo;
-    }, [list]),
-  );
+  useFocusEffect(useCallback(() => withdrawUndo, []));
 
   async function openScanner() {
     if (!locked || (await offerReopen())) {
-      isBackFromCamera.current = true;
       navigation.navigate('CountScanner', { inventoryId });
     }
   }

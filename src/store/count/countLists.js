@@ -1,3 +1,4 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -78,22 +79,47 @@ export function useCountList(inventoryId, view, query) {
     return dispatch(addListener({ actionCreator: dataWritten, effect }));
   }, [dispatch, getState, inventoryId]);
 
-  useLineChanges(
-    inventoryId,
-    useCallback(row => patch([row]), [patch]),
-  );
-
   const order = useMemo(
     () => ({
       holdOrder() {
         held.current = true;
       },
-      reorder({ fromTop } = {}) {
+      reorder() {
         held.current = false;
-        return fromTop ? restart() : reload();
+        return reload();
+      },
+      // The latest line is on top of Counted; in Not counted the user keeps their place.
+      showLatest() {
+        held.current = false;
+        return view === 'counted' ? restart() : reload();
       },
     }),
-    [reload, restart],
+    [reload, restart, view],
+  );
+
+  // Lines that change on another screen, such as Scan, are read on coming back.
+  const navigation = useNavigation();
+  const isBehind = useRef(false);
+  useLineChanges(
+    inventoryId,
+    useCallback(
+      row => {
+        if (navigation.isFocused()) {
+          patch([row]);
+        } else {
+          isBehind.current = true;
+        }
+      },
+      [navigation, patch],
+    ),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (isBehind.current) {
+        isBehind.current = false;
+        order.showLatest();
+      }
+    }, [order]),
   );
   return { ...list, ...order };
 }

@@ -8,7 +8,8 @@ const keyboards = new WeakMap();
 
 /**
  * Each key goes to whatever has the focus, without waiting for the page to take the last one. It
- * carries its own time, as a real key does, so a busy machine cannot change what it means.
+ * carries its own time, as a real key does, so a busy machine cannot change what it means. Those
+ * times run ahead of the clock, so do not mix these keys with Playwright's own.
  */
 async function pressKeys(page, text, { pauseMs, keyMs }) {
   if (!keyboards.has(page)) {
