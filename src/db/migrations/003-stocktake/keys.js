@@ -1,9 +1,10 @@
 import { codeKey } from '../../../rules/codes.js';
 
+// Without the limit, importing thousands of codes for one item would take quadratic time.
 const copyCodesTo = itemId => `
   UPDATE items SET codesText = (
-    SELECT group_concat(searchText, ' ') FROM itemCodes
-    WHERE itemId = ${itemId} AND deletedAt IS NULL
+    SELECT group_concat(searchText, ' ') FROM (
+      SELECT searchText FROM itemCodes WHERE itemId = ${itemId} AND deletedAt IS NULL LIMIT 100)
   ) WHERE id = ${itemId}`;
 
 // An item's more codes are copied into the index that a search walks. Sync can bring either first.
