@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { test } from 'node:test';
-import { chromium } from 'playwright-core';
 import { startServerProcess } from '../support/serverProcess.js';
 import {
   EMAIL,
@@ -12,8 +9,7 @@ import {
   seesAlert,
   signIn,
 } from './support/account.js';
-import { asUser } from './support/asUser.js';
-import { launchOptions } from './support/launchOptions.js';
+import { ownPhone } from './support/ownPhone.js';
 import { stockCatalogue } from './support/steps.js';
 
 async function openTwoPhones(context) {
@@ -106,42 +102,15 @@ test('a locked-out phone erases its data, and one that signs out offline keeps i
 });
 
 test('a browser that is killed right after Create account opens that account', async context => {
-  const profile = mkdtempSync(`${tmpdir()}/stock-count-`);
+  const phone = ownPhone(context);
   const server = await startServerProcess({ web: true });
-  let browser;
-  context.after(async () => {
-    await browser.close();
-    await server.stop();
-    rmSync(profile, { recursive: true });
-  });
-  async function launch() {
-    const { executablePath } = launchOptions();
-    browser = await chromium.launchPersistentContext(profile, {
-      executablePath,
-      locale: 'en-US',
-    });
-    const page = await browser.newPage();
-    await page.goto(server.url);
-    return asUser(page);
-  }
-  async function kill() {
-    const session = await browser.browser().newBrowserCDPSession();
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const closed = browser.waitForEvent('close');
-    // Playwright makes the browser the leader of its own process group.
-    process.kill(
-      -processInfo.find(({ type }) => type === 'browser').id,
-      'SIGKILL',
-    );
-    await closed;
-  }
-
-  const before = await launch();
+  context.after(() => server.stop());
+  const before = await phone.start(server.url);
   await stockCatalogue(before);
   await signIn(before, 'Create account');
   await before.sees(/^Synced$/);
-  await kill();
-  const after = await launch();
+  await phone.kill();
+  const after = await phone.start(server.url);
   await seesInCatalogue(after, 'Martillo 16oz');
   await after.sees(EMAIL);
   await after.sees(/^Synced$/);

@@ -94,6 +94,7 @@ export default {
     account: 'In the account',
     merge: 'Merge',
     mergeText: 'Merging keeps both sets.',
+    noneJoined: 'No item is on both sides.',
     joined_one:
       '{{number}} item is on both sides, and will be joined. The sync log will list what is not kept.',
     joined_other:

@@ -95,6 +95,7 @@ export default {
     account: 'En la cuenta',
     merge: 'Combinar',
     mergeText: 'Al combinar se conservan ambos.',
+    noneJoined: 'Ningún artículo está en los dos.',
     joined_one:
       '{{number}} artículo está en los dos y se unirá. El registro dirá qué no se conservó.',
     joined_other:

@@ -9,7 +9,7 @@ import { showFailure } from '../../components/feedback/toasts.js';
 import useTask from '../../components/forms/useTask.js';
 import { t } from '../../i18n/index.js';
 import { AppError } from '../../rules/AppError.js';
-import { deleteAccount } from '../../store/account/account.js';
+import { deleteAccount, useWasDeleted } from '../../store/account/account.js';
 
 function explainOffline(error) {
   throw error.code === 'serverUnreachable'
@@ -30,10 +30,17 @@ export default function DeleteAccountPanel({ email, close }) {
     },
     [],
   );
+  // A later sync can finish an unconfirmed deletion while this is still open.
+  const wasDeleted = useWasDeleted();
+  useEffect(() => {
+    if (wasDeleted) {
+      close();
+    }
+  }, [wasDeleted, close]);
   const remove = () =>
     task.run(() =>
       dispatch(deleteAccount())
-        .then(() => close(), explainOffline)
+        .catch(explainOffline)
         .catch(error =>
           isOpen.current ? Promise.reject(error) : showFailure(error),
         ),

@@ -35,8 +35,8 @@ export default function MergePanel({ sides, close }) {
       <Side title={t('merge.local')} contents={local} />
       <Side title={t('merge.account')} contents={account} />
       <AppText>
-        {t('merge.mergeText')}
-        {joined > 0 && ` ${counting('merge.joined', joined)}`}
+        {t('merge.mergeText')}{' '}
+        {joined ? counting('merge.joined', joined) : t('merge.noneJoined')}
       </AppText>
       {currencies && (
         <View>
