@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { shopItems, stockShop } from '../../../tests/support/shopData.js';
 import { openTestDatabase } from '../../../tests/support/testDatabase.js';
-import { MAX_QUANTITY } from '../../rules/limits.js';
+import { MAX_PRICE, MAX_QUANTITY } from '../../rules/limits.js';
 import { updateItem } from '../catalogue/itemWrites.js';
 import { setCount } from '../count/countWrites.js';
 import { listHistory } from '../count/history.js';
@@ -22,7 +22,8 @@ import { zeroRest } from './zeroRest.js';
 
 /** An `empty` inventory, and a `full` one that has counted every item. */
 async function openShop(size, path) {
-  const db = await openTestDatabase(path);
+  let time = 1e12;
+  const db = await openTestDatabase(path, { now: () => ++time });
   const { inventoryId: full, itemIds } = await stockShop(db, shopItems(size), {
     counted: size,
   });
@@ -118,6 +119,15 @@ test('combining refuses a sum past the limit by its item, and a deleted inventor
   });
   await write(deleteInventory, empty);
   await expect(combine()).rejects.toMatchObject({ code: 'inventoryGone' });
+});
+
+test('combining refuses a value past the limit', async () => {
+  const { write, combine, empty, full, itemIds } = await openShop(1);
+  await write(setCount, full, itemIds[0], MAX_QUANTITY);
+  expect((await combine()).units).toBe(MAX_QUANTITY);
+  await write(updateItem, itemIds[0], { price: MAX_PRICE });
+  await write(setCount, empty, itemIds[0], 0);
+  await expect(combine()).rejects.toMatchObject({ code: 'valueTooLarge' });
 });
 
 test('a price that was kept is not asked about again once combined', async () => {

@@ -29,7 +29,11 @@ const day = fc.array(
     inventory: fc.nat(2),
     item: fc.nat(ITEMS - 1),
     quantity: fc.oneof(fc.constantFrom(0, 350, 1000), fc.nat(3_000_000_000)),
-    price: fc.oneof(fc.constantFrom(null, 0, 5, 129_000), fc.nat(9_999_999)),
+    price: fc.oneof(
+      fc.constant(null),
+      fc.constantFrom(0, 5, 129_000),
+      fc.nat(9_999_999),
+    ),
   }),
   { minLength: 15, maxLength: 50 },
 );
@@ -128,6 +132,7 @@ const inGroup = (rows, name) => rows.filter(row => row.group === name);
 
 async function readPages(write, comparison, page) {
   const rows = await write(listDifferences, comparison, page);
+  expect(rows.length).toBeLessThanOrEqual(page.limit);
   return rows.length < page.limit
     ? rows
     : rows.concat(
