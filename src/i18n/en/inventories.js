@@ -18,6 +18,8 @@ export default {
     rename: 'Rename',
     delete: 'Delete inventory',
     deleteTitle: 'Delete this inventory?',
+    deleteCompared:
+      '“{{name}}” is compared with it, and will lose its differences.',
     deleteText:
       '“{{name}}” and all its counts will be deleted. This cannot be undone.',
   },

@@ -18,6 +18,8 @@ export default {
     rename: 'Cambiar el nombre',
     delete: 'Eliminar inventario',
     deleteTitle: '¿Eliminar este inventario?',
+    deleteCompared:
+      '«{{name}}» se compara con este inventario y perderá sus diferencias.',
     deleteText:
       'Se eliminará «{{name}}» con todo su conteo. No se puede deshacer.',
   },

@@ -12,6 +12,7 @@ import { t } from '../../i18n/index.js';
 import {
   closeInventory,
   deleteInventory,
+  readInventories,
   reopenInventory,
 } from '../../store/inventories/inventories.js';
 import { counting } from '../../utils/describe.js';
@@ -38,6 +39,15 @@ function closingSummary({ notCounted, unnamed, unpriced }) {
     .join('\n');
 }
 
+function deletingSummary({ id, name }, inventories) {
+  return [
+    t('inventories.deleteText', { name }),
+    ...inventories
+      .filter(other => other.baselineId === id)
+      .map(other => t('inventories.deleteCompared', { name: other.name })),
+  ].join('\n');
+}
+
 /** What can be done to a whole inventory from its count screen. */
 export default function useInventoryActions(inventory) {
   const navigation = useNavigation();
@@ -56,20 +66,18 @@ export default function useInventoryActions(inventory) {
       holdsText: true,
     });
 
-  async function remove() {
+  const remove = useFlow(async dispatch => {
     const question = {
       title: t('inventories.deleteTitle'),
-      text: t('inventories.deleteText', { name }),
+      text: deletingSummary(inventory, await dispatch(readInventories)),
       yes: t('common.delete'),
       danger: true,
     };
     if (await confirm(question)) {
-      await attempt(async dispatch => {
-        await dispatch(deleteInventory(inventoryId));
-        navigation.goBack();
-      });
+      await dispatch(deleteInventory(inventoryId));
+      navigation.goBack();
     }
-  }
+  });
 
   const confirmAndClose = useFlow(async dispatch => {
     const question = {

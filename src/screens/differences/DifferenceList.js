@@ -24,6 +24,7 @@ const titleOf = group => t(`differences.groups.${group}`);
 
 /** The sums of a compared inventory, over its rows. */
 export default function DifferenceList({ inventory, onRecount }) {
+  const { id, name, baselineName, status } = inventory;
   const money = useMoney();
   const { bottom } = useSafeAreaInsets();
   const [view, setView] = useState('all');
@@ -33,13 +34,15 @@ export default function DifferenceList({ inventory, onRecount }) {
 
   const zeroRest = {
     title: t('zeroRest.title'),
-    onPress: useZeroRest(inventory.id),
+    onPress: useZeroRest(id),
   };
   // Offered only beside the list of what it would write off.
-  const offersZero = view === 'notCounted' && inventory.status === 'open';
+  const offersZero = view === 'notCounted' && status === 'open';
   const header = sums && (
     <View style={styles.header}>
-      <AppText kind="note">{t('differences.between', inventory)}</AppText>
+      <AppText kind="note">
+        {t('differences.between', { name, baselineName })}
+      </AppText>
       <DifferenceSums sums={sums} money={money} />
       <ConflictBanner inventory={inventory} />
       {sums.notCounted > 0 && (

@@ -6,6 +6,7 @@ import {
 } from '../../db/inventories/inventoryReads.js';
 import * as inventories from '../../db/inventories/inventoryWrites.js';
 import { totalsRead } from '../app/slices.js';
+import { afterScans } from '../count/scanning.js';
 import useQuery from '../queries/useQuery.js';
 import { read, write } from '../app/workspace.js';
 
@@ -36,7 +37,7 @@ export const addInventory = values =>
 export const editInventory = (id, values) =>
   write(tx => inventories.updateInventory(tx, id, values));
 export const closeInventory = id =>
-  write(tx => inventories.closeInventory(tx, id));
+  afterScans(write(tx => inventories.closeInventory(tx, id)));
 export const reopenInventory = id =>
   write(tx => inventories.reopenInventory(tx, id));
 export const deleteInventory = id =>

@@ -5,11 +5,14 @@ import {
 import { countRest, zeroRest } from '../../db/inventories/zeroRest.js';
 import { createReporter } from '../../sheets/export/progress.js';
 import { read, write } from '../app/workspace.js';
+import { afterScans } from '../count/scanning.js';
 
 /** One transaction that shows its progress. Cancelled, it keeps nothing and resolves to undefined. */
 const longWrite = (work, watch) => async dispatch => {
   try {
-    return await dispatch(write(tx => work(tx, createReporter(watch))));
+    return await dispatch(
+      afterScans(write(tx => work(tx, createReporter(watch)))),
+    );
   } catch (error) {
     if (!watch.isCancelled()) {
       throw error;
