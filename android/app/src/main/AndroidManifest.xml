@@ -18,6 +18,7 @@
   <uses-feature android:name="android.hardware.camera" android:required="false" />
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+  <!-- Cleartext is for a server in the shop. Android cannot limit it to private address ranges, so sign-in does. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -28,6 +29,7 @@
     android:localeConfig="@xml/locales"
     android:supportsRtl="false"
     android:theme="@style/AppTheme"
+    android:usesCleartextTraffic="true"
     tools:replace="android:allowBackup,android:supportsRtl">
 
     <!-- Without "navigation", connecting a Bluetooth scanner restarts the activity. -->
