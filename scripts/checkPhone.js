@@ -1,14 +1,16 @@
-// Runs the steps of a phone build that need no SDK: bundling, Hermes, autolinking and codegen.
+// Runs the steps of a phone build that need no SDK: autolinking, codegen, bundling, Hermes and loading.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
+import { registeredApps } from './loadPhoneBundle.js';
 
+/** The component that both native projects start. */
+const APP_NAME = 'main';
 const ANDROID_ONLY = 'react-native-vision-camera-barcode-scanner';
-const BROWSER_ONLY =
-  /\.web\.js$|node_modules\/(react-native-web|barcode-detector|zxing-wasm)\//;
+const BROWSER_ONLY = /\.web\.js$|node_modules\/(react-native-web|zxing-wasm)\//;
 const HERMESC = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
@@ -128,11 +130,20 @@ function checkHermes(platform) {
   return `${megabytes(bytecode)} of bytecode`;
 }
 
+function checkLoading(platform) {
+  assert.ok(
+    registeredApps(bundlePath(platform)).includes(APP_NAME),
+    `The ${platform} bundle does not register "${APP_NAME}"`,
+  );
+  return `registers "${APP_NAME}"`;
+}
+
 const CHECKS = {
   autolinking: checkLinking,
   codegen: checkCodegen,
   bundle: checkBundle,
   hermesc: checkHermes,
+  loading: checkLoading,
 };
 
 try {
@@ -142,7 +153,7 @@ try {
     }
   }
 } catch (error) {
-  console.error([error.stdout, error.message].filter(Boolean).join('\n'));
+  console.error([error.stdout, error.stack].filter(Boolean).join('\n'));
   process.exitCode = 1;
 } finally {
   fs.rmSync(output, { recursive: true, force: true });
