@@ -27,12 +27,13 @@ function usePermission(isNeeded) {
 /**
  * The back camera, reading codes while `active` and in the foreground.
  *
- * onFrame({ at, codes: [{ value, format, box }] }): boxes are fractions of this view.
- * onStatus({ state, hasTorch }): 'starting', 'running', 'denied' or 'unavailable'.
+ * onFrame({ at, codes: [{ value, format, box, isFaint }] }): boxes are fractions of this view.
+ * onStatus({ state, hasTorch, hasZoom }): 'starting', 'running', 'denied' or 'unavailable'.
  */
 export default function CameraView({
   active,
   torch,
+  zoomed,
   onFrame,
   onStatus,
   style,
@@ -49,6 +50,7 @@ export default function CameraView({
       {active && isInForeground && hasPermission && (
         <CameraSession
           torch={torch}
+          zoomed={zoomed}
           onFrame={onFrame}
           onStatus={setSessionStatus}
         />

@@ -53,7 +53,7 @@ describe.each(['ios', 'android'])('the %s reader', reader => {
     ]);
   });
 
-  test('reads all seven formats, with raw values', async () => {
+  test('reads all nine formats, with raw values', async () => {
     const codes = [
       { value: EAN, format: 'ean-13' },
       { value: '96385074', format: 'ean-8' },
@@ -61,6 +61,8 @@ describe.each(['ios', 'android'])('the %s reader', reader => {
       { value: '01234565', format: 'upc-e' },
       { value: '10AB\x1d21C', format: 'code-128' },
       { value: 'FER-0012', format: 'code-39' },
+      { value: '17805550001114', format: 'itf' },
+      { value: '\x1d010780555000111710L42', format: 'data-matrix' },
       { value: ` ${'é'.repeat(300)}\n`, format: 'qr' },
     ];
     await open();
@@ -69,7 +71,11 @@ describe.each(['ios', 'android'])('the %s reader', reader => {
     expect(valuesSeen()[0]).toEqual(
       codes.map(code => (code.format === 'upc-a' ? upcA : code.value)),
     );
-    expect(frames[0].codes.at(-1).format).toBe('qr');
+    expect(frames[0].codes.slice(-3).map(code => code.format)).toEqual([
+      'itf',
+      'data-matrix',
+      'qr',
+    ]);
   });
 
   test('leaves out codes beyond the preview, and codes with no text', async () => {
@@ -111,26 +117,41 @@ test('a wide picture on a tall view keeps its centre', () => {
 test.each([
   [
     'being inactive',
-    () => screen.rerender(<Scanner torch active={false} />),
-    () => screen.rerender(<Scanner torch />),
+    () => screen.rerender(<Scanner torch zoomed active={false} />),
+    () => screen.rerender(<Scanner torch zoomed />),
   ],
   [
     'the background',
     () => phone.setAppState('background'),
     () => phone.setAppState('active'),
   ],
-])('after %s it scans again with the torch lit', async (_, leave, comeBack) => {
-  await open({ torch: true });
-  expect(status).toEqual({ state: 'running', hasTorch: true });
+])(
+  'after %s it scans again as it was, lit and zoomed',
+  async (_, leave, comeBack) => {
+    await open({ torch: true, zoomed: true });
+    expect(status).toEqual({ state: 'running', hasTorch: true, hasZoom: true });
 
-  leave();
-  expect(status.state).toBe('starting');
-  expect(phone.camera).toMatchObject({ isRunning: false, torch: false });
+    leave();
+    expect(status.state).toBe('starting');
+    expect(phone.camera).toMatchObject({ isRunning: false, torch: false });
 
-  comeBack();
-  await phone.camera.show('A', { ms: 50 });
-  expect(valuesSeen()).toEqual([['A']]);
-  expect(phone.camera.torch).toBe(true);
+    comeBack();
+    await phone.camera.show('A', { ms: 50 });
+    expect(valuesSeen()).toEqual([['A']]);
+    expect(phone.camera).toMatchObject({ torch: true, zoom: 2 });
+  },
+);
+
+test('it zooms out again', async () => {
+  await open({ zoomed: true });
+  screen.rerender(<Scanner />);
+  expect(phone.camera.zoom).toBe(1);
+});
+
+test('a camera that cannot zoom says so, and runs', async () => {
+  phone.camera.maxZoom = 1;
+  await open({ zoomed: true });
+  expect(status).toMatchObject({ state: 'running', hasZoom: false });
 });
 
 test('the torch is relit after an interruption', async () => {

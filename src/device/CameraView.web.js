@@ -6,6 +6,7 @@ import {
   STARTING,
   UNAVAILABLE,
   useStatusReport,
+  ZOOM,
 } from './camera/status.js';
 import { useLatest } from './camera/useLatest.js';
 import { ignoreFailure } from './support/deviceError.js';
@@ -36,6 +37,7 @@ function useOnAllowed(isDenied, onAllowed) {
 export default function CameraView({
   active,
   torch,
+  zoomed,
   onFrame,
   onStatus,
   style,
@@ -57,7 +59,9 @@ export default function CameraView({
     const stop = runCamera(videoRef.current, {
       onStarted: track => {
         const hasTorch = 'torch' in track.getSettings();
-        setStatus({ state: 'running', hasTorch, track });
+        const { zoom } = track.getCapabilities();
+        const hasZoom = zoom?.min <= 1 && zoom.max >= ZOOM;
+        setStatus({ state: 'running', hasTorch, hasZoom, track });
       },
       onFrame: reportFrame,
       onError: error =>
@@ -71,12 +75,14 @@ export default function CameraView({
   }, [active, isInForeground, attempt, reportFrame]);
 
   useEffect(() => {
-    if (status.hasTorch) {
-      status.track
-        .applyConstraints({ advanced: [{ torch: Boolean(torch) }] })
-        .catch(ignoreFailure);
+    const advanced = [
+      status.hasTorch && { torch: Boolean(torch) },
+      status.hasZoom && { zoom: zoomed ? ZOOM : 1 },
+    ].filter(Boolean);
+    if (advanced.length > 0) {
+      status.track.applyConstraints({ advanced }).catch(ignoreFailure);
     }
-  }, [status, torch]);
+  }, [status, torch, zoomed]);
 
   return (
     <CameraSurface style={style}>

@@ -9,14 +9,15 @@ worker.addEventListener('error', () => {
   hasFailed = true;
 });
 
-/** The codes in the video's present picture, with boxes in its pixels. */
+/** `{ reads, shown }`: the codes in the part of its picture that the video shows, and that part's size. */
 export async function decodePicture(video) {
   if (hasFailed) {
     throw new Error('The barcode decoder did not load');
   }
+  const view = { width: video.clientWidth, height: video.clientHeight };
   const picture = await createImageBitmap(video);
   const { port1: answer, port2: reply } = new MessageChannel();
-  worker.postMessage(picture, [picture, reply]);
+  worker.postMessage({ picture, view }, [picture, reply]);
   const { data } = await new Promise(resolve => {
     answer.onmessage = resolve;
   });
@@ -24,5 +25,5 @@ export async function decodePicture(video) {
   if (data.error) {
     throw new Error(data.error);
   }
-  return data.reads;
+  return data;
 }

@@ -1,4 +1,4 @@
-import { coverBox, toFrame } from '../camera/frames.js';
+import { toFrame } from '../camera/frames.js';
 import { decodePicture } from './decoder.web.js';
 
 const CONSTRAINTS = {
@@ -6,13 +6,8 @@ const CONSTRAINTS = {
 };
 
 async function readFrame(video) {
-  const picture = { width: video.videoWidth, height: video.videoHeight };
-  const view = { width: video.clientWidth, height: video.clientHeight };
-  const reads = await decodePicture(video);
-  return toFrame(
-    reads.map(read => ({ ...read, box: coverBox(read.box, picture, view) })),
-    view,
-  );
+  const { reads, shown } = await decodePicture(video);
+  return toFrame(reads, shown);
 }
 
 /** Shows the camera in the video and decodes its pictures. Returns the function that stops it. */
@@ -39,7 +34,7 @@ export function runCamera(video, { onStarted, onFrame, onError }) {
       return;
     }
     video.requestVideoFrameCallback(onPicture);
-    if (!isDecoding) {
+    if (!isDecoding && video.clientWidth > 0 && video.clientHeight > 0) {
       isDecoding = true;
       readFrame(video).then(frame => {
         isDecoding = false;

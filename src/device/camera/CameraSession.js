@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
 import { ignoreFailure } from '../support/deviceError.js';
 import { toFrame } from './frames.js';
-import { STARTING, UNAVAILABLE } from './status.js';
+import { STARTING, UNAVAILABLE, ZOOM } from './status.js';
 import { useCodeOutput } from './useCodeOutput';
 import { useLatest } from './useLatest.js';
 
 /** One run of the phone's camera, from mount to unmount. */
-export default function CameraSession({ torch, onFrame, onStatus }) {
+export default function CameraSession({ torch, zoomed, onFrame, onStatus }) {
   const cameraRef = useRef(null);
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
   const [phase, setPhase] = useState('stopped');
@@ -25,8 +25,12 @@ export default function CameraSession({ torch, onFrame, onStatus }) {
 
   useEffect(() => {
     if (isRunning) {
-      const { hasTorch } = cameraRef.current.controller.device;
-      onStatus({ state: 'running', hasTorch });
+      const { device, maxZoom } = cameraRef.current.controller;
+      onStatus({
+        state: 'running',
+        hasTorch: device.hasTorch,
+        hasZoom: maxZoom >= ZOOM,
+      });
     } else {
       onStatus(phase === 'failed' ? UNAVAILABLE : STARTING);
     }
@@ -41,6 +45,14 @@ export default function CameraSession({ torch, onFrame, onStatus }) {
       controller.setTorchMode(torch ? 'on' : 'off').catch(ignoreFailure);
     }
   }, [isRunning, torch]);
+
+  // Nor the zoom prop: Android refuses a zoom before the camera runs, which ends in onError.
+  useEffect(() => {
+    const { controller } = cameraRef.current;
+    if (isRunning && controller.maxZoom >= ZOOM) {
+      controller.setZoom(zoomed ? ZOOM : 1).catch(ignoreFailure);
+    }
+  }, [isRunning, zoomed]);
 
   return (
     <Camera

@@ -24,9 +24,8 @@ export function toFrame(reads, view) {
   const codes = reads
     // A code that holds bytes rather than text has no value.
     .filter(({ value }) => value)
-    .map(({ value, format, box }) => ({
-      value,
-      format,
+    .map(({ box, ...read }) => ({
+      ...read,
       box: {
         x: box.x / view.width,
         y: box.y / view.height,

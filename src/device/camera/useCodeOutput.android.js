@@ -10,7 +10,9 @@ const FORMATS = [
   'upc-e',
   'code-128',
   'code-39',
+  'itf',
   'qr-code',
+  'data-matrix',
 ];
 
 /** The output reports the sensor's size, but ML Kit's boxes are in the upright picture. */

@@ -2,8 +2,19 @@ import { useEffect, useRef } from 'react';
 import { useObjectOutput } from 'react-native-vision-camera';
 import { useLatest } from './useLatest.js';
 
+// An ITF-14 is reported under either name.
+const ITF_TYPES = ['itf-14', 'interleaved-2-of-5'];
 // iOS reports UPC-A as EAN-13 with a leading zero.
-const TYPES = ['ean-13', 'ean-8', 'upc-e', 'code-128', 'code-39', 'qr'];
+const TYPES = [
+  'ean-13',
+  'ean-8',
+  'upc-e',
+  'code-128',
+  'code-39',
+  ...ITF_TYPES,
+  'qr',
+  'data-matrix',
+];
 const TICK_MS = 100;
 const QUIET_TICKS = 2;
 
@@ -11,7 +22,7 @@ function toReads(objects, camera) {
   try {
     return objects.map(object => ({
       value: object.value,
-      format: object.type,
+      format: ITF_TYPES.includes(object.type) ? 'itf' : object.type,
       box: camera.convertScannedObjectCoordinatesToViewCoordinates(object)
         .boundingBox,
     }));

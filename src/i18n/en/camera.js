@@ -1,8 +1,9 @@
 export default {
   scanner: {
-    aim: 'Aim at one code',
+    aim: 'Put the line across one code',
     starting: 'Starting the camera…',
     torch: 'Torch',
+    zoom: 'Zoom',
     deniedTitle: 'Camera access is off',
     deniedText:
       'Stock Count needs the camera to read barcodes. Allow it in the settings, or type the code below.',

@@ -1,8 +1,9 @@
 export default {
   scanner: {
-    aim: 'Apunta a un código',
+    aim: 'Cruza un código con la línea',
     starting: 'Iniciando la cámara…',
     torch: 'Linterna',
+    zoom: 'Zoom',
     deniedTitle: 'La cámara está desactivada',
     deniedText:
       'Stock Count necesita la cámara para leer códigos de barras. Permítela en los ajustes o escribe el código abajo.',

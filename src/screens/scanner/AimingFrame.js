@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
 import { t } from '../../i18n/index.js';
-import { AIM } from '../../rules/scanning/cameraGate.js';
+import { AIM } from '../../rules/camera/aiming.js';
 import { colors } from '../../theme/index.js';
 
 const percent = fraction => `${fraction * 100}%`;
@@ -10,7 +10,9 @@ const percent = fraction => `${fraction * 100}%`;
 export default function AimingFrame({ running }) {
   return (
     <View style={styles.layer}>
-      <View style={styles.frame} />
+      <View style={styles.frame}>
+        <View style={styles.line} />
+      </View>
       <AppText tone="onDark" inBar style={styles.caption}>
         {t(running ? 'scanner.aim' : 'scanner.starting')}
       </AppText>
@@ -24,11 +26,11 @@ const styles = StyleSheet.create({
     inset: 0,
     overflow: 'hidden',
     pointerEvents: 'none',
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   frame: {
-    position: 'absolute',
-    left: percent(AIM.x),
-    top: percent(AIM.y),
+    justifyContent: 'center',
     width: percent(AIM.width),
     height: percent(AIM.height),
     borderWidth: 3,
@@ -36,9 +38,10 @@ const styles = StyleSheet.create({
     borderColor: colors.onDark,
     boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
+  line: { height: 2, marginHorizontal: 10, backgroundColor: colors.success },
   caption: {
     position: 'absolute',
-    top: percent(AIM.y + AIM.height),
+    top: percent((1 + AIM.height) / 2),
     alignSelf: 'center',
     marginTop: 10,
     paddingHorizontal: 10,

@@ -1,23 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  KeyboardIcon,
-  ZapIcon,
-  ZapOffIcon,
-} from '../../components/display/icons.js';
+import { KeyboardIcon } from '../../components/display/icons.js';
 import { useOverlayShowing } from '../../components/overlays/Overlays.js';
 import TextButton from '../../components/controls/TextButton.js';
 import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
+import { leaveField } from '../../components/scanning/keyStream.js';
 import CameraView from '../../device/CameraView';
 import { t } from '../../i18n/index.js';
-import { createScanGate } from '../../rules/scanning/cameraGate.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import Page from '../common/Page.js';
 import AimingFrame from './AimingFrame.js';
 import NoCamera from './NoCamera.js';
 import TypedCodeField from './TypedCodeField.js';
+import useCameraButtons from './useCameraButtons.js';
+import useCameraScans from './useCameraScans.js';
 
 /**
  * The one scanner. It gives `onCode` each raw string, read or typed. With `once` it reads nothing
@@ -31,9 +29,8 @@ export default function Scanner({
   card,
   control,
 }) {
-  const [gate] = useState(createScanGate);
-  const [camera, setCamera] = useState({ state: 'starting', hasTorch: false });
-  const [torch, setTorch] = useState(false);
+  const [camera, setCamera] = useState({ state: 'starting' });
+  const { torch, zoomed, buttons } = useCameraButtons(camera);
   const [typing, setTyping] = useState(false);
   const handling = useRef(false);
   const focused = useIsFocused();
@@ -43,39 +40,28 @@ export default function Scanner({
   const running = camera.state === 'running';
   const missing = camera.state === 'denied' || camera.state === 'unavailable';
 
-  useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => gate.cameraRestarted(), [gate, running]);
+  useEffect(leaveField, []);
 
   async function handle(raw) {
-    handling.current = Boolean(once);
-    await onCode(raw);
-    handling.current = false;
-  }
-
-  function readFrame(frame) {
-    // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
-    const raw =
-      covered || handling.current || !focused ? null : gate.read(frame);
-    if (raw?.trim()) {
-      handle(raw);
+    if (!handling.current) {
+      handling.current = Boolean(once);
+      await onCode(raw);
+      handling.current = false;
     }
   }
 
-  const torchButton = {
-    icon: torch ? ZapIcon : ZapOffIcon,
-    role: 'switch',
-    'aria-checked': torch,
-    label: t('scanner.torch'),
-    onPress: () => setTorch(!torch),
-  };
+  // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
+  const paused = covered || !focused;
+  const readFrame = useCameraScans({ running, paused, onScan: handle });
 
   return (
-    <Page dark title={title} actions={camera.hasTorch ? [torchButton] : []}>
+    <Page dark title={title} actions={buttons}>
       {banner}
       <View style={layout.fill}>
         <CameraView
           active={focused}
           torch={torch}
+          zoomed={zoomed}
           onFrame={readFrame}
           onStatus={setCamera}
           style={StyleSheet.absoluteFill}

@@ -59,6 +59,15 @@ const controller = {
   get device() {
     return { hasTorch: cameraState.hasTorch };
   },
+  get maxZoom() {
+    return cameraState.maxZoom;
+  },
+  async setZoom(zoom) {
+    if (!cameraState.session || zoom < 1 || zoom > cameraState.maxZoom) {
+      throw new Error('Camera is not active, or `zoom` is out of range');
+    }
+    cameraState.zoom = zoom;
+  },
   async setTorchMode(mode) {
     if (!cameraState.session || !cameraState.hasTorch) {
       throw new Error('Camera is not active, or has no torch');
@@ -101,14 +110,17 @@ function Camera({ ref, ...props }) {
       // On Android, ending any session takes the camera from all of them.
       cameraState.session = null;
       cameraState.torch = false;
+      cameraState.zoom = 1;
     };
   }, []);
 
   return <View testID="camera" />;
 }
 
+const IOS_TYPES = { 'upc-a': 'ean-13', itf: 'interleaved-2-of-5' };
+
 const iosObject = ({ value, format, box }) => ({
-  type: format === 'upc-a' ? 'ean-13' : format,
+  type: IOS_TYPES[format] ?? format,
   value: format === 'upc-a' ? `0${value}` : value,
   boundingBox: {
     x: box.y / SHOWN.height,

@@ -1,0 +1,81 @@
+import { readBarcodes } from 'zxing-wasm/reader';
+import { SHARPENINGS, sharpenLines } from './sharpenLines.js';
+import { isSure, weighReads } from './weighReads.js';
+
+const BAR_FORMATS = {
+  EAN13: 'ean-13',
+  EAN8: 'ean-8',
+  UPCA: 'upc-a',
+  UPCE: 'upc-e',
+  Code128: 'code-128',
+  Code39: 'code-39',
+  ITF: 'itf',
+};
+const FORMATS = { ...BAR_FORMATS, QRCode: 'qr', DataMatrix: 'data-matrix' };
+
+const AS_TAKEN = {
+  formats: Object.keys(FORMATS),
+  // This leaves a GS1 code as a scanner types it, with no brackets round its fields' numbers.
+  textMode: 'Plain',
+  // Most misreads rest on two or three lines.
+  minLineCount: 4,
+};
+const SHARPENED = {
+  formats: Object.keys(BAR_FORMATS),
+  textMode: 'Plain',
+  binarizer: 'FixedThreshold',
+  tryRotate: false,
+  tryInvert: false,
+  tryDownscale: false,
+};
+/** Most labels lie along the aiming line, so only one picture in this many is tried sideways. */
+const SIDEWAYS_TURN = 3;
+
+function toRead({ text, format, symbology, position, lineCount }, toPicture) {
+  const corners = Object.values(position).map(toPicture);
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return {
+    value: text,
+    // ZXing names some variants, such as Code 39 with lower case, apart from their family.
+    format: FORMATS[format] ?? FORMATS[symbology],
+    box: { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y },
+    lineCount,
+  };
+}
+
+async function readAsTaken(picture) {
+  const results = await readBarcodes(picture, AS_TAKEN);
+  return results.map(result => toRead(result, point => point));
+}
+
+async function readSharpened(picture, sharpening, sideways) {
+  const { lines, toPicture } = sharpenLines(picture, sharpening, sideways);
+  const results = await readBarcodes(lines, SHARPENED);
+  return results.map(result => toRead(result, toPicture));
+}
+
+const coversCentre = ({ x, y, width, height }, picture) =>
+  Math.abs(2 * x + width - picture.width) < width &&
+  Math.abs(2 * y + height - picture.height) < height;
+
+/**
+ * The browser's decoder. It resolves to the codes in an RGBA picture, with boxes in its pixels.
+ * Each picture of a film is sharpened in another way, so that one picture's work stays short.
+ */
+export function createPictureReader() {
+  let pictures = 0;
+  return async picture => {
+    const turn = pictures++;
+    const asTaken = await readAsTaken(picture);
+    if (asTaken.some(read => isSure(read) && coversCentre(read.box, picture))) {
+      return asTaken;
+    }
+    const sharpening = SHARPENINGS[turn % SHARPENINGS.length];
+    const sharpened = await readSharpened(picture, sharpening, false);
+    if (turn % SIDEWAYS_TURN === 0 && sharpened.length === 0) {
+      sharpened.push(...(await readSharpened(picture, sharpening, true)));
+    }
+    return weighReads(asTaken, sharpened);
+  };
+}
