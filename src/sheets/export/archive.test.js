@@ -31,6 +31,8 @@ async function archivedFiles(shop, watch) {
   );
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('the zip has the catalogue and a file for each inventory, even two with one name', async () => {
   const shop = await countedShop();
   await shop.db.write(tx => createInventory(tx, { name: 'Bodega enero' }));
@@ -50,6 +52,16 @@ test('the zip has the catalogue and a file for each inventory, even two with one
   for (const [header] of tables) {
     expect(header).toHaveLength(COMMON_COLUMNS.length);
   }
+});
+
+test('the zip is named for today, and its files have the phone’s own time', async () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(180);
+  const { name, mimeType, bytes } = await buildArchive(await openShop());
+  expect(name).toMatch(/^Stock Count \d{4}-\d\d-\d\d\.zip$/);
+  expect(mimeType).toBe('application/zip');
+  // JSZip reads a zip's local time as UTC.
+  const [{ date }] = (await JSZip.loadAsync(bytes)).file(/./);
+  expect(Math.round((Date.now() - date) / 3600000)).toBe(3);
 });
 
 test('only an inventory that is compared has the differences’ columns', async () => {

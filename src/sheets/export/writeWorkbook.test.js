@@ -6,13 +6,22 @@ import {
 } from '../../../tests/support/readWorkbook.js';
 import { stockShop } from '../../../tests/support/shopData.js';
 import { openShop } from '../../../tests/support/testShop.js';
-import { deleteInventory } from '../../db/inventories/inventoryWrites.js';
+import { setCount } from '../../db/count/countWrites.js';
+import {
+  deleteInventory,
+  updateInventory,
+} from '../../db/inventories/inventoryWrites.js';
 import { COMMON_COLUMNS } from '../../rules/exportColumns.js';
 import { buildExport } from '../../store/spreadsheets/exportFiles.js';
+
+const widthsOf = sheet => sheet.columns.map(({ width }) => Math.round(width));
 
 describe('the workbook', () => {
   const firstSheet = async file =>
     (await loadWorkbook((await file).bytes)).worksheets[0];
+  const totalsOf = async build =>
+    (await loadWorkbook((await build(['item'], { totalsSheet: true })).bytes))
+      .worksheets[1];
 
   test('has a bold, frozen header, a filter and fitted columns', async () => {
     const sheet = await firstSheet(
@@ -30,6 +39,42 @@ describe('the workbook', () => {
       fitToHeight: 0,
       printTitlesRow: '1:1',
     });
+  });
+
+  test('fits each column to its header or its longest cell, up to a limit', async () => {
+    const shop = await openShop();
+    await stockShop(shop.db, [
+      { name: 'a'.repeat(20), sku: 'S'.repeat(99), notes: 'n'.repeat(99) },
+      { name: 'b', price: 123456789 },
+    ]);
+    const preset = presetOf(['item', 'sku', 'notes', 'price', 'barcode']);
+    const sheet = await firstSheet(
+      buildExport(shop, { inventoryId: null, preset }),
+    );
+    expect(widthsOf(sheet)).toEqual([22, 32, 62, 15, 12]);
+  });
+
+  test('puts a header on the side of its column’s cells, and prints the grid', async () => {
+    const sheet = await firstSheet(
+      (await countedShop()).build(['price', 'sku']),
+    );
+    expect(
+      ['A1', 'B1'].map(at => sheet.getCell(at).alignment.horizontal),
+    ).toEqual(['right', 'left']);
+    expect(sheet.pageSetup.showGridLines).toBe(true);
+  });
+
+  test('names its author, and has the window and the count of styles that Excel expects', async () => {
+    const { bytes, mimeType } = await (
+      await countedShop()
+    ).build(COMMON_COLUMNS);
+    const { creator, views } = await loadWorkbook(bytes);
+    expect([creator, views.length]).toEqual(['Stock Count', 1]);
+    expect(mimeType).toMatch(/spreadsheetml\.sheet$/);
+    const [styles, count] = (await soundParts(bytes))['xl/styles.xml'].match(
+      /<cellXfs count="(\d+)".*<\/cellXfs>/,
+    );
+    expect(styles.match(/<xf /g)).toHaveLength(Number(count));
   });
 
   test('formats codes as text and amounts as numbers', async () => {
@@ -94,6 +139,60 @@ describe('the workbook', () => {
       ['Lines without a price', 1],
     ]);
   });
+
+  test.each([
+    [0, 27422, '#,##0'],
+    [1, 27421.5, '#,##0.0'],
+    [2, 27421.5, '#,##0.00'],
+  ])(
+    'shows its totals as the screen does with %i decimals',
+    async (decimals, ...value) => {
+      const { build } = await countedShop({ decimals });
+      const sheet = await totalsOf(build);
+      const cells = ['B3', 'B5', 'B6', 'B7'].map(at => sheet.getCell(at));
+      expect(cells.map(cell => [cell.value, cell.numFmt])).toEqual([
+        [expect.any(Date), 'yyyy-mm-dd'],
+        [3, '#,##0'],
+        [5.35, '#,##0.00'],
+        value,
+      ]);
+    },
+  );
+
+  test('has the location and the day of creation in its totals, and no zero among the products', async () => {
+    const { db, inventoryId, itemIds, build } = await countedShop();
+    const createdAt = new Date(2026, 11, 31, 23, 30).getTime();
+    await db.write(async tx => {
+      await setCount(tx, inventoryId, itemIds[3], 0);
+      await tx.run("UPDATE inventories SET location = 'Patio', createdAt = ?", [
+        createdAt,
+      ]);
+    });
+    const sheet = await totalsOf(build);
+    expect(['B2', 'B3', 'B5'].map(at => sheet.getCell(at).value)).toEqual([
+      'Patio',
+      new Date('2026-12-31'),
+      3,
+    ]);
+    expect(
+      ['A1', 'A8', 'B1'].map(at => Boolean(sheet.getCell(at).font?.bold)),
+    ).toEqual([true, true, false]);
+    expect(sheet.pageSetup.printTitlesRow).toBeUndefined();
+  });
+
+  test.each([
+    [1, 22],
+    [40, 42],
+    [99, 62],
+  ])(
+    'gives a location of %i letters a column of %i',
+    async (letters, width) => {
+      const { db, inventoryId, build } = await countedShop();
+      const location = 'x'.repeat(letters);
+      await db.write(tx => updateInventory(tx, inventoryId, { location }));
+      expect(widthsOf(await totalsOf(build))).toEqual([23, width]);
+    },
+  );
 
   test.each([
     'totals',
