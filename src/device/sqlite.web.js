@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { claimStorage } from './browser/claimStorage.web.js';
+import { surviveFullStorage } from './browser/surviveFullStorage.web.js';
 import { openExpoDriver } from './support/openExpoDriver.js';
 
 // The browser build has no shared memory, so WAL works only under an exclusive
@@ -12,7 +13,7 @@ const PRAGMAS = `
 
 export async function openDriver(fileName) {
   await claimStorage();
-  return openExpoDriver(fileName, PRAGMAS);
+  return surviveFullStorage(() => openExpoDriver(fileName, PRAGMAS));
 }
 
 export async function deleteDatabase(fileName) {

@@ -7,9 +7,13 @@ const CODES = {
   SecurityError: 'storageBlocked',
 };
 
+const codeOf = error =>
+  CODES[Object.keys(CODES).find(name => String(error).includes(name))];
+
+export const isStorageFull = error => codeOf(error) === 'diskFull';
+
 /** Throws a failure of the browser's storage again, under its code if the user can act on it. */
 export function failInStorage(cause, otherwise) {
-  const name = Object.keys(CODES).find(key => String(cause).includes(key));
-  const code = CODES[name] ?? otherwise;
+  const code = codeOf(cause) ?? otherwise;
   throw code ? deviceError(code, cause) : cause;
 }
