@@ -13,8 +13,13 @@ import { groupBy } from '../../rules/duplicates/groupBy.js';
 import { fold } from '../../rules/text.js';
 
 // Only what the file's rows could be is read, so a small file is quick in a large catalogue.
-// `searchText` starts with the folded name and a line feed.
-const CANDIDATES = `
+
+const BY_MAIN_CODE = `
+  SELECT * FROM items WHERE deletedAt IS NULL AND (
+    barcodeKey IN (SELECT value FROM json_each(?)) OR skuKey IN (SELECT value FROM json_each(?)))`;
+
+// `searchText` starts with the folded name and a line end, which is character 10 or 13.
+const BY_ANY_CODE_OR_NAME = `
   WITH keys AS (SELECT value FROM json_each(?))
   SELECT * FROM items WHERE deletedAt IS NULL AND rowid IN (
     SELECT rowid FROM items WHERE barcodeKey IN keys
@@ -22,7 +27,7 @@ const CANDIDATES = `
     UNION ALL SELECT items.rowid FROM itemCodes CROSS JOIN items ON items.id = itemId
       WHERE codeKey IN keys AND itemCodes.deletedAt IS NULL
     UNION ALL SELECT items.rowid FROM json_each(?) CROSS JOIN items
-      ON searchText >= value || char(10) AND searchText < value || char(11))`;
+      ON searchText >= value || char(10) AND searchText < value || char(14))`;
 
 const EXTRA_CODES = `
   SELECT itemId, code, packSize FROM itemCodes
@@ -37,17 +42,34 @@ function firstTimes() {
     );
 }
 
-/** Makes the function that adds to `found` the items with any of some keys or names. */
-function candidateFinder(tx, found) {
-  const [newKeys, newNames] = [firstTimes(), firstTimes()];
-  return async (keys, names = []) => {
-    for (const item of await tx.all(CANDIDATES, [
-      newKeys(keys),
-      newNames(names.filter(Boolean).map(fold)),
-    ])) {
-      found.set(item.id, item);
-    }
+/** Makes the function that runs a query on two lists, and adds its items to `found`. */
+function finder(tx, query, found) {
+  const unasked = [firstTimes(), firstTimes()];
+  return async (...lists) => {
+    const items = await tx.all(
+      query,
+      lists.map((list, place) => unasked[place](list)),
+    );
+    items.forEach(item => found.set(item.id, item));
+    return items;
   };
+}
+
+const firstLine = name => name && fold(name).split(/[\r\n]/, 1)[0];
+
+/** Most rows of a file that was imported before are an item's name and codes, and need no wider search. */
+function notAmong(items, rows) {
+  const byCode = new Map(
+    items.map(item => [item.barcodeKey ?? item.skuKey, item]),
+  );
+  return rows.filter(({ item, barcode, sku }) => {
+    const stored = byCode.get(barcode ?? sku);
+    const isStored =
+      stored?.name === item.name &&
+      stored.barcodeKey === barcode &&
+      stored.skuKey === sku;
+    return !(isStored && byCode.delete(barcode ?? sku));
+  });
 }
 
 async function storedEntries(tx, found) {
@@ -66,22 +88,31 @@ export async function readEntries(tx, read, inBatches) {
     return { rows, items: [] };
   }
   const found = new Map();
-  const find = candidateFinder(tx, found);
-  await inBatches(rows, batch =>
-    find(
-      batch.flatMap(ownCodes),
-      batch.map(row => row.item.name),
-    ),
-  );
+  const findByMainCode = finder(tx, BY_MAIN_CODE, found);
+  const find = finder(tx, BY_ANY_CODE_OR_NAME, found);
+  await inBatches(rows, async batch => {
+    const likely = await findByMainCode(
+      batch.map(row => row.barcode),
+      batch.map(row => !row.barcode && row.sku),
+    );
+    const open = notAmong(likely, batch);
+    await find(
+      open.flatMap(ownCodes),
+      open.map(row => firstLine(row.item.name)),
+    );
+  });
   const tidied = read.filter(row => row.written);
   if (tidied.length) {
-    await find([], tidied.map(writtenName));
+    await find([], tidied.map(writtenName).map(firstLine));
     if (restoreStoredValues(tidied, found.values())) {
       rows = read.filter(row => row.item).map(rowEntry);
     }
   }
   const fallbacks = withFallbackKeys(rows, [...found.values()]);
-  await find(fallbacks.flatMap(({ keys }) => keys));
+  await find(
+    fallbacks.flatMap(({ keys }) => keys),
+    [],
+  );
   const entries = { rows, items: await storedEntries(tx, found) };
   if (fallbacks.length) {
     adoptFallbackKeys(fallbacks, entries);

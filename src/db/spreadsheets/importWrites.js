@@ -16,7 +16,7 @@ import { putRecords, toRecord } from '../storage/tables.js';
 
 /**
  * Stores the matched `{ rows, items }`, and sets each row's `outcome`. `duplicateRule` is `update`,
- * `skip`, which still gives an unnamed item its name, or `keep`, which changes no stored item.
+ * `skip` or, for a stock file, `keep`. Under each, an unnamed item takes its name.
  */
 export async function importItems(tx, entries, duplicateRule, inBatches) {
   const offeredCodes = codeOfferer(entries);
@@ -44,13 +44,15 @@ export async function importItems(tx, entries, duplicateRule, inBatches) {
   }
 
   function update(entry, toSave) {
-    const changes = changesBy(entry, duplicateRule === 'skip');
+    const changes = changesBy(entry, duplicateRule);
     let { item } = entry.stored;
     if (changes) {
       item = editRecord('items', toRecord('items', item), changes, tx.clock);
       toSave.items.push(item);
     }
-    return addCodes(entry, item, toSave) || changes ? 'updated' : 'unchanged';
+    const gainsCodes =
+      duplicateRule !== 'keep' && addCodes(entry, item, toSave);
+    return gainsCodes || changes ? 'updated' : 'unchanged';
   }
 
   function place(entry, toSave) {
@@ -61,9 +63,7 @@ export async function importItems(tx, entries, duplicateRule, inBatches) {
     if (!stored) {
       return create(entry, toSave);
     }
-    const updates =
-      duplicateRule === 'update' ||
-      (duplicateRule === 'skip' && isUnnamed(stored.item));
+    const updates = duplicateRule === 'update' || isUnnamed(stored.item);
     if (updates && !onlyFinds) {
       return update(entry, toSave);
     }

@@ -33,6 +33,7 @@ export default {
     finished: 'Import finished',
     created: 'Created',
     created_inventory: 'New items',
+    updated_inventory: 'Items given their name',
     lines: 'Lines',
     unchanged: 'Already up to date',
     updated: 'Updated',

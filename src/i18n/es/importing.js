@@ -33,6 +33,7 @@ export default {
     finished: 'Importación terminada',
     created: 'Creados',
     created_inventory: 'Artículos nuevos',
+    updated_inventory: 'Recibieron su nombre',
     lines: 'Líneas',
     unchanged: 'Sin cambios',
     updated: 'Actualizados',

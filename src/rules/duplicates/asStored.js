@@ -4,7 +4,7 @@
 
 /** Spreadsheet programs change line ends. */
 const keyOf = (name, field, value) =>
-  `${name}\0${field}\0${value}`.replace(/[\r\n]+/g, '\n');
+  `${name}\0${field}\0${value}`.replace(/\r\n|\n\r|\r/g, '\n');
 
 /** A row's name before any tidying. */
 export const writtenName = ({ written, item }) => written?.name ?? item?.name;

@@ -66,6 +66,9 @@ export function matchRows(rows, items, { isStock, rowsAreDistinct }) {
     rows.filter(row => row.name !== null),
     items,
   );
+  if (rows.every(row => row.stored)) {
+    return;
+  }
   const packs = packKeys(items);
   const describing = [];
   const finding = [];

@@ -3,11 +3,27 @@ import { allCodes } from './entries.js';
 import { groupBy } from './groupBy.js';
 
 /**
- * The fields of its stored item that a row changes, or null. A blank cell keeps the stored value,
- * and so does a code that the item has in another spelling or place, or a price that only rounding
- * would change. With `onlyBlanks`, only the name and what the item lacks are taken.
+ * Which stored fields each duplicate rule may change. `keep` is a stock file's. The last two matter
+ * only for an unnamed item, which takes its name from any file.
  */
-export function changesBy(entry, onlyBlanks) {
+const MAY_CHANGE = {
+  update: () => true,
+  skip: (field, held) => field === 'name' || held === null,
+  keep: field => field === 'name',
+};
+
+/** Whether the item has the row's code already, in another spelling or place. */
+const HAS_CODE = {
+  sku: ({ sku, stored }) => sku === stored.sku || sku === stored.barcode,
+  barcode: ({ barcode, barcodes, stored }) =>
+    barcodes.includes(stored.barcode) || allCodes(stored).includes(barcode),
+};
+
+/**
+ * The fields of its stored item that a row changes, or null. A blank cell keeps the stored value,
+ * and so does a code that the item has, or a price that only rounding would change.
+ */
+export function changesBy(entry, duplicateRule) {
   const { item, stored, row } = entry;
   let changes = null;
   for (const field in item) {
@@ -15,12 +31,9 @@ export function changesBy(entry, onlyBlanks) {
     const stays =
       item[field] === null ||
       item[field] === held ||
+      !MAY_CHANGE[duplicateRule](field, held) ||
       (held !== null &&
-        (row.written?.[field] === held ||
-          (onlyBlanks && field !== 'name') ||
-          (field === 'sku' &&
-            (entry.sku === stored.sku || entry.sku === stored.barcode)) ||
-          (field === 'barcode' && knowsBarcode(stored, entry))));
+        (row.written?.[field] === held || HAS_CODE[field]?.(entry)));
     if (!stays) {
       changes ??= {};
       changes[field] = item[field];
@@ -28,9 +41,6 @@ export function changesBy(entry, onlyBlanks) {
   }
   return changes;
 }
-
-const knowsBarcode = (stored, { barcode, barcodes }) =>
-  barcodes.includes(stored.barcode) || allCodes(stored).includes(barcode);
 
 /**
  * The extra codes `{ code, packSize }` to save for a row's item, once that holds `item`. A code that

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import EmptyState from '../../components/feedback/EmptyState.js';
+import LatePill from '../../components/controls/LatePill.js';
 import Footer from '../../components/page/Footer.js';
 import { FileSpreadsheetIcon } from '../../components/display/icons.js';
 import Pill from '../../components/controls/Pill.js';
@@ -11,7 +12,6 @@ import { pickImport } from '../../store/spreadsheets/importing.js';
 import Page from '../common/Page.js';
 import ImportChoices from './ImportChoices.js';
 import ImportSummary from './ImportSummary.js';
-import LatePill from './LatePill.js';
 import useImportRun from './useImportRun.js';
 
 /** With the parameter `asInventory`, the file's quantities become a closed inventory. */

@@ -3,20 +3,20 @@ import AppText from '../../components/display/AppText.js';
 import Card from '../../components/display/Card.js';
 import Fact from '../../components/display/Fact.js';
 import PagedList from '../../components/lists/PagedList.js';
+import LatePill from '../../components/controls/LatePill.js';
 import Footer from '../../components/page/Footer.js';
 import { t } from '../../i18n/index.js';
 import { COUNTED_REMARKS } from '../../store/spreadsheets/importSummary.js';
 import { GUTTER, layout } from '../../theme/index.js';
 import { counting } from '../../utils/describe.js';
 import { formatNumber } from '../../utils/format.js';
-import LatePill from './LatePill.js';
 import RowProblem from './RowProblem.js';
 
 const renderProblem = ({ item }) => <RowProblem problem={item} />;
 
-function figuresOf({ lines, unchanged }) {
+function figuresOf({ lines, updated, unchanged }) {
   if (lines !== undefined) {
-    return ['lines', 'created'];
+    return ['lines', 'created', ...(updated ? ['updated'] : [])];
   }
   return ['created', 'updated', ...(unchanged ? ['unchanged'] : []), 'skipped'];
 }

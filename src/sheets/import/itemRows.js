@@ -51,7 +51,8 @@ function readCell(cell, column, row) {
       remark(row, column, code, params);
     }
   }
-  if (value !== cell && !column.isAmount) {
+  // The program that saved a line break may have changed it.
+  if (!column.isAmount && (value !== cell || value.includes('\n'))) {
     noteWritten(row, column, cellText(cell));
   }
   return value;

@@ -18,12 +18,12 @@ const NOT_CSV =
   /(?:[\x00-\x03][^\x00-\x03]*){3}|^\s*(?:%PDF|\{|\[\s*[[{]|<[?!a-z])/i;
 const ONLY_PUNCTUATION = /^[\s\p{P}\p{Cc}$=+|~`]*$/u;
 
-function isUtf8(bytes) {
+/** What is not UTF-8 is UTF-16 if it has that byte order mark, and else Latin-1. */
+function textOf(bytes) {
   try {
-    utf8toString(bytes);
-    return true;
+    return utf8toString(bytes).replace(/^\ufeff/, '');
   } catch {
-    return false;
+    return legacyHookDecode(bytes, 'windows-1252');
   }
 }
 
@@ -36,10 +36,7 @@ function sheetOf(bytes, name) {
   if (OLD_EXCEL.test(signature)) {
     return xlsSheet(bytes);
   }
-  const text = legacyHookDecode(
-    bytes,
-    isUtf8(bytes) ? 'utf-8' : 'windows-1252',
-  );
+  const text = textOf(bytes);
   if (/^\s*</.test(text) && MARKED_UP_TABLE.test(text)) {
     return xlsSheet(text.trimStart());
   }

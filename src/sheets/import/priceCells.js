@@ -6,6 +6,7 @@ import { isCurrency } from './currencies.js';
 import { OTHER_MARK, ambiguousMark, marksIn } from './decimalMarks.js';
 
 const LONGEST_PRICE = 60;
+const USUAL_PRICE = /^(\d{1,10})(?:[.,](\d\d?))?$/;
 const PLAIN_NUMBER = /^[\d.,]+$/;
 // A point after a letter or a slash belongs to the sign, as in `Rs.50`, and not in `$.50`.
 const AROUND_NUMBER = /^'?((?:[\p{L}/]\.|[^\d.,])*)([\d.,](?:.*\d)?)(\D*)$/u;
@@ -54,6 +55,10 @@ function isDecimalMark(mark, cell, column) {
 }
 
 function textParts(cell, column) {
+  const usual = USUAL_PRICE.exec(cell);
+  if (usual) {
+    return { whole: usual[1], fraction: usual[2] ?? '' };
+  }
   const number = bareNumber(cell);
   const mark = ambiguousMark(number);
   const parts =
