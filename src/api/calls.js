@@ -34,10 +34,12 @@ export const CALLS = {
   checkAccount: {
     request: () => ({ url: '/account' }),
     isAnswer: isEmpty,
+    codes: { 404: 'serverTooOld' },
   },
   changePassword: {
     request: passwords => post('/account/password', passwords),
     isAnswer: isEmpty,
+    codes: { 404: 'serverTooOld' },
   },
   deleteAccount: {
     request: () => ({ method: 'delete', url: '/account' }),

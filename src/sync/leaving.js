@@ -55,8 +55,11 @@ export async function deleteAccount(current) {
       if (!current.login) {
         throw new AppError('signInToDelete');
       }
-      // Offline, this fails before anything is noted.
-      if (!(await isAccountGone(current.login))) {
+      // Offline, this fails before anything is noted. An older server cannot tell, but can delete.
+      const isGone = await isAccountGone(current.login).catch(error =>
+        error.code === 'serverTooOld' ? false : Promise.reject(error),
+      );
+      if (!isGone) {
         await deleteOnServer(current);
       }
       await current.finishDeletion();

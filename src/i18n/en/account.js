@@ -146,6 +146,7 @@ export default {
     accountGone: 'This account is no longer on the server.',
     guestHasData:
       'This phone already has other data without an account. Open that and bring it into an account first.',
+    serverTooOld: 'The server needs updating before it can do this.',
     signUpClosed: 'This server takes no new accounts. Ask whoever runs it.',
     serverFull:
       'The server is nearly full, and takes no photos or new accounts until whoever runs it makes room. Counts still sync.',

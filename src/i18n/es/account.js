@@ -146,6 +146,7 @@ export default {
     accountGone: 'Esta cuenta ya no está en el servidor.',
     guestHasData:
       'Este teléfono ya tiene otros datos sin cuenta. Ábrelos y llévalos antes a una cuenta.',
+    serverTooOld: 'Hay que actualizar el servidor para poder hacer esto.',
     signUpClosed:
       'Este servidor no acepta cuentas nuevas. Consulta a quien lo administra.',
     serverFull:

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/display/AppText.js';
+import LatePill from '../../components/controls/LatePill.js';
 import Panel from '../../components/overlays/Panel.js';
 import RadioRow from '../../components/controls/RadioRow.js';
 import { t } from '../../i18n/index.js';
 import { counting } from '../../utils/describe.js';
-import LatePill from '../import/LatePill.js';
 
 function Side({ title, contents }) {
   // Each number stays on the line of what it counts.
