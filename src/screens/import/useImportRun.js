@@ -13,7 +13,8 @@ export default function useImportRun() {
   // The import waits for the answer, so that it cannot finish behind the question.
   const stopAnswer = useRef(false);
 
-  usePreventRemove(progress !== null, async ({ data }) => {
+  // At 1 it is being committed, and can no longer be stopped.
+  usePreventRemove(progress !== null && progress < 1, async ({ data }) => {
     stopAnswer.current = confirm({
       title: t('import.stopTitle'),
       text: t('import.stopText'),

@@ -3,6 +3,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { NOT_CALCULATED_TEXT } from './cells.js';
 
 // What is done to a workbook's XML before SheetJS reads it. Each character here is one byte.
+// `includes` goes before the slower patterns, since most workbooks have nothing for them.
 
 export const SHEET_PART = /worksheets\/[^/]+\.xml$/i;
 
@@ -37,18 +38,28 @@ function markNotCalculated(cell, attributes) {
     : `<c ${attributes.replace(/\bt="\w+"/, '')} t="e"><v>${NOT_CALCULATED_TEXT}</v></c>`;
 }
 
+const withWholeRuns = xml =>
+  xml.includes('r>') ? xml.replace(PLAIN_BEFORE_RUN, '$&<$1r></$1r>') : xml;
+
 /**
  * Rewrites what SheetJS would misread in silence: `&#128512;`, CR LF, a formula with no result, and
  * a cell that is partly formatted.
  */
-const repairXml = xml =>
-  xml
+function repairXml(xml) {
+  const repaired = xml
     .replace(CHARACTER_REFERENCE, asUtf8)
-    .replace(ESCAPE, keepReturn)
-    .replace(FORMULA_WITHOUT_RESULT, markNotCalculated)
-    .replace(PLAIN_BEFORE_RUN, '$&<$1r></$1r>');
+    .replace(ESCAPE, keepReturn);
+  return withWholeRuns(
+    xml.includes('<f')
+      ? repaired.replace(FORMULA_WITHOUT_RESULT, markNotCalculated)
+      : repaired,
+  );
+}
 
-const withoutBlanks = xml => xml.replace(BLANK_CELL, '').replace(BLANK_ROW, '');
+const withoutBlanks = xml =>
+  xml.includes('/>') || xml.includes('"></')
+    ? xml.replace(BLANK_CELL, '').replace(BLANK_ROW, '')
+    : xml;
 
 /**
  * Gathers a part's chunks of bytes into the text for SheetJS. A sheet's blank rows are dropped as

@@ -6,6 +6,7 @@ import {
 import { t } from '../../i18n/index.js';
 import { AppError } from '../../rules/AppError.js';
 import { matchRows } from '../../rules/duplicates/matchRows.js';
+import { createReporter } from '../../sheets/export/progress.js';
 import { mappingOf } from '../../sheets/import/barcodeColumns.js';
 import { withSheetCodes } from '../../sheets/import/codeSheet.js';
 import { listColumns } from '../../sheets/import/columns.js';
@@ -14,7 +15,6 @@ import { itemReader } from '../../sheets/import/itemRows.js';
 import { PREVIEW_ROWS } from '../../sheets/import/limits.js';
 import { openTable } from '../../sheets/import/openTable.js';
 import { withVariantNames } from '../../sheets/import/variants.js';
-import { letScreenPaint } from '../../sheets/letScreenPaint.js';
 import { problemsOf, summarise } from './importSummary.js';
 
 const BATCH = 1000;
@@ -79,12 +79,12 @@ export async function runImport(
   { db, settings },
   source,
   { mapping, duplicateRule, inventoryName },
-  { onProgress = () => {}, isCancelled = () => false } = {},
+  { onProgress, isCancelled = () => false } = {},
 ) {
   const { table, asInventory } = source;
+  const show = createReporter({ onProgress });
   const report = async fraction => {
-    onProgress(fraction);
-    await letScreenPaint();
+    await show(fraction, { mustPaint: fraction === 0 || fraction === 1 });
     if (await isCancelled()) {
       throw new AppError('importCancelled');
     }
