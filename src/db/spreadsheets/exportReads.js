@@ -14,7 +14,7 @@ const ITEM_COLUMNS = Object.entries(COLUMNS)
   .filter(([, { itemField }]) => itemField)
   .map(([column, { itemField }]) => `items.${itemField} AS ${column}`);
 
-const IS_COUNTED = '+line.itemId IS NOT NULL';
+const IS_COUNTED = 'line.itemId IS NOT NULL';
 const isLineOf = itemId =>
   `line.itemId = ${itemId} AND line.inventoryId = ? AND line.deletedAt IS NULL`;
 
@@ -60,7 +60,7 @@ function namelessRows(tx, scope, limit) {
   );
 }
 
-/** Of the items that are not counted, the catalogue's are known without a walk. */
+/** From the stored totals. Only the expected items that they leave out have to be counted. */
 async function countRows(tx, inventory, baselineId, wholeCatalogue) {
   const { id = null, lines = 0, linesInCatalogue = 0 } = inventory ?? {};
   const [{ items, expected }] = await tx.all(

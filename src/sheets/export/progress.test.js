@@ -1,5 +1,8 @@
 import { countedShop, presetOf } from '../../../tests/support/countedShop.js';
-import { readWorkbook } from '../../../tests/support/readWorkbook.js';
+import {
+  readWorkbook,
+  soundParts,
+} from '../../../tests/support/readWorkbook.js';
 import { shopItems, stockShop } from '../../../tests/support/shopData.js';
 import { openShop } from '../../../tests/support/testShop.js';
 import { COMMON_COLUMNS } from '../../rules/exportColumns.js';
@@ -54,6 +57,28 @@ test('a large file’s progress moves in small steps, but for SheetJS’s own wr
   const choice = { inventoryId: null, preset: presetOf(COMMON_COLUMNS) };
   const fractions = await progressOf(watch => buildExport(shop, choice, watch));
   expect(stepsOf(fractions).filter(step => step > 0.1)).toHaveLength(1);
+});
+
+test('deflating waits for the screen also on a phone, where setImmediate is a microtask', async () => {
+  const shop = await countedShop();
+  jest
+    .spyOn(global, 'setImmediate')
+    .mockImplementation(work => Promise.resolve().then(work));
+  let time = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
+  let painted = 0;
+  const paintsSeen = [];
+  const onProgress = () => {
+    paintsSeen.push(painted);
+    setTimeout(() => (painted += 1), 0);
+  };
+  const { bytes } = await shop.build(['item'], {}, { onProgress });
+  jest.restoreAllMocks();
+  expect(new Set(stepsOf(paintsSeen))).toEqual(new Set([1]));
+  expect((await readWorkbook(bytes))[0].rows).toHaveLength(4);
+  expect(paintsSeen.length).toBeGreaterThan(
+    Object.keys(await soundParts(bytes)).length,
+  );
 });
 
 test('the screen gets a turn before a long step, and whenever it has waited 80 ms', async () => {

@@ -3,7 +3,7 @@ import { joinBytes } from './joinBytes.js';
 import { numberRepeats } from './names.js';
 import { splitReporter } from './progress.js';
 
-/** As quick as level 1 on a sheet's XML, and 5% smaller. zlib's default takes twice as long. */
+/** As quick as level 1 on a sheet's XML, and 5% smaller. */
 const DEFLATE_LEVEL = 2;
 
 function zipOf(files, date) {
@@ -65,11 +65,14 @@ export function deflateParts(parts, report) {
 }
 
 /** A zip of `{ stem, bytes }` workbooks. They are deflated already, so it only stores them. */
-export function writeArchive(workbooks, date) {
+export function writeArchive(workbooks, date, report) {
   const unique = numberRepeats();
   const files = workbooks.map(({ stem, bytes }) => [
     `${unique(stem)}.xlsx`,
     bytes,
   ]);
-  return zipOf(files, date).generateAsync({ type: 'uint8array' });
+  const stream = zipOf(files, date).generateInternalStream({
+    type: 'uint8array',
+  });
+  return collect(stream, report);
 }

@@ -115,8 +115,9 @@ export async function buildArchive(workspace, watch) {
       ...(await listInventories(tx)),
     ];
   });
+  const [building, zipping] = splitReporter(createReporter(watch), [49, 1]);
   const reports = splitReporter(
-    createReporter(watch),
+    building,
     files.map(({ lines }) => lines + 1),
   );
   const workbooks = [];
@@ -130,6 +131,6 @@ export async function buildArchive(workspace, watch) {
   return {
     name: `${fileStem(t('sheet.archive'), now)}.zip`,
     mimeType: 'application/zip',
-    bytes: await writeArchive(workbooks.flat(), now),
+    bytes: await writeArchive(workbooks.flat(), now, zipping),
   };
 }
