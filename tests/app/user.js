@@ -24,10 +24,11 @@ export const sees = async text =>
   (await screen.findAllByText(text, {}, WAIT)).at(-1);
 export const labelled = async label =>
   (await screen.findAllByLabelText(label, {}, WAIT)).at(-1);
-// Not returned: a handler that opens a sheet settles only when the sheet closes.
-const press = element => {
+async function press(element) {
+  await waitFor(() => expect(element).toBeEnabled(), WAIT);
+  // Not returned: a handler that opens a sheet settles only when the sheet closes.
   fireEvent.press(element);
-};
+}
 export const tap = async text => press(await sees(text));
 export const tapLabel = async label => press(await labelled(label));
 export const type = async (label, text) =>

@@ -171,6 +171,7 @@ const IN_A_COUNT = {
     await user.sees('Not counted. Finish what is open');
     await user.picture('pack-size');
     await user.keys('\n');
+    await user.sees('Packs of 12');
     await user.tap('3');
     await user.sees('3 packs = 36 units');
     await user.picture('packs');
