@@ -7,7 +7,8 @@
 //   pick      which item   { matches }
 //   pack      how many a pack holds { item, code }
 // Each also has an `id`, the `scan` that raised it, if one did, and the `error` of its last answer.
-// A scan is `{ id, code, tally, typed }`: how often it was read, and a quantity typed for it.
+// A scan has its `code`, a `tally` of how often it was read, any quantity `typed` for it, and
+// `isCovered` if a menu or dialog was open.
 import { AppError } from '../AppError.js';
 import { cleanCode } from '../codes.js';
 import { ONE } from '../quantity.js';
@@ -139,10 +140,9 @@ function askAbout(scan, { matches, offers, asksNames }, { continuous }) {
 }
 
 function onLookedUp(question, scan, found, settings) {
-  const [match, another] = found.matches;
-  const subject = match && !another ? match.item.name : scan.code;
-  const isPlain = match && !another && match.packSize && !match.asksQuantity;
-  if (settings.continuous && isPlain) {
+  const match = found.matches.length === 1 ? found.matches[0] : null;
+  const subject = match ? match.item.name : scan.code;
+  if (settings.continuous && match?.packSize && !match.asksQuantity) {
     const { item, packSize } = match;
     const quantity = amountOf(scan, settings) * packSize;
     return {
@@ -224,14 +224,14 @@ function onFailed(question, { task, error }) {
 /** Hands `next` the scan as quick-create now has it: the code in the field, and any quantity. */
 function withCorrectedScan(question, settings, next) {
   const { id, scan, draft } = question;
-  const asScanned = { scan, draft: { ...draft, name: '', price: '' } };
+  const asScanned = { draft: { ...draft, name: '', price: '' } };
   const { value, error } = readDraft(asScanned, {}, settings);
   return error
     ? refuseAnswer(question, error)
     : next({
         id,
         code: value.values.barcode,
-        tally: scan?.tally ?? 1,
+        tally: scan.tally,
         typed: draft.quantity,
       });
 }

@@ -3,7 +3,7 @@ import { ITEM_FIELDS } from '../fields.js';
 import { checkQuantity, ONE, parseQuantity } from '../quantity.js';
 import { withKey } from './keyRuns.js';
 
-const QUANTITY_SO_FAR = /^(?:[\d.,][\d.,×x*+]*)?$/;
+const QUANTITY_SO_FAR = /^[\d.,][\d.,×x*+]*$/;
 
 /** `{ value }`, or the `{ error }` that `read` threw. */
 export function attempt(read) {
