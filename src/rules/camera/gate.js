@@ -5,6 +5,8 @@ import { createPresence } from './presence.js';
 
 // A longer gap between frames is a stall, which says nothing about what was in view.
 const LONGEST_FRAME_MS = 200;
+// A camera that has just started sees nothing until it has focused.
+const FOCUS_MS = 1000;
 // A misread can have a valid check digit and come again, but it is hardly ever in the catalogue.
 // QR and DataMatrix correct their own errors.
 const READS_NEEDED = { knownSquare: 1, known: 2, unknown: 6 };
@@ -24,9 +26,8 @@ function readsNeeded(code) {
 
 /**
  * Turns camera frames into scans: a label in view counts once, however badly it reads, and a
- * misread counts nothing. A frame is `{ at, codes: [{ value, format, box, isFaint }] }`.
+ * misread counts nothing. A frame is `{ at, codes: [{ value, format, box, isFaint }], isCovered }`.
  * `packOf(value)` resolves to a name for what that code counts, or to null if it is unknown.
- * While a sheet covers the scanner, feed it nothing: a held label then stays held.
  */
 export function createScanGate(packOf) {
   const frames = createQueue();
@@ -74,13 +75,22 @@ export function createScanGate(packOf) {
         label.presence.missedFor(elapsed);
       }
     }
-    labelsInView = labelsInView.filter(label => !label.presence.hasLeft());
+  }
+
+  function holdLabels(moreMs) {
+    for (const label of labelsInView) {
+      label.reads = 0;
+      label.presence.excuse(moreMs);
+    }
   }
 
   const isMakersCode = code =>
     isSquare(code) &&
     labelsInView.some(
-      other => other.pack && !isSquare(other) && code.label.seenWith.has(other),
+      other =>
+        (other.pack || other.isScanned) &&
+        !isSquare(other) &&
+        code.label.seenWith.has(other),
     );
 
   const chooseTarget = aimed =>
@@ -108,6 +118,12 @@ export function createScanGate(packOf) {
     const elapsed = frame.at - (previousAt ?? frame.at);
     previousAt = frame.at;
     followLabels(codes, aimed, Math.min(elapsed, LONGEST_FRAME_MS));
+    // A phone drifts while its user answers a sheet, so meanwhile nothing is scanned or leaves.
+    if (frame.isCovered) {
+      holdLabels(0);
+      return null;
+    }
+    labelsInView = labelsInView.filter(label => !label.presence.hasLeft());
 
     const target = chooseTarget(aimed);
     if (!target) {
@@ -127,11 +143,6 @@ export function createScanGate(packOf) {
     /** Resolves to the scanned string that this frame completes, or null. Frames keep their order. */
     read: frame => frames.run(() => readFrame(frame)),
 
-    cameraRestarted() {
-      for (const label of labelsInView) {
-        label.reads = 0;
-        label.presence.awaitFocus();
-      }
-    },
+    cameraRestarted: () => holdLabels(FOCUS_MS),
   };
 }

@@ -30,23 +30,26 @@ const [A, B, C, D] = [...'ABCD'].map(value => seen(value));
 const [NEW, WRONG] = [seen('NEW'), ean('7801234567894')];
 const AT_EDGE = { y: 0.1 };
 
-// Frames, at 30 a second. While a sheet covers the scanner, the gate gets none.
+// Frames, at 30 a second.
 const FRAME_MS = 1000 / 30;
 const times = (count, ...codes) => Array(count).fill(codes);
 const during = (ms, ...codes) => times(Math.round(ms / FRAME_MS), ...codes);
 const gap = ms => during(ms);
-const covered = ms => gap(ms).fill('covered');
+const covered = (...scenes) => ['sheet', ...scenes.flat(), 'sheet'];
 const RESTART = ['restart'];
 const repeat = (count, ...scenes) => Array(count).fill(scenes.flat()).flat();
 
 async function scansIn(...scenes) {
   const gate = createScanGate(async code => CATALOGUE.get(codeKey(code)));
   const scans = [];
+  let isCovered = false;
   for (const [frame, codes] of scenes.flat().entries()) {
     if (codes === 'restart') {
       gate.cameraRestarted();
-    } else if (codes !== 'covered') {
-      scans.push(await gate.read({ at: frame * FRAME_MS, codes }));
+    } else if (codes === 'sheet') {
+      isCovered = !isCovered;
+    } else {
+      scans.push(await gate.read({ at: frame * FRAME_MS, codes, isCovered }));
     }
   }
   return scans.filter(Boolean).join(' ');
@@ -76,7 +79,7 @@ describe('a label in view counts once', () => {
     'when it is still there after a sheet',
     'A',
     times(2, A),
-    covered(5000),
+    covered(gap(5000)),
     gap(100),
     during(500, A),
   );
@@ -84,14 +87,14 @@ describe('a label in view counts once', () => {
     'until it leaves and returns after a sheet',
     'A A',
     times(2, A),
-    covered(5000),
+    covered(gap(5000)),
     repeat(2, during(250, A), gap(1000)),
   );
   gives(
     'when it is unknown and its sheet was closed',
     'NEW',
     during(300, NEW),
-    covered(5000),
+    covered(gap(5000)),
     during(1000, NEW),
   );
   gives(
@@ -154,6 +157,30 @@ describe('a label in view counts once', () => {
       during(300, A, seen('B', AT_EDGE)),
       during(700, seen('B', AT_EDGE)),
     ),
+  );
+});
+
+describe('under a sheet', () => {
+  gives(
+    'nothing is scanned',
+    '',
+    times(1, A),
+    covered(during(1000, A)),
+    times(1, A),
+  );
+  gives(
+    'a label can come into view, to be scanned after it',
+    'A',
+    covered(during(1000, A)),
+    times(2, A),
+  );
+  gives(
+    'a label can show itself steady, so that its twin follows soon',
+    'A A',
+    times(2, A),
+    covered(during(300, A), gap(3000)),
+    gap(700),
+    times(2, A),
   );
 });
 
@@ -250,11 +277,32 @@ describe('an unknown label', () => {
     during(500, qr('www'), seen('A', { y: 0.6 })),
     during(500, qr('www')),
   );
+  gives(
+    "is passed over as the maker's QR beside a code just scanned",
+    'NEW',
+    during(500, qr('www'), NEW),
+    during(500, qr('www')),
+  );
+  gives(
+    'may be a QR beside a known QR, or beside an unknown bar code',
+    'www',
+    times(6, qr('www'), qr('Q', AT_EDGE), seen('NEW', AT_EDGE)),
+  );
+  gives(
+    'is not believed while another is read as often',
+    '',
+    repeat(12, times(1, NEW), times(1, WRONG)),
+  );
   gives('is not a blank', '', times(9, qr(' \n')));
 });
 
 describe('aiming', () => {
-  gives('a known QR needs one read', 'Q', times(1, qr('Q')));
+  gives(
+    'a known QR or DataMatrix needs one read',
+    'Q A',
+    times(1, qr('Q')),
+    times(1, seen('A', { format: 'data-matrix' })),
+  );
   gives(
     'a code at the edge is left alone',
     'A',

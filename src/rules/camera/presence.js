@@ -1,6 +1,4 @@
 const LEFT_AFTER_MS = { steady: 600, flickering: 2000 };
-// A camera that has just started sees nothing until it has focused.
-const FOCUS_MS = 1000;
 /** Steadiness is time spent reading well, less lapses. Its bounds keep it to the recent past. */
 const STEADINESS = { least: -300, steady: 180, most: 500 };
 const LAPSE_WEIGHT = 2;
@@ -12,31 +10,33 @@ const LAPSE_WEIGHT = 2;
 export function createPresence() {
   let steadiness = 0;
   let missingMs = 0;
-  let graceMs = 0;
+  let excusedMs = 0;
 
   return {
     seenFor(ms, { isFaint }) {
       const change = (isFaint ? -ms : ms) - LAPSE_WEIGHT * missingMs;
+      // After an excused absence it starts afresh, no worse than a new label.
+      const least = excusedMs > 0 ? 0 : STEADINESS.least;
       steadiness = Math.max(
-        STEADINESS.least,
+        least,
         Math.min(steadiness + change, STEADINESS.most),
       );
       missingMs = 0;
-      graceMs = 0;
+      excusedMs = 0;
     },
 
     missedFor(ms) {
       missingMs += ms;
     },
 
-    awaitFocus() {
-      missingMs = 0;
-      graceMs = FOCUS_MS;
+    /** Its absence so far, and for `moreMs`, is no sign that it has left. */
+    excuse(moreMs) {
+      excusedMs = missingMs + moreMs;
     },
 
     hasLeft() {
       const manner = steadiness >= STEADINESS.steady ? 'steady' : 'flickering';
-      return missingMs >= LEFT_AFTER_MS[manner] + graceMs;
+      return missingMs >= LEFT_AFTER_MS[manner] + excusedMs;
     },
   };
 }

@@ -51,8 +51,11 @@ export default function Scanner({
   }
 
   // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
-  const paused = covered || !focused;
-  const readFrame = useCameraScans({ running, paused, onScan: handle });
+  const readFrame = useCameraScans({
+    running,
+    isCovered: covered || !focused,
+    onScan: handle,
+  });
 
   return (
     <Page dark title={title} actions={buttons}>

@@ -4,7 +4,7 @@ import { createScanGate } from '../../rules/camera/gate.js';
 import { packOf } from '../../store/camera/packs.js';
 
 /** Returns the camera's `onFrame`, which gives `onScan` each label once. */
-export default function useCameraScans({ running, paused, onScan }) {
+export default function useCameraScans({ running, isCovered, onScan }) {
   const dispatch = useDispatch();
   // A code that cannot be looked up passes as unknown, and its scan then shows the failure.
   const [gate] = useState(() =>
@@ -22,7 +22,7 @@ export default function useCameraScans({ running, paused, onScan }) {
   });
 
   return async frame => {
-    const code = paused ? null : await gate.read(frame);
+    const code = await gate.read({ ...frame, isCovered });
     if (code) {
       listener.current?.(code);
     }

@@ -28,8 +28,8 @@ const SHARPENED = {
   tryInvert: false,
   tryDownscale: false,
 };
-/** Most labels lie along the aiming line, so only one picture in this many is tried sideways. */
-const SIDEWAYS_TURN = 3;
+/** A label mostly lies as the last one did, so only one picture in this many is tried both ways. */
+const BOTH_WAYS_EVERY = 3;
 
 function toRead({ text, format, symbology, position, lineCount }, toPicture) {
   const corners = Object.values(position).map(toPicture);
@@ -65,6 +65,7 @@ const coversCentre = ({ x, y, width, height }, picture) =>
  */
 export function createPictureReader() {
   let pictures = 0;
+  let sideways = false;
   return async picture => {
     const turn = pictures++;
     const asTaken = await readAsTaken(picture);
@@ -72,9 +73,10 @@ export function createPictureReader() {
       return asTaken;
     }
     const sharpening = SHARPENINGS[turn % SHARPENINGS.length];
-    const sharpened = await readSharpened(picture, sharpening, false);
-    if (turn % SIDEWAYS_TURN === 0 && sharpened.length === 0) {
-      sharpened.push(...(await readSharpened(picture, sharpening, true)));
+    let sharpened = await readSharpened(picture, sharpening, sideways);
+    if (sharpened.length === 0 && turn % BOTH_WAYS_EVERY === 0) {
+      sharpened = await readSharpened(picture, sharpening, !sideways);
+      sideways = sharpened.length > 0 ? !sideways : sideways;
     }
     return weighReads(asTaken, sharpened);
   };
