@@ -34,3 +34,27 @@ test.each([
 ])('%s is the reason given for what cannot be used', (code, read, texts) => {
   texts.forEach(text => expect(() => read(text)).toThrow(code));
 });
+
+test.each([
+  'shop.local',
+  '[::1]',
+  '10.20.30.40',
+  '127.10.0.1',
+  '172.16.0.1',
+  '172.25.0.1',
+  '172.31.0.1:65535',
+])('plain HTTP is accepted for %s', host => {
+  expect(CREDENTIAL_FIELDS.serverUrl(` http://${host} `)).toBe(
+    `http://${host}`,
+  );
+});
+
+test.each([
+  ['email', 'ana@shop.co.uk', 'ana@shop.co uk'],
+  ['email', `${'a'.repeat(249)}@b.cl`, `${'a'.repeat(250)}@b.cl`],
+  ['password', 'x'.repeat(8), 'x'.repeat(7)],
+  ['password', 'x'.repeat(200), 'x'.repeat(201)],
+])('the %s is read up to its limit (%#)', (field, good, bad) => {
+  expect(CREDENTIAL_FIELDS[field](good)).toBe(good);
+  expect(() => CREDENTIAL_FIELDS[field](bad)).toThrow(field);
+});

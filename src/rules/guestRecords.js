@@ -96,11 +96,18 @@ function withPhotoOf(merged, ...versions) {
 /** Two versions of one record merge as in a sync, but what the guest still shows is not deleted. */
 function reunite(kind, own, guest, clock) {
   const merged = mergeRecord(kind, own, guest);
-  const record = kind === 'items' ? withPhotoOf(merged, own, guest) : merged;
+  const withPhoto = (record, ...versions) =>
+    kind === 'items' ? withPhotoOf(record, ...versions) : record;
+  if (merged.deletedAt === null) {
+    return withPhoto(merged, own, guest);
+  }
   // An unnamed item that was linked to a real one must not take its code back.
-  return record.deletedAt === null || isUnnamed(record)
-    ? record
-    : editRecord(kind, record, { deletedAt: null }, clock);
+  if (isUnnamed(merged)) {
+    return merged;
+  }
+  // The deletion took its photo off the server, so the guest's file is uploaded again.
+  const revived = editRecord(kind, merged, { deletedAt: null }, clock);
+  return withPhoto(revived, { ...guest, photoRemoteUrl: null });
 }
 
 /** Another account's photo can be uploaded again from its file, but never fetched by its address. */
