@@ -3,12 +3,15 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { savePick } from '../src/db/count/codePicks.js';
 import {
   addToCount,
+  countNewItem,
+  linkCode,
   removeLine,
   setCount,
 } from '../src/db/count/countWrites.js';
 import {
   closeInventory,
   createInventory,
+  updateInventory,
 } from '../src/db/inventories/inventoryWrites.js';
 import { deleteItem, updateItem } from '../src/db/catalogue/itemWrites.js';
 import { MIGRATIONS } from '../src/db/migrations/index.js';
@@ -42,6 +45,13 @@ await db.write(async tx => {
   await closeInventory(tx, closedId);
   await deleteItem(tx, padlock);
 
+  await updateInventory(tx, inventoryId, { baselineId: closedId });
+  await countNewItem(tx, inventoryId, { barcode: '7805550002220' }, 1000);
+  await linkCode(tx, inventoryId, {
+    itemId: brush,
+    code: '10036000291459',
+    packSize: 12,
+  });
   await setCount(tx, inventoryId, pipe, 350);
   await setCount(tx, inventoryId, brush, 0);
   await savePick(tx, inventoryId, SHARED_CODE, fineBrush);

@@ -1,6 +1,7 @@
 import { lookUpInCount } from '../../src/db/count/codePicks.js';
 import { listHistory } from '../../src/db/count/history.js';
 import { listInventories } from '../../src/db/inventories/inventoryReads.js';
+import { listItemCodes } from '../../src/db/catalogue/itemCodes.js';
 import { getItem, listItems } from '../../src/db/catalogue/itemReads.js';
 import { listCountView } from '../../src/db/count/lineReads.js';
 import { countPending } from '../../src/db/syncing/pushQueue.js';
@@ -13,7 +14,10 @@ export const SHARED_CODE = '036000291452';
 export async function readStoredData(tx) {
   const items = [];
   for (const { id } of await listItems(tx, ALL)) {
-    items.push(await getItem(tx, id));
+    items.push({
+      ...(await getItem(tx, id)),
+      codes: await listItemCodes(tx, id),
+    });
   }
   const inventories = [];
   for (const inventory of await listInventories(tx)) {
@@ -51,6 +55,8 @@ const shownInventory = inventory => ({
   ...pick(inventory, 'id name location status createdAt closedAt'),
   ...pick(inventory, 'lines products units notCounted unpriced repriced'),
   ...pick(inventory, 'value0 value1 value2'),
+  baselineId: inventory.baselineId ?? null,
+  closedTotals: inventory.closedTotals ?? null,
   rows: inventory.rows.map(shownRow),
   history: inventory.history.map(entry =>
     pick(entry, 'name at kind difference result undone'),
@@ -70,6 +76,7 @@ export const shownPart = stored => ({
       .length,
   items: stored.items.map(item => ({
     ...pick(item, 'id name price barcode sku notes'),
+    codes: item.codes ?? [],
     hasPhoto: item.photoLocalPath !== null,
   })),
   inventories: stored.inventories.map(shownInventory),
