@@ -1,3 +1,4 @@
+import { COUNT_STORIES } from '../../tests/support/countStories.js';
 import { ean13, shopItems, stockShop } from '../../tests/support/shopData.js';
 import {
   aMomentLater,
@@ -28,10 +29,7 @@ import { conflictChoices } from '../rules/records/countEdits.js';
 const world = setUpSync();
 const WRITES = { '=': setCount, '+': addToCount, '!': settleLine };
 
-/**
- * Plays steps on one line: `a=5` sets, `a+1` adds, `a!9` settles, `a-` removes, `a<` undoes, `a~`
- * syncs, and `*` syncs all. Returns the counts that every phone ends with, the shown one first.
- */
+/** Returns the counts that every phone ends with. */
 async function play(script) {
   const { a, b, email, inventoryId, itemId } = await world.shop();
   const phones = { a, b };
@@ -79,40 +77,7 @@ async function countsOn(phone, inventoryId) {
     : [lines ? units : null];
 }
 
-test.each([
-  ['the later shows, and both are kept', 'a=47 b=157', [157, 47]],
-  ['equal counts may be two shelves', 'a=5 b=5', [5, 5]],
-  ['two zeros agree', 'a=0 b=0', [0]],
-  ['three phones give three counts', 'a=1 b=2 c=3', [3, 2, 1]],
-  ['a correction is no conflict', 'a=1 * b=2 * c=3', [3]],
-  ['a removal does not hide a count', 'a=1 * b=4 a-', [null, 4]],
-  ['more scans leave it open', 'a=12 b+1 b+1 * b+1', [3, 12]],
-  ['a winner scans on before it hears', 'a=5 b=7 b~ a~ b+1', [8, 5]],
-  ['a loser scans on before it hears', 'a=10 b=5 a~ b~ a+1', [11, 5]],
-  ['a loser scans on after it hears', 'a=10 b=5 * a+1', [6, 10]],
-  ['settling holds for all', 'a=47 b=157 * a!204', [204]],
-  ['keeping the shown count settles too', 'a=47 b=157 * b!157', [157]],
-  ['two phones that add both add once', 'a=47 b=157 * a!204 b!204', [204]],
-  ['two different answers conflict', 'a=47 b=157 * a!204 b!47', [47, 204]],
-  ['a third count is not settled unseen', 'c=9 a=1 b=2 a~ b~ b!3', [3, 9]],
-  ['undoing an answer opens it again', 'a=47 b=157 * a!204 * a<', [157, 47]],
-  [
-    'an undone answer gives way to another',
-    'a=47 b=157 * b!204 a!47 a<',
-    [204],
-  ],
-  ['undo leaves the count that won', 'a=5 b=8 * a<', [8, 5]],
-  ['undoing the winner leaves the other', 'a=5 b=8 * b<', [5]],
-  ['a mistake undone offline is nothing', 'a=24 b+1 b<', [24]],
-  ['so are several', 'a=9 * a=24 b+1 b+1 b< b+1 b< b<', [24]],
-  ['so is one that the server saw', 'a=24 b+1 b~ a~ b<', [24]],
-  ['so is a second one, later', 'a=9 * b+1 b< * a=24 b+1 b<', [24]],
-  ['undoing half of a count keeps the rest', 'a=24 b+1 b+1 b<', [1, 24]],
-  ['undoing what another built on conflicts', 'a+5 * b+1 a<', [null, 6]],
-  ['undo takes its share from under an addition', 'a+3 * b+10 * a<', [10]],
-  ['undo takes nothing from a recount', 'a+3 * b=10 * a+1 a< a<', [10]],
-  ['nor from an equal recount', 'a=5 * b=5 * a<', [5]],
-])('%s: %s', async (_, script, counts) => {
+test.each(COUNT_STORIES)('%s: %s', async (_, script, counts) => {
   expect(await play(script)).toEqual(counts);
 });
 
