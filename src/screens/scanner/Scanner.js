@@ -36,7 +36,8 @@ export default function Scanner({
   const focused = useIsFocused();
   const covered = useOverlayShowing();
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = 8 + (useKeyboardOpen() ? 0 : bottom);
+  const keyboardOpen = useKeyboardOpen();
+  const paddingBottom = 8 + (keyboardOpen ? 0 : bottom);
   const running = camera.state === 'running';
   const missing = camera.state === 'denied' || camera.state === 'unavailable';
 
@@ -53,7 +54,7 @@ export default function Scanner({
   // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
   const readFrame = useCameraScans({
     running,
-    isCovered: covered || !focused,
+    isCovered: covered || keyboardOpen || !focused,
     onScan: handle,
   });
 
@@ -69,11 +70,8 @@ export default function Scanner({
           onStatus={setCamera}
           style={StyleSheet.absoluteFill}
         />
-        {missing ? (
-          <NoCamera state={camera.state} />
-        ) : (
-          <AimingFrame running={running} />
-        )}
+        {missing && <NoCamera state={camera.state} />}
+        {!missing && !keyboardOpen && <AimingFrame running={running} />}
         <View style={styles.card}>{card}</View>
       </View>
       <View style={[styles.controls, { paddingBottom }]}>
