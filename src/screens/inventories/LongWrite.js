@@ -1,3 +1,4 @@
+import LatePill from '../../components/controls/LatePill.js';
 import Pill from '../../components/controls/Pill.js';
 import PillRow from '../../components/controls/PillRow.js';
 import ProgressBar from '../../components/display/ProgressBar.js';
@@ -32,7 +33,7 @@ export function LongWriteButtons({ write, failure, busy, ...main }) {
           title={t('common.cancel')}
           onPress={write.cancel}
         />
-        <Pill disabled={busy} {...main} />
+        <LatePill {...main} {...(busy && { disabled: true })} />
       </PillRow>
     </>
   );
