@@ -101,6 +101,7 @@ async function linkTheNewBag(owner) {
   await owner.tap(`Link ${RICE_NEW_BAG}`);
   await owner.type('Search', 'rice');
   await owner.tapText('Rice');
+  await owner.type('Units per scan', '1');
   await owner.tap('Save');
   await owner.sees('Every counted item has a name');
   await owner.tap('Done');
@@ -181,6 +182,18 @@ async function closeAndExport(owner) {
   return readWorkbook(await download(owner));
 }
 
+async function deleteTheTill(owner) {
+  await owner.tap('Back');
+  await owner.tap('Back');
+  await owner.tapText('Till');
+  await chooseFromMenu(owner, 'Delete inventory');
+  await owner.sees('“Whole shop” is compared with it');
+  await owner.tap('Delete');
+  await owner.tapText('Whole shop');
+  await seesLine(owner, 'Whisky: 0');
+  await owner.role('button', /^Differences from/).waitFor({ state: 'hidden' });
+}
+
 test('two phones with no signal and no account finish a stocktake', async context => {
   const shop = await openShop(context);
   const backRoom = await countBackRoom(await shop.newDevice());
@@ -223,4 +236,5 @@ test('two phones with no signal and no account finish a stocktake', async contex
     ),
     [-13.25, -89.25, 4, 13],
   );
+  await deleteTheTill(owner);
 });

@@ -28,14 +28,18 @@ const day = fc.array(
     ),
     inventory: fc.nat(2),
     item: fc.nat(ITEMS - 1),
-    quantity: fc.oneof(fc.constantFrom(0, 350, 1000), fc.nat(3_000_000_000)),
+    quantity: fc.oneof(
+      fc.constantFrom(0, 350, 1000),
+      fc.nat(20_000),
+      fc.nat(3_000_000_000),
+    ),
     price: fc.oneof(
       fc.constant(null),
       fc.constantFrom(0, 5, 129_000),
       fc.nat(9_999_999),
     ),
   }),
-  { minLength: 15, maxLength: 50 },
+  { minLength: 30, maxLength: 60 },
 );
 
 let db;
@@ -195,6 +199,24 @@ test('the differences, their order and their sums are those of a recount', () =>
     ),
     RUNS,
   ));
+
+test('the largest loss comes first, not the most units or the largest stock', async () => {
+  const shelf = [
+    { price: 100, expected: 900, counted: 899 },
+    { price: 10, expected: 80, counted: 30 },
+    { price: 3000, expected: 2, counted: 1 },
+  ];
+  const { write, ids } = await count(
+    shelf.flatMap(({ price, expected, counted }, item) => [
+      { act: 'reprice', item, price },
+      { act: 'count', item, inventory: 0, quantity: counted * 1000 },
+      { act: 'count', item, inventory: 1, quantity: expected * 1000 },
+    ]),
+  );
+  const comparison = { inventoryId: ids[0], baselineId: ids[1], decimals: 2 };
+  const rows = await readPages(write, comparison, { limit: 2 });
+  expect(rows.map(row => row.differenceValue)).toEqual([-3000, -500, -100]);
+});
 
 test('a combined inventory has the lines and totals of a recount, and its sources stay', () =>
   fc.assert(
