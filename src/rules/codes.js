@@ -9,8 +9,8 @@ const CODE_39_LETTERS = /^[A-Za-z0-9 $%+./-]+$/;
 const GTIN_DIGITS = /^\d{7,14}$/;
 const STARTS_LIKE_RETAIL = /^(?:[\d(]|http)/i;
 const PRINTED_NUMBER = /^\d[\d -]{7,24}[\dX]$/i;
-// An ISSN, an ISBN or, in North America, a UPC-A; then the issue or the price.
-const WITH_ADD_ON = /^(97[7-9]\d{10}|0?\d{12})(\d{2}|\d{5})$/;
+// An ISSN, an ISBN or, in North America, a UPC-A that is no padded serial; then the issue or price.
+const WITH_ADD_ON = /^(97[7-9]\d{10}|0?(?!000)\d{12})(\d{2}|\d{5})$/;
 
 /** A code as it is stored: exactly as read, less trailing newlines. Null when blank. */
 export function cleanCode(raw, max = MAX_LENGTH.barcode) {

@@ -104,6 +104,7 @@ test.each([
   ['1234-5670', '12345-670'],
   ['https://a.example/x', 'https://a.example/X'],
   ['0000000000017', '0000000000178'],
+  ['00000000000017', '00000000001701'],
   ['2000000000015', '2000000000022'],
   [CASE, EAN],
 ])('stored %j is neither matched nor offered for %j', async (code, scanned) => {
