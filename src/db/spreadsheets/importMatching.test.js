@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { importingShop } from '../../../tests/support/spreadsheets.js';
 
+// That the items a row could be are read from SQLite. matchRows.test.js has each rule.
 // An item is written `name;price;barcode;sku;notes`, in files and in the catalogue.
 
 const EAN = '7805550001117';
@@ -26,35 +27,15 @@ const list = text => text.split(' | ').filter(Boolean);
 test.each([
   // What happens, the catalogue, the file, and the catalogue afterwards.
   ['rows that share a barcode stay apart', '', 'Can;1;X | Six-pack;5;X', 'Can;1;X | Six-pack;5;X'],
-  ['the row with its name takes the item', 'Can;1;X', 'Six-pack;1;X | Can;2;X', 'Can;2;X | Six-pack;1;X'],
-  ['or else the row with its price', 'Fizz;5;X;;mine', 'Can;1;X | Pack;5;X', 'Can;1;X | Pack;5;X;;mine'],
   ['sizes that share a SKU stay apart', '', 'S;;X;T | M;;Y;T | L;;Z;T', 'L;;Z;T | M;;Y;T | S;;X;T'],
   ['also in separate files', 'S;;X;T', 'M;;Y;T', 'M;;Y;T | S;;X;T'],
-  ['and with no barcodes', 'S;;;T', 'M;;;T | S;2;;T', 'M;;;T | S;2;;T'],
-  ['a shared barcode is settled by SKU', 'A;;X;T | B;;X;U', 'C;;X;U | D;;X;V', 'A;;X;T | C;;X;U | D;;X;V'],
-  ['a new SKU among several is a new item', 'A;;X;T | A;;X;U', 'A;;X;V', 'A;;X;T | A;;X;U | A;;X;V'],
-  ['a barcode and another SKU is another item', `A;;${EAN};T`, `B;;${EAN};U`, `A;;${EAN};T | B;;${EAN};U`],
-  ['a new size joins all the others', 'M;;;T | S;;;T', 'L;;;T | M;;;T | S;;;T', 'L;;;T | M;;;T | S;;;T'],
-  ['the exact spelling settles a code', `A;;${EAN} | B;;0${EAN}`, `C;;0${EAN}`, `A;;${EAN} | C;;0${EAN}`],
   ['a missing check digit is known', 'A;;712345000675', 'B;;71234500067', 'B;;712345000675'],
-  ['two issues of a magazine stay apart', 'A;;9771234567003', 'A;1;977123456700303 | A;1;977123456700304', 'A;1;9771234567003 | A;1;977123456700304'],
   ['a SKU is corrected', 'A;;X;FER-12', 'A;;X;FER-0012', 'A;;X;FER-0012'],
-  ['a barcode comes before a SKU', 'A;;X | B;;;T', 'C;;X;T', 'B;;;T | C;;X;T'],
-  ['a name and SKU come before a barcode', 'A;;X | B;;;T', 'B;;X;T', 'A;;X | B;;X;T'],
-  ['a SKU alone renames', 'A;;X;T', 'B;;;t', 'B;;X;T'],
   ['a SKU in the barcode’s column is known', 'A;;X;T', 'A;2;T', 'A;2;X;T'],
-  ['but not under another name', 'A;;X;T', 'B;2;T', 'A;;X;T | B;2;T'],
   ['a GTIN in the SKU’s column is known', `A;;${EAN};T`, `B;;;${EAN}`, `B;;${EAN};T`],
   ['a row with no code matches its whole name', 'Clay pot;1;X | Clay', 'CLAY POT;2', 'CLAY POT;2;X | Clay'],
-  ['accents make another name', 'Papa', 'Papá', 'Papa | Papá'],
   ['an item with no code takes one', 'Pot;1', 'Pot;;X', 'Pot;1;X'],
-  ['a name is not enough against a code', 'Pot;;X | Cup;;;T', 'Pot;;Y | Cup;;;U', 'Cup;;;T | Cup;;;U | Pot;;X | Pot;;Y'],
-  ['namesakes with no code stay apart', 'Tea;4;;;big | Tea;3;;;small', 'Tea;5 | Tea;3', 'Tea;5;;;big | Tea;3;;;small'],
   ['identical items take a row each', 'Tea;1 | Tea;1', 'Tea;2 | Tea;3', 'Tea;2 | Tea;3'],
-  ['a repeated row is one item', '', 'Pot;1 | Pot;1 | Cup;;X | Cup;2;X;T;tall', 'Cup;2;X;T;tall | Pot;1'],
-  ['one name and SKU at two prices is two items', '', 'Ale;1;X;T | Ale;6;Y;T', 'Ale;1;X;T | Ale;6;Y;T'],
-  ['one name and two barcodes is two items', '', 'Ale;1;X | Ale;1;Y', 'Ale;1;X | Ale;1;Y'],
-  ['one name and barcode with two SKUs is two items', '', 'A;;X | A;;X;T | A;;X;U', 'A;;X;T | A;;X;U'],
 ])('%s', async (_, stored, file, after) => {
   const shop = await shopWith(list(stored));
   expect((await shop.run(list(file))).errors).toEqual([]);
