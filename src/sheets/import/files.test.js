@@ -249,6 +249,27 @@ describe('refusals', () => {
         return pickedFile('a.xls', bytes.subarray(0, 1200));
       },
     ],
+    [
+      'an .xls whose sectors form a ring',
+      'fileDamaged',
+      async () => {
+        const rows = Array(500).fill(['Name']);
+        const bytes = await sheetJsFile(rows, 'xls').read();
+        bytes.writeInt32LE(9, 512 + 4 * 10);
+        return pickedFile('a.xls', bytes);
+      },
+    ],
+    [
+      'an Excel 2 file without its last rows',
+      'fileDamaged',
+      async () => {
+        const bytes = await sheetJsFile(
+          [['Name'], ['x'], ['y']],
+          'biff2',
+        ).read();
+        return pickedFile('a.xls', bytes.subarray(0, bytes.indexOf('x') + 1));
+      },
+    ],
     ['an .ods', 'fileKind', () => sheetJsFile([['Name'], ['x']], 'ods')],
     ['a PDF', 'fileKind', () => csvFile('%PDF-1.7\n')],
     ['a web page', 'fileKind', () => csvFile('<!DOCTYPE html>\n<p>name,price')],

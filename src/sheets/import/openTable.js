@@ -9,8 +9,9 @@ import { xlsSheet } from './xlsSheet.js';
 import { xlsxSheet } from './xlsxSheet.js';
 
 const ZIP = '504b0304';
-/** Excel 5 to 2003 wrap a workbook in a container. Older versions, and many tills, do not. */
-const OLD_EXCEL = /^(?:d0cf11e0|090[0248](?:0[468]|10)00)$/;
+const OFFICE_CONTAINER = 'd0cf11e0';
+/** Before Excel 5, and in many tills since, a workbook has no container around it. */
+const BARE_WORKBOOK = /^090[0248](?:0[468]|10)00$/;
 const MARKED_UP_TABLE = /<table[\s>]/i;
 // Several control characters, or the start of a PDF, RTF, JSON, XML or HTML file.
 const NOT_CSV =
@@ -33,7 +34,7 @@ function sheetOf(bytes, name) {
   if (signature === ZIP) {
     return xlsxSheet(bytes);
   }
-  if (OLD_EXCEL.test(signature)) {
+  if (signature === OFFICE_CONTAINER || BARE_WORKBOOK.test(signature)) {
     return xlsSheet(bytes);
   }
   const text = textOf(bytes);

@@ -1,6 +1,7 @@
 import { read } from 'xlsx';
 import { FIRST_ROWS } from './limits.js';
 import { READ_OPTIONS, chooseSheet, orRefuse, rowsOf } from './workbooks.js';
+import { checkUndamaged } from './xlsDamage.js';
 
 /**
  * The sheet of items in an .xls file, or null. `content` is the bytes of an old Excel workbook, or
@@ -9,6 +10,9 @@ import { READ_OPTIONS, chooseSheet, orRefuse, rowsOf } from './workbooks.js';
 export function xlsSheet(content) {
   const type = typeof content === 'string' ? 'string' : 'array';
   return orRefuse(() => {
+    if (type === 'array') {
+      checkUndamaged(content);
+    }
     // Without `raw`, SheetJS takes an HTML table's codes for numbers and dates.
     const workbook = read(content, { ...READ_OPTIONS, type, raw: true });
     const visible = workbook.SheetNames.filter(
