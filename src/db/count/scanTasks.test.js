@@ -9,6 +9,7 @@ import { deleteItem } from '../catalogue/itemWrites.js';
 import { closeInventory } from '../inventories/inventoryWrites.js';
 import { linkCode } from './countWrites.js';
 import { SCAN_READS, SCAN_WRITES } from './scanTasks.js';
+import { undoLastChange } from './undo.js';
 
 const [SOAP, RICE, SHARED, SIX_PACK, ...UNKNOWN] = [1, 2, 3, 4, 5, 6, 7, 8].map(
   serial => ean13(serial * 1111),
@@ -314,6 +315,17 @@ test("a scale's label asks for the quantity in Continuous too", async () => {
   expect(await count.units()).toEqual({ Cheese: 2 });
 });
 
+test('one Undo takes back a link and its count', async () => {
+  const count = await openCount();
+  count.continuous = true;
+  count.scan(UNKNOWN[0]);
+  await count.send('link', { item: { id: count.idOf('Soap') } });
+  await count.db.write(tx => undoLastChange(tx, count.inventoryId));
+  await count.scan(UNKNOWN[0]);
+  expect(await count.units()).toEqual({});
+  expect(count.question().kind).toBe('create');
+});
+
 test("a deleted item's code still finds the line that lists it", async () => {
   const count = await openCount();
   count.continuous = true;
@@ -321,6 +333,12 @@ test("a deleted item's code still finds the line that lists it", async () => {
   await count.db.write(tx => deleteItem(tx, count.idOf('Soap')));
   await count.scan(SOAP);
   expect(await count.units()).toEqual({ Soap: 2 });
+
+  const soap = { itemId: count.idOf('Soap') };
+  count.send('open', soap);
+  count.send('remove');
+  await count.send('open', soap);
+  expect(count.notices.at(-1).error.code).toBe('itemGone');
 });
 
 test('a code that is too long, or any scan into a closed count, is announced', async () => {
