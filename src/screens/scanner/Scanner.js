@@ -38,6 +38,7 @@ export default function Scanner({
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const paddingBottom = 8 + (keyboardOpen ? 0 : bottom);
+  const squeezed = typing && keyboardOpen;
   const running = camera.state === 'running';
   const missing = camera.state === 'denied' || camera.state === 'unavailable';
 
@@ -54,7 +55,7 @@ export default function Scanner({
   // The camera runs on under a sheet, so the torch stays lit and nothing has to refocus.
   const readFrame = useCameraScans({
     running,
-    isCovered: covered || keyboardOpen || !focused,
+    isCovered: covered || squeezed || !focused,
     onScan: handle,
   });
 
@@ -71,7 +72,7 @@ export default function Scanner({
           style={StyleSheet.absoluteFill}
         />
         {missing && <NoCamera state={camera.state} />}
-        {!missing && !keyboardOpen && <AimingFrame running={running} />}
+        {!missing && !squeezed && <AimingFrame running={running} />}
         <View style={styles.card}>{card}</View>
       </View>
       <View style={[styles.controls, { paddingBottom }]}>
