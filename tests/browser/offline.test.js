@@ -15,7 +15,7 @@ import { writeServiceWorker } from '../../scripts/web/writeServiceWorker.js';
 import { webApp } from '../../server/webApp.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { signIn } from './support/account.js';
-import { ownPhone, workerIs } from './support/ownPhone.js';
+import { openCount, ownPhone, workerIs } from './support/ownPhone.js';
 import {
   generate,
   HAMMER,
@@ -26,11 +26,6 @@ import {
 
 const READY = /^Opens with no signal\s*Yes$/;
 
-async function openCount(user) {
-  await user.tap('Inventories', 'tab');
-  await user.tapText('Bodega enero');
-}
-
 /** Serves a copy of the build, which `publish` turns into a later release. */
 async function serveReleases(context) {
   const root = mkdtempSync(`${tmpdir()}/stock-count-`);
@@ -39,6 +34,7 @@ async function serveReleases(context) {
     filter: path => !/\.(br|gz)$/.test(path),
   });
   const site = {
+    root,
     /** Requests whose address matches get no file. */
     failing: null,
     async publish(number) {
@@ -184,13 +180,17 @@ test('a new release waits for a later start, and another tab cannot hurry it', a
   assert.equal(await releaseOf(user), 3);
 });
 
-test('a release that arrives in part never takes over', async context => {
+test('a release that arrives in part, or mixed with another, never takes over', async context => {
   const site = await serveReleases(context);
   const phone = ownPhone(context);
   let user = await phone.start(site.url);
   await workerIs('active', user);
   site.failing = /index-/;
   await site.publish(2);
+  assert.equal(await fetchRelease(user), 'redundant');
+  await site.publish(3);
+  writeFileSync(`${site.root}/index.html`, 'The page of release 4');
+  site.failing = null;
   assert.equal(await fetchRelease(user), 'redundant');
 
   user = await phone.start(site.url);

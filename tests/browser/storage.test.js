@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startServerProcess } from '../support/serverProcess.js';
-import { ownPhone, workerIs } from './support/ownPhone.js';
+import { openCount, ownPhone, workerIs } from './support/ownPhone.js';
 import {
   importFile,
   setQuantity,
@@ -113,13 +113,17 @@ test('full storage is named, stores no refused tap, loses no saved one, and work
   }
   assert.match(await refusal.first().textContent(), /the storage is full/);
   await user.seesFigure(`Units: ${units}`);
+  await user.page.reload();
+  await openCount(user);
+  await user.seesFigure(`Units: ${units}`);
+  await user.tap('One more Martillo 16oz');
+  await user.sees('the storage is full');
 
   await limitStorage(undefined);
   await user.tap('One more Martillo 16oz');
   await user.seesFigure(`Units: ${units + 1}`);
   user = await phone.start(server.url);
-  await user.tap('Inventories', 'tab');
-  await user.tapText('Bodega enero');
+  await openCount(user);
   await user.seesFigure(`Units: ${units + 1}`);
 });
 

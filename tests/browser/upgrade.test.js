@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildRelease, startReleasedServer } from '../support/release.js';
 import { EMAIL, PASSWORD, signIn } from './support/account.js';
-import { ownPhone, workerIs } from './support/ownPhone.js';
+import { openCount, ownPhone, workerIs } from './support/ownPhone.js';
 import { generate } from './support/steps.js';
 
 // These steps follow 1.0.0's screens, so they share nothing with the other tests.
@@ -16,7 +16,7 @@ async function stockInOldApp(user) {
   await user.tap('Save');
   await user.tap('Inventories', 'tab');
   await user.tap('New inventory');
-  await user.type('Name', 'Bodega');
+  await user.type('Name', 'Bodega enero');
   await user.tap('Start counting');
   await countInOldApp(user, '7');
   await user.tap('Export');
@@ -56,11 +56,6 @@ const seesPhoto = ({ page }) =>
       image => image.src.startsWith('blob:') && image.naturalWidth === 192,
     ),
   );
-
-async function openCount(user) {
-  await user.tap('Inventories', 'tab');
-  await user.tapText('Bodega');
-}
 
 test('a guest’s count, photo and export columns from 1.0.0 open, also offline', async context => {
   const server = await startOldServer(context);

@@ -67,3 +67,9 @@ export async function workerIs(place, { page }) {
     }
   }, place);
 }
+
+/** Goes back to the count after a restart. */
+export async function openCount(user) {
+  await user.tap('Inventories', 'tab');
+  await user.tapText('Bodega enero');
+}
