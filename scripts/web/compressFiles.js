@@ -5,10 +5,7 @@ import { filesIn } from './filesIn.js';
 
 const COMPRESSIBLE = /\.(html|js|wasm|wav)$/;
 const ENCODERS = {
-  br: bytes =>
-    promisify(brotliCompress)(bytes, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 9 },
-    }),
+  br: promisify(brotliCompress),
   gz: bytes => promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }),
 };
 
