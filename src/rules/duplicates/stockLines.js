@@ -3,11 +3,13 @@ import { codeKey } from '../codes.js';
 import { MAX_QUANTITY, QUANTITY_WHOLE_DIGITS } from '../limits.js';
 import { ownCodes } from './entries.js';
 
-/** How many units one of a row's quantity is: more than 1 if its code is a pack's, null if unknown. */
-function unitsEach({ barcode, sku }, stored) {
-  const key = barcode ?? sku;
-  const extra = stored?.moreCodes.find(({ code }) => codeKey(code) === key);
-  return extra && !ownCodes(stored).includes(key) ? unitsPerScan(extra) : 1;
+/** For each of an item's extra codes, the units that it stands for, or null if that is not known. */
+function unitsByCode(stored) {
+  const units = new Map(
+    stored.moreCodes.map(extra => [codeKey(extra.code), unitsPerScan(extra)]),
+  );
+  ownCodes(stored).forEach(key => units.delete(key));
+  return units;
 }
 
 /**
@@ -25,8 +27,10 @@ export function stockLines(rows) {
       quantity: 0,
       price: null,
       item: stored?.item ?? item,
+      packs: stored?.moreCodes.length ? unitsByCode(stored) : null,
     };
-    const units = unitsEach(entry, stored);
+    const key = entry.barcode ?? entry.sku;
+    const units = line.packs?.has(key) ? line.packs.get(key) : 1;
     const quantity = line.quantity + entry.row.quantity * units;
     if (units === null) {
       entry.error = { code: 'packSizeUnknown', params: {}, field: 'barcode' };
