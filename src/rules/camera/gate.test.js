@@ -124,6 +124,12 @@ describe('a label in view counts once', () => {
     during(300, A),
   );
   gives(
+    'when it reads well only briefly after a lapse',
+    'A',
+    times(2, A),
+    repeat(2, gap(1000), during(300, A)),
+  );
+  gives(
     'when every read of it is faint',
     'A',
     repeat(2, during(500, seen('A', { isFaint: true })), gap(1500)),
