@@ -17,9 +17,7 @@ export const closedTotalsOf = inventory =>
 
 /** Null while it is open, and if the phone that closed it kept no totals. */
 export const totalsWhenClosed = ({ closedAt, closedTotals }) =>
-  closedAt !== null && closedTotals?.closedAt === closedAt
-    ? closedTotals
-    : null;
+  closedTotals?.closedAt === closedAt ? closedTotals : null;
 
 /** The totals that differ from those at closing, as `{ total, before, now }`. */
 export function changesSinceClosing(inventory, decimals) {

@@ -51,4 +51,5 @@ export const COUNT_STORIES = [
     'a=1 b=2 c=3 * a!6 a<',
     [3, 2, 1],
   ],
+  ['what an undo restored can be undone later', 'a+3 a+1 a< * b+10 * a<', [10]],
 ];

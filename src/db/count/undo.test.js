@@ -5,8 +5,10 @@ import {
 } from '../../../tests/support/shopData.js';
 import { openTestDatabase } from '../../../tests/support/testDatabase.js';
 import { MAX_PRICE, MAX_QUANTITY } from '../../rules/limits.js';
+import { reportedCount } from '../../rules/records/lineCounts.js';
+import { saveItemCodes } from '../catalogue/itemCodes.js';
 import { getItem, listItems } from '../catalogue/itemReads.js';
-import { deleteItem, updateItem } from '../catalogue/itemWrites.js';
+import { createItem, deleteItem, updateItem } from '../catalogue/itemWrites.js';
 import { getInventory } from '../inventories/inventoryReads.js';
 import {
   closeInventory,
@@ -21,6 +23,7 @@ import {
   removeLine,
   setCount,
   setCounts,
+  settleLine,
 } from './countWrites.js';
 import { OVERTAKEN, listHistory, recordStep } from './history.js';
 import { listCountView } from './lineReads.js';
@@ -263,4 +266,71 @@ test('a write past a limit, or to what is gone or closed, is refused whole', asy
   expect(await totals()).toMatchObject({ lines: 0 });
   await change(deleteInventory);
   expect(await refusal(addToCount, dear, 1)).toBe('inventoryGone');
+});
+
+test('neither a price nor Undo can take the value past its limit', async () => {
+  const {
+    itemIds: [a, b],
+    write,
+    change,
+    undo,
+  } = await openCount([
+    { name: 'a', price: MAX_PRICE },
+    { name: 'b', price: 1 },
+  ]);
+  await change(setCount, b, 900_000);
+  await change(setCount, a, 900_000);
+  await write(updateItem, b, { price: MAX_PRICE });
+  await expect(change(updateSnapshots)).rejects.toThrow('valueTooLarge');
+  await change(removeLine, a);
+  await change(setCounts, [
+    {
+      itemId: await write(createItem, { name: 'c' }),
+      quantity: 900_000,
+      price: MAX_PRICE,
+    },
+  ]);
+  await expect(undo()).rejects.toThrow('valueTooLarge');
+});
+
+test('Undo leaves a linked code that was edited since, and an unnamed item that it did not make', async () => {
+  const {
+    itemIds: [itemId],
+    write,
+    change,
+    undo,
+  } = await openCount([{ name: barcode, barcode }]);
+  const step = await change(linkCode, { itemId, code: 'BOX', packSize: 12 });
+  await change(addToCount, itemId, 1000, { step });
+  await write(saveItemCodes, [{ itemId, code: 'BOX', packSize: 6 }]);
+  await undo();
+  expect((await change(lookUpInCount, 'BOX')).matches).toMatchObject([
+    { packSize: 6 },
+  ]);
+});
+
+test('a conflict takes only one of its own answers, once, and Undo opens it again', async () => {
+  const {
+    itemIds: [itemId],
+    write,
+    change,
+    undo,
+    totals,
+  } = await openCount(shopItems(1));
+  await change(setCount, itemId, 8);
+  await write(tx =>
+    tx.run('UPDATE countLines SET otherCounts = ?', [
+      JSON.stringify([reportedCount(5)]),
+    ]),
+  );
+  for (const wrong of [12, null]) {
+    await expect(change(settleLine, itemId, wrong)).rejects.toThrow(
+      'conflictChanged',
+    );
+  }
+  await change(settleLine, itemId, 13);
+  expect(await change(settleLine, itemId, 5)).toBeNull();
+  expect(await totals()).toMatchObject({ units: 13, conflicts: 0 });
+  await undo();
+  expect(await totals()).toMatchObject({ units: 8, conflicts: 1 });
 });

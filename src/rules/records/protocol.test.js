@@ -3,6 +3,8 @@ import { closedTotalsOf } from '../closedTotals.js';
 import { MAX_PACK_SIZE, MAX_PRICE, MAX_QUANTITY } from '../limits.js';
 import { blankRecord, editRecord } from './edits.js';
 import { RECORDS, RECORD_KINDS } from './kinds.js';
+import { reportedCount } from './lineCounts.js';
+import { photoUrlOf } from './photoUrls.js';
 import {
   PAGE_CHARACTERS,
   PAGE_ROWS,
@@ -43,7 +45,7 @@ const FULL = {
     barcode: '444',
     sku: 'T1',
     notes: 'a\nb',
-    photoRemoteUrl: `/media/${id}`,
+    photoRemoteUrl: photoUrlOf(id),
     deletedAt: 9,
   },
   itemCodes: { itemId, code: 'BOX-1', packSize: MAX_PACK_SIZE },
@@ -63,7 +65,7 @@ const FULL = {
       settles: true,
       action: id,
     },
-    seenCounts: ['c:4'],
+    seenCounts: ['3f9a1c0b77de:1799218748000'],
     otherCounts: [{ quantity: 5, stamp: STAMP, origin: { id: 'c:4' } }],
   },
 };
@@ -117,6 +119,10 @@ test.each([
   ['countLines', { origin: { id: '!a:9' } }],
   ['countLines', { origin: { id: ['a:9'] } }],
   ['countLines', { origin: { id: 'a:9', settles: 1 } }],
+  ['countLines', { id }],
+  ['countLines', { quantity: 1, deletedAt: 5 }],
+  ['items', { stamps: undefined }],
+  ['items', { stamps: { ...rowOf('items').stamps, name: [STAMP] } }],
   ['countLines', { seenCounts: 'a:9' }],
   ['countLines', { otherCounts: [null] }],
 ])('a row of %s with %j is refused', (kind, changes) => {
@@ -126,6 +132,25 @@ test.each([
       params: { field: Object.keys(changes)[0] },
     }),
   );
+});
+
+test.each([
+  ['inventories', { status: 'open', closedAt: null, location: null }],
+  [
+    'countLines',
+    { quantity: 0, deletedAt: 5, otherCounts: [reportedCount(MAX_QUANTITY)] },
+  ],
+])('a row of %s with %j is accepted', (kind, changes) => {
+  expect(readPushedRow(kind, rowOf(kind, changes), PROTOCOL)).toMatchObject(
+    changes,
+  );
+});
+
+test('two spellings of an item’s extra code are one record', () => {
+  const ids = ['box-1', 'BOX-1', 'BOX-2'].map(code =>
+    RECORDS.itemCodes.idOf({ itemId, code }),
+  );
+  expect(new Set(ids).size).toBe(2);
 });
 
 test('an older app cannot blank a field whose stamp it has pulled', () => {
