@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 import {
   comparedShop,
   countedShop,
+  presetOf,
 } from '../../../tests/support/countedShop.js';
 import {
   loadWorkbook,
@@ -9,14 +10,17 @@ import {
 } from '../../../tests/support/readWorkbook.js';
 import { openShop, pickedFile } from '../../../tests/support/testShop.js';
 import { saveItemCodes } from '../../db/catalogue/itemCodes.js';
-import { deleteItem } from '../../db/catalogue/itemWrites.js';
+import { deleteItem, updateItem } from '../../db/catalogue/itemWrites.js';
 import {
   createInventory,
   deleteInventory,
 } from '../../db/inventories/inventoryWrites.js';
 import { readExtraCodes } from '../../db/spreadsheets/exportReads.js';
 import { COLUMNS, COMMON_COLUMNS } from '../../rules/exportColumns.js';
-import { buildArchive } from '../../store/spreadsheets/exportFiles.js';
+import {
+  buildArchive,
+  buildExport,
+} from '../../store/spreadsheets/exportFiles.js';
 import { openImport, runImport } from '../../store/spreadsheets/importFiles.js';
 
 /** Each workbook in the zip of all data, as `{ name, bytes, sheets }`. */
@@ -123,6 +127,21 @@ describe('extra codes', () => {
     ]);
   });
 
+  test('are in no other workbook', async () => {
+    const shop = await shopWithCodes();
+    const [, count] = await archivedFiles(shop);
+    const { bytes } = await buildExport(shop, {
+      inventoryId: null,
+      preset: presetOf(['barcode']),
+    });
+    const sheets = [...count.sheets, ...(await readWorkbook(bytes))];
+    expect(sheets.map(sheet => sheet.name)).toEqual([
+      'Bodega enero',
+      'Totals',
+      'Catalogue',
+    ]);
+  });
+
   test('come back when that workbook is imported, and change nothing where they were', async () => {
     const shop = await shopWithCodes();
     const [{ name, bytes, sheets }] = await archivedFiles(shop);
@@ -145,7 +164,10 @@ describe('extra codes', () => {
       packSize: 1,
     }));
     await db.write(tx => saveItemCodes(tx, codes));
-    const rows = await db.read(tx => readExtraCodes(tx, () => {}));
+    await db.write(tx => updateItem(tx, itemIds[0], { name: '1 kg' }));
+    const report = jest.fn();
+    const rows = await db.read(tx => readExtraCodes(tx, report));
+    expect(report.mock.calls).toEqual([[2000 / 2100], [1]]);
     expect(rows.map(row => row.extraCode).sort()).toEqual(
       codes.map(({ code }) => code),
     );

@@ -75,6 +75,7 @@ describe('the workbook', () => {
       /<cellXfs count="(\d+)".*<\/cellXfs>/,
     );
     expect(styles.match(/<xf /g)).toHaveLength(Number(count));
+    expect(styles).not.toMatch(/>[^<]/);
   });
 
   test('formats codes as text and amounts as numbers', async () => {
@@ -210,6 +211,12 @@ describe('the workbook', () => {
     );
     expect(table.rows).toEqual([['Item']]);
     expect(totals.rows[0]).toEqual(['Name', name]);
+  });
+
+  test('calls its sheet Inventory when nothing of the name is legal there', async () => {
+    const { db, inventoryId, build } = await countedShop();
+    await db.write(tx => updateInventory(tx, inventoryId, { name: '???' }));
+    expect((await firstSheet(build(['item']))).name).toBe('Inventory');
   });
 
   test('is deflated, however small', async () => {
