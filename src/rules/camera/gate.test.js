@@ -137,7 +137,22 @@ describe('a label in view counts once', () => {
   gives(
     'and one that flickered has left after 2 s',
     'A A',
+    repeat(2, repeat(3, gap(200), times(2, A)), gap(1900)),
+  );
+  gives(
+    'as has one that only flashed by',
+    'A A',
     repeat(2, times(2, A), gap(2100)),
+  );
+  gives(
+    'but one that was barely read has not',
+    'A',
+    repeat(2, repeat(5, gap(200), times(1, A)), gap(3500)),
+  );
+  gives(
+    'until 4 s have passed',
+    'A A',
+    repeat(2, repeat(2, gap(200), times(1, A)), gap(3900)),
   );
   gives(
     'and one that settled has left after 0.6 s',
@@ -374,7 +389,7 @@ test('labels that flicker and are misread each count once', () => {
     ...bursts.flatMap(({ reads, misreads, gapMs }) =>
       [times(reads, code), times(misreads, WRONG), gap(gapMs)].flat(),
     ),
-    ...gap(2100),
+    ...gap(4100),
   ];
   return fc.assert(
     fc.asyncProperty(fc.array(label, { maxLength: 4 }), async labels => {

@@ -1,7 +1,8 @@
-const LEFT_AFTER_MS = { steady: 600, flickering: 2000 };
+const LEFT_AFTER_MS = { steady: 600, flickering: 2000, barelyRead: 4000 };
 /** Steadiness is time spent reading well, less lapses. Its bounds keep it to the recent past. */
 const STEADINESS = { least: -300, steady: 180, most: 500 };
 const LAPSE_WEIGHT = 2;
+const FEW_READS = 5;
 
 /**
  * Whether a label is still in view. A poor one goes unread for long stretches without moving, so
@@ -11,6 +12,14 @@ export function createPresence() {
   let steadiness = 0;
   let missingMs = 0;
   let excusedMs = 0;
+  let reads = 0;
+
+  function manner() {
+    if (steadiness >= STEADINESS.steady) {
+      return 'steady';
+    }
+    return steadiness < 0 && reads <= FEW_READS ? 'barelyRead' : 'flickering';
+  }
 
   return {
     seenFor(ms, { isFaint }) {
@@ -23,6 +32,7 @@ export function createPresence() {
       );
       missingMs = 0;
       excusedMs = 0;
+      reads += 1;
     },
 
     missedFor(ms) {
@@ -35,8 +45,7 @@ export function createPresence() {
     },
 
     hasLeft() {
-      const manner = steadiness >= STEADINESS.steady ? 'steady' : 'flickering';
-      return missingMs >= LEFT_AFTER_MS[manner] + excusedMs;
+      return missingMs >= LEFT_AFTER_MS[manner()] + excusedMs;
     },
   };
 }
