@@ -79,6 +79,7 @@ export async function settleLine(tx, inventoryId, itemId, quantity) {
   }
   const { quantities, sum } = conflictChoices({
     quantity: isCounted(line) ? line.quantity : null,
+    origin: line.origin,
     otherCounts: line.otherCounts,
   });
   if (![...quantities, ...(sum ? [sum] : [])].includes(quantity)) {

@@ -1,9 +1,11 @@
 import { ITEMS_BY_NAME, nameOrder } from '../catalogue/nameOrder.js';
 
+const CONFLICT =
+  'otherCounts, iif(otherCounts IS NULL, NULL, origin) AS origin';
 // A row of the count screen: an item, with a null quantity when it is not counted.
 // Its name is null when sync has brought the line but not the item yet.
 const ROW = `name, sku, barcode, price, items.deletedAt IS NOT NULL AS itemDeleted,
-  quantity, unitPriceSnapshot, repriced, otherCounts`;
+  quantity, unitPriceSnapshot, repriced, ${CONFLICT}`;
 const LINE_OF_ITEM =
   'itemId = items.id AND inventoryId = ? AND line.deletedAt IS NULL';
 
@@ -12,6 +14,7 @@ async function readRows(tx, sql, params) {
   return rows.map(row => ({
     ...row,
     otherCounts: JSON.parse(row.otherCounts),
+    origin: JSON.parse(row.origin),
   }));
 }
 
@@ -88,7 +91,7 @@ export async function listCountView(tx, inventoryId, view, page) {
 export function listConflicts(tx, inventoryId, { after, limit }) {
   return readRows(
     tx,
-    `SELECT itemId AS id, name, sku, barcode, otherCounts,
+    `SELECT itemId AS id, name, sku, barcode, ${CONFLICT},
        iif(line.deletedAt IS NULL, quantity, NULL) AS quantity
      FROM countLines line LEFT JOIN items ON items.id = itemId
      WHERE inventoryId = ? AND otherCounts IS NOT NULL AND itemId > ? ORDER BY itemId LIMIT ?`,

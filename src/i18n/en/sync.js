@@ -4,6 +4,7 @@ export default {
     open_one: '{{number}} item was counted twice',
     open_other: '{{number}} items were counted twice',
     counts: 'Counted on different phones: {{counts}}',
+    countsFrom: 'Counted on from {{share}} on different phones: {{counts}}',
     removed: 'removed',
     addBoth: 'Add both ({{quantity}})',
     addAll: 'Add all ({{quantity}})',

@@ -4,6 +4,8 @@ export default {
     open_one: '{{number}} artículo se contó dos veces',
     open_other: '{{number}} artículos se contaron dos veces',
     counts: 'Contado en distintos teléfonos: {{counts}}',
+    countsFrom:
+      'Contado a partir de {{share}} en distintos teléfonos: {{counts}}',
     removed: 'quitado',
     addBoth: 'Sumar ambos ({{quantity}})',
     addAll: 'Sumar todos ({{quantity}})',

@@ -5,7 +5,9 @@ import {
   nextOrigin,
   originOf,
   partsOf,
+  runsBefore,
   seenBy,
+  sumOfCounts,
 } from './countOrigins.js';
 import { editRecord } from './edits.js';
 import { countsOf, seenOn, withCounts } from './lineCounts.js';
@@ -22,8 +24,12 @@ export const isCounted = line => line.version > 0 && !line.deletedAt;
 export function editCount(line, changes, clock, about) {
   const shown = line.stamps.quantity;
   const edited = editRecord('countLines', line, changes, clock);
-  const origin = nextOrigin(seenOn(line), edited.stamps.quantity);
+  const seen = seenOn(line);
+  const origin = nextOrigin(seen, edited.stamps.quantity);
   edited.origin = { ...origin, ...about };
+  if (about?.addsTo) {
+    edited.origin.addsTo = runsBefore(origin.id, about.addsTo, seen);
+  }
   edited.seenCounts = null;
   if (shown && stampDevice(shown) !== clock.deviceId) {
     edited.replaces = shown;
@@ -46,23 +52,34 @@ export function setQuantity(line, quantity, price, clock, about) {
 
 /** Adds to the quantity, or takes from it down to zero. */
 export function addToQuantity(line, difference, price, clock) {
-  const about = isCounted(line) && { addsTo: partsOf(originOf(line)) };
+  const about = isCounted(line) && {
+    addsTo: partsOf(originOf(line), line.quantity),
+  };
   const quantity = addQuantity(line.quantity, difference);
   return setQuantity(line, quantity, price, clock, about);
 }
 
 /**
  * The answers to a conflict: the `quantities` of its counts, with null for a removal, and their
- * `sum`, which is null where it is no further answer. `quantity` is null on a removed line.
+ * `sum`, which is null where it is no further answer. What they `share`, having gone on from one
+ * count, is in the sum once. `quantity` is null on a removed line.
  */
-export function conflictChoices({ quantity, otherCounts }) {
+export function conflictChoices({ quantity, origin, otherCounts }) {
   const quantities = [
     quantity,
     ...otherCounts.map(count => count.quantity ?? null),
   ];
-  const sum = quantities.reduce((total, each) => total + each, 0);
-  const isAnswer = quantities.filter(Boolean).length > 1 && sum <= MAX_QUANTITY;
-  return { quantities, sum: isAnswer ? sum : null };
+  const whole = quantities.reduce((total, each) => total + each, 0);
+  const sum = origin
+    ? sumOfCounts([{ quantity, origin }, ...otherCounts])
+    : whole;
+  const isAnswer =
+    quantities.filter(Boolean).length > 1 &&
+    !quantities.includes(sum) &&
+    sum <= MAX_QUANTITY;
+  return isAnswer
+    ? { quantities, sum, ...(whole > sum && { share: whole - sum }) }
+    : { quantities, sum: null };
 }
 
 export const settleConflict = (line, quantity, clock) => ({
@@ -97,13 +114,20 @@ function restore(line, { details, ...entry }, clock) {
     entry.wasCounted ? entry.result - entry.difference : null,
     entry.priceBefore,
     clock,
-    { undoes, ...(before && { addsTo: partsOf(before) }) },
+    {
+      undoes,
+      ...(before && {
+        addsTo: partsOf(before, entry.result - entry.difference),
+      }),
+    },
   );
   let seen = seenOn(restored);
   const reopened = otherCounts.map(count => {
     const origin = nextOrigin(seen, restored.stamps.quantity);
+    const parts = partsOf(count.origin, count.quantity ?? 0);
+    const addsTo = runsBefore(origin.id, parts, seen);
     seen = seenBy(origin);
-    return { ...count, origin: { ...origin, undoes } };
+    return { ...count, origin: { ...origin, undoes, addsTo } };
   });
   return withCounts(restored, [...countsOf(restored), ...reopened], seen);
 }

@@ -1,4 +1,4 @@
-import { checked, listOf, optional, shaped, uuid } from './readers.js';
+import { checked, integer, listOf, optional, shaped, uuid } from './readers.js';
 import { stampDevice, stampTime } from './stamps.js';
 
 // Each change to a line's quantity is a count, with the id `<device>:<serial>`. A device's serials
@@ -12,7 +12,7 @@ export const readCountIds = listOf(countId);
 /**
  * Where a count came from:
  * - `seen`: the counts from other devices that its maker had in view.
- * - `addsTo`: the runs of earlier counts that are still part of its quantity.
+ * - `addsTo`: the runs of earlier counts that are still part of its quantity, and what each `adds`.
  * - `undoes`: it only takes the line back from the count `of` to the count `to`, or to no count.
  * - `settles`: it is a person's answer to a conflict.
  * - `action`: the same on two devices that did the same thing to the same counts.
@@ -20,7 +20,15 @@ export const readCountIds = listOf(countId);
 export const readOrigin = shaped({
   id: countId,
   seen: optional(readCountIds),
-  addsTo: optional(listOf(shaped({ first: countId, last: countId }))),
+  addsTo: optional(
+    listOf(
+      shaped({
+        first: countId,
+        last: countId,
+        adds: optional(integer(Number.MIN_SAFE_INTEGER)),
+      }),
+    ),
+  ),
   undoes: optional(listOf(shaped({ of: countId, to: optional(countId) }))),
   settles: optional(checked(value => value === true)),
   action: optional(uuid),
@@ -69,16 +77,42 @@ export function originOf({ origin, stamps, replaces }) {
   return replaces ? { id, seen: [idOfStamp(replaces)] } : { id };
 }
 
+const totalOf = runs => runs.reduce((total, { adds = 0 }) => total + adds, 0);
+
 /** The runs of counts that make up a count's quantity, itself included. */
-export function partsOf({ id, addsTo = [] }) {
-  const own = addsTo.find(run => deviceOf(run.first) === deviceOf(id));
-  return [
-    ...addsTo.filter(run => run !== own),
-    { first: own?.first ?? id, last: id },
-  ];
+export function partsOf({ id, addsTo = [] }, quantity) {
+  const own = addsTo.findLast(run => deviceOf(run.first) === deviceOf(id));
+  const others = addsTo.filter(run => run !== own);
+  const adds = quantity - totalOf(others);
+  return [...others, { first: own?.first ?? id, last: id, adds }];
+}
+
+/**
+ * `runs`, for the count `id` to go on from. It starts a run of its own if its device has since made a
+ * count that is not part of them.
+ */
+export function runsBefore(id, runs, seen) {
+  const own = runs.findLast(run => deviceOf(run.first) === deviceOf(id));
+  return !own || seen.includes(own.last)
+    ? runs
+    : [...runs, { first: id, last: id, adds: 0 }];
+}
+
+/** The sum of counts, in which a run that several of them went on from counts once. */
+export function sumOfCounts(counts) {
+  const longest = new Map();
+  for (const { origin, quantity } of counts) {
+    for (const run of partsOf(origin, quantity ?? 0)) {
+      const known = longest.get(run.first);
+      if (!known || hasSeen([run.last], known.last)) {
+        longest.set(run.first, run);
+      }
+    }
+  }
+  return Math.max(0, totalOf([...longest.values()]));
 }
 
 export const includesCount = (origin, id) =>
-  partsOf(origin).some(
+  partsOf(origin, 0).some(
     ({ first, last }) => hasSeen([last], id) && hasSeen([id], first),
   );

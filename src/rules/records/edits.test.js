@@ -70,8 +70,8 @@ test('what a count says of its origin grows with the phones, not with the scans'
     id: 'b:1000',
     seen: ['a:990'],
     addsTo: [
-      { first: 'b:20', last: 'b:980' },
-      { first: 'a:10', last: 'a:990' },
+      { first: 'b:20', last: 'b:980', adds: 49 },
+      { first: 'a:10', last: 'a:990', adds: 50 },
     ],
   });
   for (let times = 0; times < 5; times++) {

@@ -13,7 +13,7 @@ export default function ConflictNotice({ inventoryId, row, locked, perform }) {
   if (!row.otherCounts) {
     return null;
   }
-  const { quantities, sum } = conflictChoices(row);
+  const { quantities, sum, share } = conflictChoices(row);
   const answer = (key, quantity) => ({
     title: t(`conflicts.${key}`, { quantity: describeCount(quantity) }),
     onPress: () => perform(settleConflict(inventoryId, row.id, quantity)),
@@ -36,7 +36,8 @@ export default function ConflictNotice({ inventoryId, row, locked, perform }) {
   return (
     <Notice
       icon={FlagIcon}
-      text={t('conflicts.counts', {
+      text={t(share ? 'conflicts.countsFrom' : 'conflicts.counts', {
+        share: share && formatQuantity(share),
         counts: quantities.map(describeCount).join(' | '),
       })}
       actions={locked ? [] : answers}
