@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../../theme/index.js';
+import { noteTap } from './DoubleTapShield.js';
 
 const DRAG_DISTANCE = 16;
 
@@ -28,12 +29,19 @@ export default function Tap({
       event.clientY - mouseDown.current.y,
     ) > DRAG_DISTANCE;
 
+  function press(event) {
+    if (!endsDrag(event)) {
+      noteTap();
+      return onPress?.(event);
+    }
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       onMouseDown={onMouseDown}
-      onPress={event => endsDrag(event) || onPress?.(event)}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

@@ -74,6 +74,13 @@ export function withdrawUndo() {
   }
 }
 
+/** For a new count of `title`: an earlier "Not counted" would now get it counted twice. */
+export function withdrawOutdated(title) {
+  if (latest.card?.onUndo || latest.card?.title === title) {
+    hideToast();
+  }
+}
+
 const styles = StyleSheet.create({
   area: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/index.js';
 import { colors, layout, TARGET } from '../../theme/index.js';
 import AppText from '../display/AppText.js';
+import DoubleTapShield from '../controls/DoubleTapShield.js';
 import IconButton from '../controls/IconButton.js';
 import { XIcon } from '../display/icons.js';
 import ScrollBody from '../page/ScrollBody.js';
@@ -48,6 +49,7 @@ export default function Panel({
       ) : (
         children
       )}
+      <DoubleTapShield />
     </>
   );
 }

@@ -68,7 +68,7 @@ function passOnScan({ code, run }) {
     field.onChangeText(code);
     return false;
   }
-  listeners.at(-1)?.onScan(code);
+  listeners.findLast(listener => listener.onScan)?.onScan(code);
   return true;
 }
 

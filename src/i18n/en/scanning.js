@@ -22,6 +22,7 @@ export default {
   scan: {
     notCounted: 'Not counted',
     notCountedBecause: 'Not counted. {{reason}}',
+    dropped: 'The {{typed}} that you typed was not saved.',
     goBack: 'Go back to the count and scan it again.',
     packCounted: 'Pack of {{size}}: {{change}}',
     tallied: 'Scanned {{times}} times. They count once you answer.',

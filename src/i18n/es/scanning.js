@@ -22,6 +22,7 @@ export default {
   scan: {
     notCounted: 'No se contó',
     notCountedBecause: 'No se contó. {{reason}}',
+    dropped: 'No se guardó el {{typed}} que escribiste.',
     goBack: 'Vuelve al conteo y escanéalo de nuevo.',
     packCounted: 'Paquete de {{size}}: {{change}}',
     tallied: 'Escaneado {{times}} veces. Se contarán cuando respondas.',

@@ -49,11 +49,12 @@ const refuseAnswer = (question, error) => ({
 });
 
 function close(question) {
-  const losesCount = question.scan && !question.hasSaved;
+  const { scan, hasSaved, typed } = question;
+  const subject = subjectOf(question);
+  const dropped = typed ? { say: 'dropped', subject, typed } : null;
   return {
     question: null,
-    notice:
-      losesCount || question.typed ? notCounted(subjectOf(question)) : null,
+    notice: scan && !hasSaved ? notCounted(subject) : dropped,
   };
 }
 
@@ -264,6 +265,7 @@ const ANSWERS = {
         name: 'add',
         itemId: question.row.id,
         quantity: by * unitOf(question) * ONE,
+        subject: question.row.name,
         keepsSheet: true,
       }),
     save: (question, { action }, settings) =>
@@ -280,7 +282,12 @@ const ANSWERS = {
         return {};
       }
       if (key !== 'Enter') {
-        return edited(question, { draft: draftWithKey(draft, key) });
+        // With no scan the name came from a search, so only the quantity is left to type.
+        return edited(question, {
+          draft: question.scan
+            ? draftWithKey(draft, key)
+            : { ...draft, quantity: withKey(draft.quantity, key) },
+        });
       }
       return draft.name || draft.quantity
         ? saveDraft(question, {}, settings)

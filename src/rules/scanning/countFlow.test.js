@@ -75,7 +75,7 @@ test.each([
   ['a plain count only beeps', [scan('soap')], CONTINUOUS, ['add 1', 'counted'], undefined],
   ['a pack says so', [scan('six')], CONTINUOUS, ['add 6', 'counted/counted Soap'], undefined],
   ['a tap on a line is silent', [tap('open'), tap('cancel')], {}, [], undefined],
-  ['a number that is cancelled is announced', [tap('open'), key('5'), tap('cancel')], {}, ['/notCounted Soap'], undefined],
+  ['a number that is cancelled is announced', [tap('open'), key('5'), tap('cancel')], {}, ['/dropped Soap'], undefined],
   ['a number that the next scan saves is shown', [tap('open'), edit('', '5'), scan('soap')], {}, ['set 5', 'counted/counted Soap', 'found'], 'quantity'],
   ['the lesser button saves too', [scan('six'), key('2'), tap('save', { action: 'set' })], {}, ['found', 'set 12', 'counted'], undefined],
   ['Enter on an invalid number fails aloud', [tap('open'), key('x'), key('Enter')], {}, ['failed'], 'quantity'],

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import Pill from '../../components/controls/Pill.js';
@@ -8,6 +9,7 @@ import Message from '../../components/feedback/Message.js';
 import FormField from '../../components/forms/FormField.js';
 import useFieldsForm from '../../components/forms/useFieldsForm.js';
 import Panel from '../../components/overlays/Panel.js';
+import { listenForScans } from '../../components/scanning/keyStream.js';
 import { t } from '../../i18n/index.js';
 import { PACK_FIELDS } from '../../rules/fields.js';
 import { withKey } from '../../rules/scanning/keyRuns.js';
@@ -38,6 +40,17 @@ export default function PackSizePanel({
     form.setValue('packSize', withKey(form.getValues('packSize'), key), {
       shouldValidate: form.formState.isSubmitted,
     });
+  // A tap beside the field takes its focus away, and keys must still reach it.
+  const listener = useRef({}).current;
+  listener.onKey = key => {
+    if (key === 'Enter') {
+      answer();
+    } else if (key !== 'Tab') {
+      press(key);
+    }
+    return key !== 'Tab';
+  };
+  useEffect(() => listenForScans(listener), [listener]);
   return (
     <Panel title={t('pack.question')} onClose={onClose}>
       <View>

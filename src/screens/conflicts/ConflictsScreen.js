@@ -15,6 +15,7 @@ import { layout, NAME_LINES, surfaces } from '../../theme/index.js';
 import { describeChange, nameOf } from '../../utils/describe.js';
 import Page from '../common/Page.js';
 import useAttempt from '../common/useAttempt.js';
+import { useRefusedScans } from '../common/useScans.js';
 import useOfferReopen from '../count/useOfferReopen.js';
 import useUndo from '../count/useUndo.js';
 import ConflictNotice from './ConflictNotice.js';
@@ -30,6 +31,7 @@ export default function ConflictsScreen({ navigation, route }) {
   const offerReopen = useOfferReopen(inventoryId);
   const undo = useUndo(inventoryId);
   const readyAt = useRef(0);
+  useRefusedScans();
 
   async function perform(answer) {
     if (performance.now() < readyAt.current) {

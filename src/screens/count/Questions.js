@@ -1,4 +1,9 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import { listenForScans } from '../../components/scanning/keyStream.js';
 import { t } from '../../i18n/index.js';
 import PackSizePanel from '../catalogue/PackSizePanel.js';
@@ -50,8 +55,8 @@ export default function Questions({ session, inventoryId, listener, close }) {
       close();
     }
   });
-  // A question can outlive the screen that it came from.
-  useEffect(() => listenForScans(listener), [listener]);
+  // A question can outlive the screen that it came from. This runs before its panel starts to listen.
+  useLayoutEffect(() => listenForScans(listener), [listener]);
 
   const { question } = shown;
   const Question = PANELS[question?.kind];

@@ -19,6 +19,10 @@ const CARDS = {
     tone: 'danger',
   }),
   notSaved: ({ error }) => ({ detail: errorText(error), tone: 'danger' }),
+  dropped: ({ typed }) => ({
+    detail: t('scan.dropped', { typed: shorten(typed) }),
+    tone: 'danger',
+  }),
   tallied: ({ tally }) => ({
     detail: t('scan.tallied', { times: formatNumber(tally) }),
     tone: 'slate',

@@ -1,7 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { showToast, withdrawUndo } from '../../components/feedback/toasts.js';
+import {
+  showToast,
+  withdrawOutdated,
+} from '../../components/feedback/toasts.js';
 import {
   useOpenPanel,
   useOverlay,
@@ -97,7 +100,7 @@ export default function useCounting(inventoryId, handlers = {}) {
 
       session.showOn({
         onNotice,
-        onWrite: withdrawUndo,
+        onWrite: withdrawOutdated,
         onCounted: how => screen.current.onCounted?.(how),
         showQuestions: () =>
           open(

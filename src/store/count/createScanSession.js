@@ -47,7 +47,7 @@ export default function createScanSession({ perform, playSound, getSettings }) {
   function outcomeOf(task) {
     if (isWrite(task)) {
       unreported = { byAnswer: Boolean(task.isAnswer && !task.nextScan) };
-      screen.onWrite();
+      screen.onWrite(task.subject);
     }
     return perform(task).then(
       result => ({ type: 'done', task, result }),

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 450;
+let lastTapAt = -Infinity;
+
+export function noteTap() {
+  lastTapAt = performance.now();
+}
+
+const msLeft = () => lastTapAt + DOUBLE_TAP_MS - performance.now();
+
+/** Covers what a tap has just brought up under the finger, so that a double tap counts as one. */
+export default function DoubleTapShield() {
+  const [isUp, setUp] = useState(() => msLeft() > 0);
+  useEffect(() => {
+    if (isUp) {
+      const timer = setTimeout(() => setUp(false), msLeft());
+      return () => clearTimeout(timer);
+    }
+  }, [isUp]);
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
