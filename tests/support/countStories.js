@@ -52,4 +52,10 @@ export const COUNT_STORIES = [
     [3, 2, 1],
   ],
   ['what an undo restored can be undone later', 'a+3 a+1 a< * b+10 * a<', [10]],
+  ['what both went on from is added once', 'a+36 * a+12 b+24 * a!72', [72]],
+  [
+    'undo takes nothing from a count that it is no part of',
+    'a+36 * a+12 b+24 * a+1 a< a<',
+    [60, 48],
+  ],
 ];

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_MS = 450;
+/** Android allows a double tap 300 ms between its taps. */
+export const DOUBLE_TAP_MS = 350;
 let lastTapAt = -Infinity;
 
 export function noteTap() {

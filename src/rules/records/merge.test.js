@@ -112,6 +112,23 @@ test.each(COUNT_STORIES)('%s: %s', (_, story, counts) => {
   expect(quantitiesOf(lineAfter(story))).toEqual(counts);
 });
 
+test.each([
+  ['a+47 b+157', 204],
+  ['a+36 * a+12 b+24', 72],
+  ['a+36 * a+12 a+1 b+24 b+1', 74],
+  ['a+30 * b+6 * a+12 b+24 c+100', 172],
+  ['a+36 * a=12 b=24', 36],
+  ['a+36 * a+12 b+24 b+5 b<', 72],
+  ['a+36 * a+12 b+24 * a+1', 73],
+  ['a+36 * a+12 b+24 * b+1', 73],
+  ['a+36 * a+12 b+24 * a!72 a<', 72],
+  ['a+36 * a+12 b+24 * b!72 b<', 72],
+  ['a+36 * a+12 b+24 * a!72 * a+1 b+2', 75],
+  ['a+47 b+157 * a+1 b+2', 207],
+])('after %s the counts add up to %i', (story, sum) => {
+  expect(conflictChoices(lineAfter(story)).sum).toBe(sum);
+});
+
 test('a version of a line that arrives again changes nothing, and a restored server catches up', () => {
   const step = fc
     .tuple(fc.constantFrom(...'abc'), fc.constantFrom(...'=+-<!~~~'), fc.nat(3))

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../components/controls/DoubleTapShield.js';
 import Pill from '../../components/controls/Pill.js';
 import AppText from '../../components/display/AppText.js';
 import Details from '../../components/display/Details.js';
@@ -20,9 +21,6 @@ import useOfferReopen from '../count/useOfferReopen.js';
 import useUndo from '../count/useUndo.js';
 import ConflictNotice from './ConflictNotice.js';
 
-/** The next conflict moves up under the finger, and must not take the second tap of a double. */
-const DOUBLE_TAP_MS = 500;
-
 export default function ConflictsScreen({ navigation, route }) {
   const { inventoryId } = route.params;
   const list = useConflicts(inventoryId);
@@ -34,6 +32,7 @@ export default function ConflictsScreen({ navigation, route }) {
   useRefusedScans();
 
   async function perform(answer) {
+    // The next conflict moves up under the finger, and must not take the second tap of a double.
     if (performance.now() < readyAt.current) {
       return;
     }
