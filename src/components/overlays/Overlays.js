@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import DoubleTapShield from '../controls/DoubleTapShield.js';
 import OverlayFrame from './OverlayFrame.js';
 import { withdrawUndo } from '../feedback/toasts.js';
 import { KeysOutsideFields } from '../scanning/keyStream.js';
@@ -66,6 +67,7 @@ export function Overlays({ children }) {
       <OpenPanelContext value={openPanel}>
         <ShowingContext value={Boolean(panel)}>{children}</ShowingContext>
       </OpenPanelContext>
+      {!panel && <DoubleTapShield />}
       <OverlayFrame
         visible={visible}
         dialog={panel?.dialog}

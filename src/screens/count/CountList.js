@@ -1,5 +1,12 @@
-import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
+import DoubleTapShield from '../../components/controls/DoubleTapShield.js';
 import Pill from '../../components/controls/Pill.js';
 import { PlusIcon } from '../../components/display/icons.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
@@ -55,12 +62,14 @@ export default function CountList({ ref, inventory, counting, undo, onScan }) {
   const [query, setQuery] = useState('');
   const list = useCountList(inventoryId, view, query);
   const { rows, holdOrder, reorder } = list;
+  const [shifts, onShift] = useReducer(count => count + 1, 0);
   const actions = useRowActions({
     inventoryId,
     holdOrder,
     reorder,
     openSheet: counting.openSheet,
     undo,
+    onShift,
   });
 
   useImperativeHandle(ref, () => ({
@@ -114,6 +123,7 @@ export default function CountList({ ref, inventory, counting, undo, onScan }) {
             />
           }
         />
+        <DoubleTapShield key={shifts} />
       </View>
     </>
   );

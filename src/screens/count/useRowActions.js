@@ -7,28 +7,31 @@ import { afterScans } from '../../store/count/scanning.js';
 import { describeQuantity, nameOf } from '../../utils/describe.js';
 import useAttempt from '../common/useAttempt.js';
 
-/** What a row of the count can do. */
+/** What a row of the count can do. `onShift` runs for a tap that will move the rows below it. */
 export default function useRowActions({
   inventoryId,
   holdOrder,
   reorder,
   openSheet,
   undo,
+  onShift,
 }) {
   const attempt = useAttempt();
 
   return useMemo(() => {
-    const perform = thunk => {
+    const save = thunk => {
       holdOrder();
       return attempt(afterScans(thunk));
+    };
+    const perform = thunk => {
+      onShift();
+      return save(thunk);
     };
     return {
       perform,
       edit: row => openSheet(row.id),
       async add(row, difference) {
-        const added = await perform(
-          addQuantity(inventoryId, row.id, difference),
-        );
+        const added = await save(addQuantity(inventoryId, row.id, difference));
         announce(added && describeQuantity(nameOf(row), added.change.result));
       },
       async remove(row) {
@@ -42,5 +45,5 @@ export default function useRowActions({
         }
       },
     };
-  }, [attempt, holdOrder, inventoryId, openSheet, reorder, undo]);
+  }, [attempt, holdOrder, inventoryId, onShift, openSheet, reorder, undo]);
 }
