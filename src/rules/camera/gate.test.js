@@ -130,6 +130,14 @@ describe('a label in view counts once', () => {
     repeat(2, gap(1000), during(300, A)),
   );
   gives(
+    'when it fades out of focus and back',
+    'A',
+    during(1000, A),
+    during(270, seen('A', { isFaint: true })),
+    gap(1000),
+    during(300, A),
+  );
+  gives(
     'when every read of it is faint',
     'A',
     repeat(2, during(500, seen('A', { isFaint: true })), gap(1500)),

@@ -1,6 +1,6 @@
 const LEFT_AFTER_MS = { steady: 600, flickering: 2000, barelyRead: 4000 };
 /** Steadiness is time spent reading well, less lapses. Its bounds keep it to the recent past. */
-const STEADINESS = { least: -300, steady: 180, most: 500 };
+const STEADINESS = { least: -300, steady: 180, most: 400 };
 const LAPSE_WEIGHT = 2;
 const FEW_READS = 5;
 
