@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/display/AppText.js';
 import Tap from '../components/controls/Tap.js';
-import useKeyboardOpen from '../components/page/useKeyboardOpen.js';
+import { useKeyboardOpen } from '../components/page/keyboard.js';
 import { colors } from '../theme/index.js';
 
 /** The app's own bar, since the library's has a fixed height that cuts off a large font. */

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { errorText } from '../../i18n/index.js';
 import { GUTTER } from '../../theme/index.js';
 import FeedbackCard from './FeedbackCard.js';
-import useKeyboardOpen, { useKeyboardSpace } from '../page/useKeyboardOpen.js';
+import { useKeyboardOpen, useKeyboardSpace } from '../page/keyboard.js';
 
 const ABOVE_FOOTER = 84;
 let latest = { card: null, until: 0 };

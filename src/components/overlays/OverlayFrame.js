@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/index.js';
 import { KeysOutsideFields } from '../scanning/keyStream.js';
 import { Toasts } from '../feedback/toasts.js';
-import useKeyboardOpen, { useKeyboardSpace } from '../page/useKeyboardOpen.js';
+import { useKeyboardOpen, useKeyboardSpace } from '../page/keyboard.js';
 
 const LONGEST_DISMISSAL_MS = 1000;
 

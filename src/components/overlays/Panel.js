@@ -6,7 +6,7 @@ import DoubleTapShield from '../controls/DoubleTapShield.js';
 import IconButton from '../controls/IconButton.js';
 import { XIcon } from '../display/icons.js';
 import ScrollBody from '../page/ScrollBody.js';
-import useTightSpace from '../page/useTightSpace.js';
+import { useTightSpace } from '../page/keyboard.js';
 
 /**
  * The inside of a sheet or dialog: a tinted title band over content that scrolls. `action` is the

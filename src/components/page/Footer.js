@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, GUTTER } from '../../theme/index.js';
 import Message from '../feedback/Message.js';
 import PillRow from '../controls/PillRow.js';
-import useKeyboardOpen from './useKeyboardOpen.js';
+import { useKeyboardOpen } from './keyboard.js';
 
 /** A screen's main pills, with the reason above them when their action failed. */
 export default function Footer({ error, children }) {

@@ -8,7 +8,7 @@ import { ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { phone } from '../../../tests/native/phone.js';
 import ScrollBody from './ScrollBody.js';
-import useKeyboardOpen, { useKeyboardSpace } from './useKeyboardOpen.js';
+import { useKeyboardOpen, useKeyboardSpace } from './keyboard.js';
 
 const INSETS = { top: 40, bottom: 34, left: 0, right: 0 };
 

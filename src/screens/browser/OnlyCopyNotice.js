@@ -4,7 +4,7 @@ import ProgressBar from '../../components/display/ProgressBar.js';
 import { TriangleAlertIcon } from '../../components/display/icons.js';
 import Notice from '../../components/feedback/Notice.js';
 import useTask from '../../components/forms/useTask.js';
-import useTightSpace from '../../components/page/useTightSpace.js';
+import { useTightSpace } from '../../components/page/keyboard.js';
 import { t } from '../../i18n/index.js';
 import {
   useHoldsOnlyCopy,

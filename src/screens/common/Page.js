@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BrandBand from '../../components/page/BrandBand.js';
 import TitleBand from '../../components/page/TitleBand.js';
-import { useKeyboardSpace } from '../../components/page/useKeyboardOpen.js';
-import useTightSpace from '../../components/page/useTightSpace.js';
+import {
+  useKeyboardSpace,
+  useTightSpace,
+} from '../../components/page/keyboard.js';
 import { t } from '../../i18n/index.js';
 import { useSavedState } from '../../store/account/account.js';
 import { colors } from '../../theme/index.js';

@@ -12,7 +12,7 @@ import { PlusIcon } from '../../components/display/icons.js';
 import EmptyState from '../../components/feedback/EmptyState.js';
 import SearchField from '../../components/forms/SearchField.js';
 import PagedList from '../../components/lists/PagedList.js';
-import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
+import { useKeyboardOpen } from '../../components/page/keyboard.js';
 import { t } from '../../i18n/index.js';
 import { useMoney } from '../../store/app/workspace.js';
 import { useCountList } from '../../store/count/countLists.js';

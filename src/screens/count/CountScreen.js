@@ -10,8 +10,10 @@ import {
 } from '../../components/display/icons.js';
 import { withdrawUndo } from '../../components/feedback/toasts.js';
 import Footer from '../../components/page/Footer.js';
-import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
-import useTightSpace from '../../components/page/useTightSpace.js';
+import {
+  useKeyboardOpen,
+  useTightSpace,
+} from '../../components/page/keyboard.js';
 import { t } from '../../i18n/index.js';
 import { useKeepAwake } from '../../store/app/phone.js';
 import { useMoney } from '../../store/app/workspace.js';

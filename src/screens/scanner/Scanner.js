@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardIcon } from '../../components/display/icons.js';
 import { useOverlayShowing } from '../../components/overlays/Overlays.js';
 import TextButton from '../../components/controls/TextButton.js';
-import useKeyboardOpen from '../../components/page/useKeyboardOpen.js';
+import { useKeyboardOpen } from '../../components/page/keyboard.js';
 import { leaveField } from '../../components/scanning/keyStream.js';
 import CameraView from '../../device/CameraView';
 import { t } from '../../i18n/index.js';

@@ -10,7 +10,7 @@ import {
   buildArchive,
   buildExport,
 } from '../../store/spreadsheets/exportFiles.js';
-import { createReporter } from './progress.js';
+import { createReporter } from '../../rules/progress.js';
 
 async function progressOf(build) {
   const fractions = [];
@@ -43,7 +43,7 @@ describe.each([
         isCancelled: () => late.length > 0,
       });
       await expect(cancelled).rejects.toMatchObject({
-        code: 'exportCancelled',
+        code: 'cancelled',
       });
       const [{ rows }] = await readWorkbook((await shop.build(['item'])).bytes);
       expect([late.length, rows.length]).toEqual([1, 4]);

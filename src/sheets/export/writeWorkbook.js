@@ -4,7 +4,7 @@ import { AUTHOR } from '../author.js';
 import { formatTable } from './cells.js';
 import { addLayout } from './layout.js';
 import { numberRepeats, sheetName } from './names.js';
-import { splitReporter } from './progress.js';
+import { splitReporter } from '../../rules/progress.js';
 import { tableSheet } from './tableSheet.js';
 import { totalsSheet } from './totalsSheet.js';
 import { deflateParts } from './zips.js';

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import { joinBytes } from './joinBytes.js';
 import { numberRepeats } from './names.js';
-import { splitReporter } from './progress.js';
+import { splitReporter } from '../../rules/progress.js';
 
 /** As quick as level 1 on a sheet's XML, and 5% smaller. */
 const DEFLATE_LEVEL = 2;

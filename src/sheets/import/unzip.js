@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 import { AppError } from '../../rules/AppError.js';
-import { letScreenPaint } from '../letScreenPaint.js';
+import { letScreenPaint } from '../../rules/progress.js';
 import { checkUnpackedSize } from './limits.js';
 import { xmlCollector } from './sheetXml.js';
 import { refusalFor } from './workbooks.js';

@@ -3,7 +3,7 @@ import {
   previewCombined,
 } from '../../db/inventories/combine.js';
 import { countRest, zeroRest } from '../../db/inventories/zeroRest.js';
-import { createReporter } from '../../sheets/export/progress.js';
+import { createReporter } from '../../rules/progress.js';
 import { read, write } from '../app/workspace.js';
 import { afterScans } from '../count/scanning.js';
 

@@ -10,12 +10,12 @@ import { AppError } from '../../rules/AppError.js';
 import { COLUMNS, compares } from '../../rules/exportColumns.js';
 import { chosenColumns, presetFor } from '../../rules/exportPreset.js';
 import { fileStem } from '../../sheets/export/names.js';
-import { createReporter, splitReporter } from '../../sheets/export/progress.js';
+import { createReporter, splitReporter } from '../../rules/progress.js';
 import { writeWorkbook } from '../../sheets/export/writeWorkbook.js';
 import { writeArchive } from '../../sheets/export/zips.js';
 
 // A `choice` is `{ inventoryId, preset }`, where a null id is the catalogue. A `watch` is
-// `{ onProgress, isCancelled }`; a cancelled export throws `exportCancelled`.
+// `{ onProgress, isCancelled }`; a cancelled export throws `cancelled`.
 
 const XLSX_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -25,7 +25,7 @@ const buildAndDeliver = (build, deliver) => async dispatch => {
   try {
     return await deliver(await dispatch(afterScans(withWorkspace(build))));
   } catch (error) {
-    if (error.code === 'exportCancelled') {
+    if (error.code === 'cancelled') {
       return false;
     }
     throw error;

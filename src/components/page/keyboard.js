@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // With a Bluetooth scanner connected, phones report a slim toolbar as the keyboard.
@@ -29,7 +29,7 @@ function subscribe(listener) {
 
 const isOpen = () => height > TALLEST_TOOLBAR;
 
-export default function useKeyboardOpen() {
+export function useKeyboardOpen() {
   return useSyncExternalStore(subscribe, isOpen);
 }
 
@@ -47,4 +47,10 @@ export function useKeyboardSpace() {
   // Android measures from the top of its navigation bar, and iOS from the screen's edge.
   const covered = reported + (Platform.OS === 'android' ? bottom : 0);
   return open ? covered : Math.max(0, covered - bottom);
+}
+
+/** True when the keyboard or a large font leaves so little height that decoration should go. */
+export function useTightSpace() {
+  const screen = useWindowDimensions();
+  return useKeyboardOpen() || screen.height / screen.fontScale < 480;
 }

@@ -1,12 +1,15 @@
-import { AppError } from '../../rules/AppError.js';
-import { letScreenPaint } from '../letScreenPaint.js';
+import { AppError } from './AppError.js';
+
+/** Resolves in a later turn of the event loop, so that progress is drawn and taps are heard. */
+export const letScreenPaint = () =>
+  new Promise(resolve => setTimeout(resolve, 0));
 
 /** Each pause can cost a frame, so not every slice takes one. */
 const PAINT_EVERY_MS = 80;
 
 /**
- * Makes the `report(fraction)` that an export awaits between its slices. It lets the screen draw
- * and hear taps, and throws once the export is cancelled. `mustPaint` is for before a long step.
+ * Makes the `report(fraction)` that a long job awaits between its slices. It lets the screen draw
+ * and hear taps, and throws once the job is cancelled. `mustPaint` is for before a long step.
  */
 export function createReporter({ onProgress, isCancelled } = {}) {
   let paintedAt = performance.now();
@@ -17,7 +20,7 @@ export function createReporter({ onProgress, isCancelled } = {}) {
       paintedAt = performance.now();
     }
     if (isCancelled?.()) {
-      throw new AppError('exportCancelled');
+      throw new AppError('cancelled');
     }
   };
 }
