@@ -47,7 +47,7 @@ module.exports = {
       ],
       testMatch: [
         '<rootDir>/src/{api,db,i18n,rules,sheets,sync,utils}/**/*.test.js',
-        '<rootDir>/{scripts,server}/**/*.test.js',
+        '<rootDir>/{scripts,server,tests/releases}/**/*.test.js',
       ],
       transformIgnorePatterns,
     },

@@ -16,18 +16,10 @@ const world = setUpSync();
 
 // True time, for the phones and the server alike, can be moved on.
 let skipped = 0;
-beforeAll(() => {
-  for (const source of [Date, performance]) {
-    const now = source.now.bind(source);
-    Object.defineProperty(source, 'now', {
-      value: () => now() + skipped,
-      configurable: true,
-    });
-  }
-});
-afterAll(() => {
-  skipped = 0;
-});
+const { now: trueNow } = Date;
+const uptime = performance;
+Date.now = () => trueNow() + skipped;
+global.performance = { now: () => uptime.now() + skipped };
 const minutesPass = () => (skipped += 5 * MINUTE);
 
 function deviceWithClock(error) {

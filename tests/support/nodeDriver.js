@@ -21,6 +21,7 @@ export function openNodeDriver(path = ':memory:') {
       prepare(sql).run(params);
     },
     all: async (sql, params = []) => prepare(sql).all(params),
+    serialize: () => sqlite.serialize(),
     close: async () => {
       sqlite.close();
     },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { countPending } from '../../src/db/syncing/pushQueue.js';
 import { listSyncLog } from '../../src/db/syncing/syncLog.js';
 import { createAccountManager } from '../../src/sync/accountManager.js';
-import { openNodeDriver } from './nodeDriver.js';
+import { openMigratedDriver } from './testDatabase.js';
 
 export const PASSWORD = 'correct horse';
 
@@ -41,7 +41,7 @@ export function createTestDevice({ currencyCode = 'USD', ...overrides } = {}) {
     deleteSecret: async key => secrets.delete(key),
     async openDriver(fileName) {
       if (!databases.has(fileName)) {
-        databases.set(fileName, openNodeDriver());
+        databases.set(fileName, await openMigratedDriver());
       }
       return { ...databases.get(fileName), close: async () => {} };
     },

@@ -48,7 +48,7 @@ async function openCount() {
       count.send('edit', { to: count.question().id, field, text }),
     notCounted: () =>
       count.notices
-        .filter(notice => notice.say === 'notCounted')
+        .filter(notice => ['notCounted', 'dropped'].includes(notice.say))
         .map(notice => notice.subject),
     lines: () =>
       db.read(tx =>

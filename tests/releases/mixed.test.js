@@ -1,20 +1,20 @@
 // A shop updates its phones and its server one at a time. Here 1.0.0's real code meets today's.
-import {
-  startReleasedServer,
-  unpackRelease,
-} from '../../tests/support/release.js';
-import { seededRandom } from '../../tests/support/shopData.js';
-import { jpegOf, newEmail, startPhone } from '../../tests/support/testPhone.js';
+import { startReleasedServer, unpackRelease } from '../support/release.js';
+import { seededRandom } from '../support/shopData.js';
+import { jpegOf, newEmail, startPhone } from '../support/testPhone.js';
 import {
   createPostgresDatabase,
   startTestServer,
-} from '../../tests/support/testServer.js';
-import { listItemCodes, saveItemCodes } from '../db/catalogue/itemCodes.js';
-import * as itemWrites from '../db/catalogue/itemWrites.js';
-import * as countWrites from '../db/count/countWrites.js';
-import * as inventoryWrites from '../db/inventories/inventoryWrites.js';
-import { getRecord } from '../db/storage/tables.js';
-import { errorText } from '../i18n/index.js';
+} from '../support/testServer.js';
+import {
+  listItemCodes,
+  saveItemCodes,
+} from '../../src/db/catalogue/itemCodes.js';
+import * as itemWrites from '../../src/db/catalogue/itemWrites.js';
+import * as countWrites from '../../src/db/count/countWrites.js';
+import * as inventoryWrites from '../../src/db/inventories/inventoryWrites.js';
+import { getRecord } from '../../src/db/storage/tables.js';
+import { errorText } from '../../src/i18n/index.js';
 
 const release = unpackRelease();
 const released = path => require(`${release.root}/${path}`);
