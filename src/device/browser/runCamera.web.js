@@ -5,6 +5,9 @@ const CONSTRAINTS = {
   video: { facingMode: 'environment', width: 1280, height: 720 },
 };
 
+/** One waits while another is decoded, so that a late answer does not cost the next picture. */
+const MOST_PICTURES_OUT = 2;
+
 async function readFrame(video) {
   const { reads, shown } = await decodePicture(video);
   return toFrame(reads, shown);
@@ -14,7 +17,7 @@ async function readFrame(video) {
 export function runCamera(video, { onStarted, onFrame, onError }) {
   let stream = null;
   let isStopped = false;
-  let isDecoding = false;
+  let picturesOut = 0;
 
   function stop() {
     isStopped = true;
@@ -34,10 +37,11 @@ export function runCamera(video, { onStarted, onFrame, onError }) {
       return;
     }
     video.requestVideoFrameCallback(onPicture);
-    if (!isDecoding && video.clientWidth > 0 && video.clientHeight > 0) {
-      isDecoding = true;
+    const isShown = video.clientWidth > 0 && video.clientHeight > 0;
+    if (isShown && picturesOut < MOST_PICTURES_OUT) {
+      picturesOut += 1;
       readFrame(video).then(frame => {
-        isDecoding = false;
+        picturesOut -= 1;
         if (!isStopped) {
           onFrame(frame);
         }
