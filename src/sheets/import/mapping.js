@@ -62,12 +62,12 @@ function recognise(cell) {
     return null;
   }
   const whole = wordsOf(cell);
-  if (whole.some(word => disqualifiers.has(word))) {
-    return null;
-  }
   const exact = RANKS.get(whole.join(''));
   if (exact) {
     return { ranks: exact, suffixed: false };
+  }
+  if (whole.some(word => disqualifiers.has(word))) {
+    return null;
   }
   const words = wordsOf(cell.replace(BRACKETED, ' '));
   while (!RANKS.has(words.join('')) && isSuffix(words.at(-1) ?? '')) {
