@@ -22,6 +22,7 @@ const mayImport = {
 const mayImportFromDevice = {
   screens: ['device/CameraView'],
   components: ['device/keys'],
+  navigation: ['device/backButton'],
 };
 const runsInPlainNode = [...core, 'i18n'];
 

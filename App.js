@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Overlays } from './src/components/overlays/Overlays.js';
-import { Toasts } from './src/components/feedback/toasts.js';
 import { completeInstallation } from './src/device/installation';
 import { declareLanguage } from './src/device/locale';
 import { appLanguage } from './src/i18n/index.js';
@@ -23,12 +22,9 @@ function Content() {
   }, [isOpen]);
 
   return isOpen ? (
-    <>
-      <Overlays>
-        <Navigation />
-      </Overlays>
-      <Toasts />
-    </>
+    <Overlays>
+      <Navigation />
+    </Overlays>
   ) : (
     <StartScreen />
   );

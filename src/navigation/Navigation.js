@@ -1,5 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import {
+  useOpenPanel,
+  useOverlayShowing,
+} from '../components/overlays/Overlays.js';
+import { useBackButton } from '../device/backButton';
 import CatalogueScannerScreen from '../screens/catalogue/CatalogueScannerScreen.js';
 import FieldScannerScreen from '../screens/catalogue/FieldScannerScreen.js';
 import ItemDetailScreen from '../screens/catalogue/ItemDetailScreen.js';
@@ -39,9 +48,26 @@ const SCREENS = {
 // iOS 26 goes back on a swipe anywhere, which would fight the swipe that closes a count line.
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
+/** Apart, so that a panel which opens does not draw the navigator again. */
+function BackButton({ navigation, screens }) {
+  const panel = useOpenPanel();
+  const hasPanel = useOverlayShowing();
+  useBackButton(screens + Number(hasPanel), () =>
+    hasPanel ? panel.current?.cancel() : navigation.goBack(),
+  );
+  return null;
+}
+
 export default function Navigation() {
+  const navigation = useNavigationContainerRef();
+  const [screens, setScreens] = useState(0);
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      documentTitle={{ enabled: false }}
+      onStateChange={state => setScreens(state.index)}
+    >
+      <BackButton navigation={navigation} screens={screens} />
       <Stack.Navigator screenOptions={OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -15,7 +15,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Share from 'react-native-share';
 import { Provider } from 'react-redux';
 import App from '../../App.js';
-import { Toasts } from '../../src/components/feedback/toasts.js';
 import { Overlays } from '../../src/components/overlays/Overlays.js';
 import { setCount } from '../../src/db/count/countWrites.js';
 import { t } from '../../src/i18n/index.js';
@@ -98,7 +97,6 @@ async function openExport(change) {
             </Stack.Navigator>
           </NavigationContainer>
         </Overlays>
-        <Toasts />
       </Provider>
     </GestureHandlerRootView>,
   );

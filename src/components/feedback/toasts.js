@@ -8,6 +8,7 @@ import FeedbackCard from './FeedbackCard.js';
 import { useKeyboardOpen, useKeyboardSpace } from '../page/keyboard.js';
 
 const ABOVE_FOOTER = 84;
+const SHEET_TITLE = 60;
 let latest = { card: null, until: 0 };
 
 const config = {
@@ -26,20 +27,23 @@ function showLatest() {
   }
 }
 
-/** A modal covers the app's toasts, so a sheet has its own. The last one mounted shows them. */
-export function Toasts({ overSheet }) {
+/**
+ * A modal covers the app's toasts, so a sheet has its own. Mount one at a time: the library sends a
+ * toast to whichever was drawn last.
+ */
+export function Toasts({ overSheet, belowTitle }) {
   const { top, bottom } = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
   const floor = useKeyboardSpace() + (useKeyboardOpen() ? 0 : bottom);
   // A toast moves with them, so that one is not lost as a sheet opens or closes.
-  useEffect(() => {
-    if (overSheet) {
-      showLatest();
-    }
-    return overSheet ? showLatest : hideToast;
-  }, [overSheet]);
+  useEffect(showLatest, []);
   return (
-    <View style={[styles.area, { top, bottom: floor }]}>
+    <View
+      style={[
+        styles.area,
+        { top: top + (belowTitle ? SHEET_TITLE : 0), bottom: floor },
+      ]}
+    >
       <Toast
         config={config}
         position={overSheet ? 'top' : 'bottom'}
@@ -59,7 +63,7 @@ export function showToast(card) {
   showLatest();
 }
 
-function hideToast() {
+export function hideToast() {
   latest = { card: null, until: 0 };
   Toast.hide();
 }

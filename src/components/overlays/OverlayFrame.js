@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -15,6 +15,8 @@ import { Toasts } from '../feedback/toasts.js';
 import { useKeyboardOpen, useKeyboardSpace } from '../page/keyboard.js';
 
 const LONGEST_DISMISSAL_MS = 1000;
+/** With less than this above a panel, a toast would hide its title. */
+const ROOM_FOR_TOAST = 48;
 
 /**
  * The modal's props that call `onGone`. iOS is still dismissing its view controller at
@@ -87,6 +89,7 @@ export default function OverlayFrame({
   const insets = useSafeAreaInsets();
   const paddingBottom = useKeyboardOpen() || dialog ? 0 : insets.bottom;
   const keyboardSpace = useKeyboardSpace();
+  const [isTall, setTall] = useState(false);
   return (
     <Modal
       isVisible={visible}
@@ -116,6 +119,9 @@ export default function OverlayFrame({
       >
         <View
           onAccessibilityEscape={onCancel}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTall(layout.y < insets.top + ROOM_FOR_TOAST)
+          }
           style={[
             styles.panel,
             { paddingBottom },
@@ -126,7 +132,7 @@ export default function OverlayFrame({
           {children}
         </View>
       </View>
-      {visible && <Toasts overSheet />}
+      {visible && <Toasts overSheet belowTitle={isTall} />}
     </Modal>
   );
 }

@@ -3,12 +3,13 @@ import {
   Fragment,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   useState,
 } from 'react';
 import DoubleTapShield from '../controls/DoubleTapShield.js';
 import OverlayFrame from './OverlayFrame.js';
-import { withdrawUndo } from '../feedback/toasts.js';
+import { hideToast, Toasts, withdrawUndo } from '../feedback/toasts.js';
 import { KeysOutsideFields } from '../scanning/keyStream.js';
 
 const OpenContext = createContext(null);
@@ -23,7 +24,7 @@ const OpenPanelContext = createContext(null);
  */
 export const useOverlay = () => useContext(OpenContext);
 export const useOverlayShowing = () => useContext(ShowingContext);
-/** A ref to the options of the open panel. It is null as soon as the panel starts to close. */
+/** A ref to the open panel's options and its `cancel`. It is null as soon as the panel starts to close. */
 export const useOpenPanel = () => useContext(OpenPanelContext);
 
 let opened = 0;
@@ -35,13 +36,15 @@ export function Overlays({ children }) {
   const open = useCallback(
     (render, options) =>
       new Promise(resolve => {
-        // Once the panel shows, toasts go to it and the one behind is out of reach.
         withdrawUndo();
         const panel = { key: ++opened, render, resolve, ...options };
         setWaiting(panels => [...panels, panel]);
       }),
     [],
   );
+
+  // Another account must not see this one's last toast.
+  useEffect(() => hideToast, []);
 
   const [panel] = waiting;
   // Tied to its panel, so that a late or repeated call cannot close the next one.
@@ -52,7 +55,7 @@ export function Overlays({ children }) {
   const visible = Boolean(panel) && closing?.key !== panel.key;
   const cancel = panel?.onCancel ?? (() => close(undefined));
   const openPanel = useRef(null);
-  openPanel.current = visible ? panel : null;
+  openPanel.current = visible ? { ...panel, cancel } : null;
 
   function finish() {
     if (panel && !visible) {
@@ -67,6 +70,7 @@ export function Overlays({ children }) {
       <OpenPanelContext value={openPanel}>
         <ShowingContext value={Boolean(panel)}>{children}</ShowingContext>
       </OpenPanelContext>
+      {!visible && <Toasts />}
       {!panel && <DoubleTapShield />}
       <OverlayFrame
         visible={visible}

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Text, TextInput } from 'react-native';
 import { phone } from '../../../tests/native/phone.js';
 import { Overlays, useOverlay } from './Overlays.js';
-import { showToast, Toasts } from '../feedback/toasts.js';
+import { showToast } from '../feedback/toasts.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
@@ -28,7 +28,6 @@ function renderOverlays() {
       <Overlays>
         <Opener />
       </Overlays>
-      <Toasts />
     </>,
   );
   return name => open(close => <Text onPress={() => close(name)}>{name}</Text>);

@@ -9,6 +9,7 @@ export default {
     merge: 'Linked {{code}}: {{difference}} · now {{result}}',
     lines_one: '{{number}} line',
     lines_other: '{{number}} lines',
+    since: 'Changed on another phone · now {{result}}',
     overtaken: 'Not undone: another phone has changed this since.',
     partlyUndone_one:
       'Undone, but for {{number}} that another phone has changed since.',

@@ -9,6 +9,7 @@ export default {
     merge: '{{code}} vinculado: {{difference}} · ahora {{result}}',
     lines_one: '{{number}} línea',
     lines_other: '{{number}} líneas',
+    since: 'Cambió en otro teléfono · ahora {{result}}',
     overtaken: 'No se deshizo: otro teléfono lo cambió después.',
     partlyUndone_one:
       'Deshecho, salvo {{number}} que otro teléfono cambió después.',

@@ -36,10 +36,16 @@ export default function PackSizePanel({
   const typed = useWatch({ control: form.control, name: 'packSize' });
   const { value } = tryReading(PACK_FIELDS.packSize, typed, numberMarks());
   const answer = form.submit(({ packSize }) => onAnswer(packSize));
-  const press = key =>
-    form.setValue('packSize', withKey(form.getValues('packSize'), key), {
+  const suggested = useRef(typed);
+  function press(key) {
+    // The first key replaces a suggested size, which shows as selected.
+    const shown = form.getValues('packSize');
+    const text = shown === suggested.current ? '' : shown;
+    suggested.current = null;
+    form.setValue('packSize', withKey(text, key), {
       shouldValidate: form.formState.isSubmitted,
     });
+  }
   // A tap beside the field takes its focus away, and keys must still reach it.
   const listener = useRef({}).current;
   listener.onKey = key => {

@@ -8,6 +8,7 @@ import { useLastChange } from '../../store/count/countLists.js';
 import { useInventory } from '../../store/inventories/inventories.js';
 import { GUTTER } from '../../theme/index.js';
 import { describeChange, subjectOfChange } from '../../utils/describe.js';
+import { formatQuantity } from '../../utils/format.js';
 import AbsentPage from '../common/AbsentPage.js';
 import ConflictBanner from '../conflicts/ConflictBanner.js';
 import Scanner from '../scanner/Scanner.js';
@@ -15,6 +16,11 @@ import ContinuousToggle from './ContinuousToggle.js';
 import describeNotice from './describeNotice.js';
 import useCounting from './useCounting.js';
 import useUndo from './useUndo.js';
+
+const describeChangedSince = ({ changedTo }) => ({
+  detail: t('change.since', { result: formatQuantity(changedTo) }),
+  tone: 'slate',
+});
 
 /** The last change or, until there is a newer one, what Undo took back. */
 function LastChange({ inventoryId, counted, onOpen }) {
@@ -36,6 +42,7 @@ function LastChange({ inventoryId, counted, onOpen }) {
   return (
     <FeedbackCard
       {...(shown.card ?? card)}
+      {...(shown.changedTo !== undefined && describeChangedSince(shown))}
       onPress={shown.lines === 1 ? () => onOpen(shown.itemId) : undefined}
       onUndo={change ? undo : undefined}
     />

@@ -134,10 +134,22 @@ export function useCountRow(inventoryId, itemId) {
   );
 }
 
-/** The change that Undo would take back, if any. */
+async function readLastChange(tx, inventoryId) {
+  const change = await getLastChange(tx, inventoryId);
+  if (!['add', 'set'].includes(change?.kind)) {
+    return change;
+  }
+  const [{ quantity }] = await getCountRows(tx, inventoryId, [change.itemId]);
+  return {
+    ...change,
+    changedTo: quantity === change.result ? undefined : (quantity ?? 0),
+  };
+}
+
+/** The change that Undo would take back, if any, with what another phone has since `changedTo`. */
 export function useLastChange(inventoryId) {
   return useQuery(
-    useMemo(() => read(tx => getLastChange(tx, inventoryId)), [inventoryId]),
+    useMemo(() => read(tx => readLastChange(tx, inventoryId)), [inventoryId]),
   ).data;
 }
 
