@@ -28,7 +28,7 @@ test('the camera reads every format, and a label that needs sharpening', async c
     { code: '036000291452', format: 'upca' },
     { code: '01234565', format: 'upce' },
     { code: 'fer-0012', format: 'code128' },
-    { code: 'PIN-0031', format: 'code39' },
+    { code: 'PIN-M8/A2', format: 'code39' },
     { code: '17805550001114', format: 'itf14' },
     { code: 'Año 2027', format: 'qrcode' },
     { code: 'BIN 14', format: 'datamatrix' },

@@ -13,15 +13,19 @@ const BAR_FORMATS = {
 };
 const FORMATS = { ...BAR_FORMATS, QRCode: 'qr', DataMatrix: 'data-matrix' };
 
+/** Asked for plain Code39, ZXing guesses at its variants, and reads the SKU `A+B/C` as `Ab#`. */
+const namesToRead = formats =>
+  Object.keys(formats).map(name => (name === 'Code39' ? 'Code39Std' : name));
+
 const AS_TAKEN = {
-  formats: Object.keys(FORMATS),
+  formats: namesToRead(FORMATS),
   // This leaves a GS1 code as a scanner types it, with no brackets round its fields' numbers.
   textMode: 'Plain',
   // Most misreads rest on two or three lines.
   minLineCount: 4,
 };
 const SHARPENED = {
-  formats: Object.keys(BAR_FORMATS),
+  formats: namesToRead(BAR_FORMATS),
   textMode: 'Plain',
   binarizer: 'FixedThreshold',
   tryRotate: false,
@@ -37,7 +41,7 @@ function toRead({ text, format, symbology, position, lineCount }, toPicture) {
   const [x, y] = [Math.min(...xs), Math.min(...ys)];
   return {
     value: text,
-    // ZXing names some variants, such as Code 39 with lower case, apart from their family.
+    // ZXing names some variants apart from their family.
     format: FORMATS[format] ?? FORMATS[symbology],
     box: { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y },
     lineCount,
