@@ -80,6 +80,7 @@ module.exports = {
       files: ['*.cjs', '*.test.js', '{bench,scripts,server,tests}/**'],
       env: { node: true },
     },
+    { files: ['*.cjs'], parserOptions: { ecmaVersion: 2022 } },
     { files: ['tests/**'], env: { jest: true } },
     {
       files: ['*.web.js', 'tests/browser/**', 'bench/**'],
