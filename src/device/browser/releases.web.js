@@ -3,6 +3,7 @@
 import { ignoreFailure } from '../support/deviceError.js';
 
 const TAKE_OVER_WAIT_MS = 5000;
+const QUIET_MS = 1000;
 
 // Private windows may have no service workers, and the development server has no sw.js.
 const workers = () => (__DEV__ ? undefined : navigator.serviceWorker);
@@ -17,6 +18,21 @@ export function onReleaseKept(listener) {
   workers()?.ready.then(listener);
 }
 
+/** Resolves once the page has stopped loading files. */
+const whenQuiet = () =>
+  new Promise(resolve => {
+    const finish = () => {
+      loads.disconnect();
+      resolve();
+    };
+    let timer = setTimeout(finish, QUIET_MS);
+    const loads = new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(finish, QUIET_MS);
+    });
+    loads.observe({ type: 'resource' });
+  });
+
 /**
  * Restarts the page in a newer release, if one is waiting. Only the tab that holds the storage lock
  * may call this, before it opens any data: then nobody is counting.
@@ -27,6 +43,8 @@ export async function switchToWaitingRelease() {
   if (!newer) {
     return;
   }
+  // A request that reaches the old worker as it stops can stall Chromium's handover.
+  await whenQuiet();
   await new Promise(carryOn => {
     // The shop must be able to count even if the browser stalls.
     const timer = setTimeout(() => {
